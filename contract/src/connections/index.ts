@@ -1,0 +1,3 @@
+export * from './alerts';
+export * from './outbound.card';
+export * from './sources';

@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const sourcesAttachmentSchema = z.object({ type: z.literal('sources') });

@@ -1,0 +1,3 @@
+import type { Catalogue } from './entry';
+
+export const INVEST_ERRORS = {} satisfies Catalogue;

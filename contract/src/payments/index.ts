@@ -1,0 +1,2 @@
+export * from './qr-pay.card';
+export * from './send.card';

@@ -1,0 +1,2 @@
+export * from './topup.card';
+export * from './topup';
