@@ -1,1 +1,4 @@
-export {};
+export * from './cases';
+export * from './controls';
+export * from './operator';
+export * from './storefront';

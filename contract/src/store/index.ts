@@ -1,1 +1,5 @@
+export * from './activity';
+export * from './catalogue';
+export * from './community';
+export * from './store-order';
 export * from './store-order.card';

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { idSchema, lineSchema } from '../common';
+import { countrySchema } from '../countries';
+import { reasonSchema } from './operator';
+
+/** A payment that meets any row is held for review. */
+export const FLAG_RULES = {
+  largeFirstPayment: { fromUsd: '1500.00' },
+  manyPayments: { count: 30, minutes: 10 },
+  listedName: {},
+} as const;
+export type FlagRule = keyof typeof FLAG_RULES;
+
+export const listedNameSchema = z.object({ id: idSchema, name: z.string() });
+export type ListedName = z.infer<typeof listedNameSchema>;
+
+export const reasonedSchema = z.object({ reason: reasonSchema });
+export const newListedNameSchema = reasonedSchema.extend({ name: lineSchema(120) });
+export const countryChangeSchema = reasonedSchema.extend({ country: countrySchema });
+export const storeVerdictSchema = reasonedSchema.extend({ isVerified: z.boolean() });
+
+export const MAX_APY_BPS = 2000;
+export const operatorRateSchema = z.object({ apyBps: z.number().int().min(0).max(MAX_APY_BPS) });
+export const operatorRateChangeSchema = operatorRateSchema.extend(reasonedSchema.shape);
