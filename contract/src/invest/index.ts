@@ -1,1 +1,6 @@
+export * from '../partner/issuer';
+export * from './interest';
+export * from './listing';
+export * from './portfolio';
 export * from './stock.card';
+export * from './units';

@@ -1,2 +1,5 @@
-export * from './topup.card';
+export * from '../partner/deposits';
+export * from './instructions';
+export * from './rails';
 export * from './topup';
+export * from './topup.card';
