@@ -1,3 +1,5 @@
 export * from './alerts';
+export * from './connection';
 export * from './outbound.card';
+export * from './sandbox-calls';
 export * from './sources';
