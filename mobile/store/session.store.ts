@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+import { isMembers, queryClient, wipeCache } from '@/lib/query-client';
+import { forgetSession, loadSession, saveSession, type Session } from '@/lib/saved-session';
+
+interface SessionState {
+  isRestored: boolean;
+  session: Session | null;
+}
+
+export const useSessionStore = create<SessionState>(() => ({ isRestored: false, session: null }));
+
+export const useIsSignedIn = (): boolean => useSessionStore(({ session }) => session !== null);
+
+export async function restoreSession(): Promise<void> {
+  useSessionStore.setState({ session: await loadSession(), isRestored: true });
+}
+
+/** Takes up a token, dropping whatever was read with the previous one. */
+export async function signIn(token: string): Promise<void> {
+  useSessionStore.setState({ session: await saveSession(token) });
+  await queryClient.resetQueries({ predicate: isMembers });
+}
+
+/** Forgets the session and everything cached for it on this device. Approval keys stay. */
+export async function signOut(): Promise<void> {
+  useSessionStore.setState({ session: null });
+  await Promise.all([forgetSession(), wipeCache()]);
+}
