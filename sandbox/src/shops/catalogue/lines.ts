@@ -1,0 +1,90 @@
+import type { Colour } from '../pictures/colours';
+import type { Drawing } from '../pictures/drawings';
+import type { Sizing } from './sizes';
+
+/** Words are `Portuguese|Spanish`, or one text that serves both. Prices are whole reais. */
+type Model = readonly [words: string, reais: number];
+export type Line = readonly [noun: string, colours: Colour[], models: Model[], sizing?: Sizing];
+
+/** Every brand is invented. A line with one colour has it only in its picture. */
+// prettier-ignore
+export const LINES: Record<Drawing, Line> = {
+  runningShoes: ['Tênis de corrida|Tenis para correr', ['blue', 'black', 'red', 'white'], [['Brisa leve|Brisa ligeros', 160], ['Pulso com amortecimento|Pulso con amortiguación', 230], ['Trilha antiderrapante|Vereda antiderrapantes', 290], ['Cometa Pro maratona|Cometa Pro maratón', 550]], 'shoes'],
+  sneakers: ['Tênis casual|Tenis casuales', ['white', 'black', 'green'], [['Orla de lona|Malecón de lona', 110], ['Pátio skate|Patio skate', 180], ['Urbe de couro|Urbe de piel', 280]], 'shoes'],
+  flipFlops: ['Chinelo|Chanclas', ['blue', 'black', 'pink', 'white'], [['Maré de borracha|Marea de hule', 25], ['Orla de praia|Malecón de playa', 40], ['Nuvem acolchoado|Nube acolchadas', 70]], 'shoes'],
+  boots: ['Bota|Botas', ['brown', 'black'], [['Obra de trabalho|Obra de trabajo', 140], ['Serra de couro|Sierra de piel', 260], ['Trilha impermeável|Vereda impermeables', 380]], 'shoes'],
+  tshirt: ['Camiseta|Playera', ['white', 'black', 'blue', 'red', 'grey'], [['Fio básica de algodão|Hilo básica de algodón', 35], ['Pulso esportiva dry|Pulso deportiva dry', 60], ['Urbe polo', 90]], 'clothes'],
+  shorts: ['Bermuda|Shorts', ['blue', 'black', 'green'], [['Maré de praia|Marea de playa', 45], ['Pulso esportiva|Pulso deportivos', 60], ['Urbe de sarja|Urbe de gabardina', 100]], 'clothes'],
+  dress: ['Vestido', ['red', 'black', 'blue', 'green'], [['Flora curto de verão|Flora corto de verano', 80], ['Lira midi de linho|Lira midi de lino', 150], ['Lira longo de festa|Lira largo de fiesta', 260]], 'clothes'],
+  jacket: ['Jaqueta|Chamarra', ['green', 'black', 'blue'], [['Brisa corta-vento|Brisa rompevientos', 120], ['Trilha impermeável|Vereda impermeable', 200], ['Serra acolchoada de inverno|Sierra acolchada de invierno', 320]], 'clothes'],
+  hoodie: ['Moletom|Sudadera', ['grey', 'black', 'blue', 'pink'], [['Fio de algodão|Hilo de algodón', 90], ['Pátio com capuz|Patio con capucha', 130], ['Serra com zíper|Sierra con cierre', 180]], 'clothes'],
+  leggings: ['Legging|Leggings', ['purple', 'black', 'grey'], [['Fio básica|Hilo básicos', 45], ['Pulso cintura alta', 80], ['Cometa de compressão|Cometa de compresión', 130]], 'clothes'],
+  jeans: ['Calça jeans|Jeans de mezclilla', ['blue', 'black'], [['Fio reta|Hilo rectos', 100], ['Urbe slim', 150], ['Lira skinny cintura alta', 190]], 'waist'],
+  socks: ['Meias|Calcetines', ['white', 'black', 'grey'], [['Fio de algodão, 3 pares|Hilo de algodón, 3 pares', 20], ['Pulso esportivas, 6 pares|Pulso deportivos, 6 pares', 45], ['Serra térmicas de lã|Sierra térmicos de lana', 55]]],
+  cap: ['Boné|Gorra', ['red', 'black', 'blue', 'white'], [['Fio de algodão|Hilo de algodón', 35], ['Pátio aba reta|Patio visera plana', 55], ['Pulso esportivo|Pulso deportiva', 70]]],
+  backpack: ['Mochila', ['blue', 'black', 'red', 'pink'], [['Pátio escolar|Patio escolar', 80], ['Urbe para laptop', 150], ['Trilha impermeável 35 L|Vereda impermeable 35 L', 240]]],
+  handbag: ['Bolsa feminina|Bolsa de mano', ['brown', 'black', 'red'], [['Flora transversal|Flora cruzada', 75], ['Urbe tote', 130], ['Lira de couro|Lira de piel', 290]]],
+  wallet: ['Carteira|Cartera', ['brown', 'black'], [['Urbe slim', 35], ['Serra de couro|Sierra de piel', 75], ['Lira com zíper|Lira con cierre', 110]]],
+  sunglasses: ['Óculos de sol|Lentes de sol', ['black', 'brown'], [['Orla UV400|Malecón UV400', 55], ['Maré polarizado|Marea polarizados', 120], ['Cometa aviador', 210]]],
+  watch: ['Relógio de pulso|Reloj de pulsera', ['brown', 'black', 'grey'], [['Cronos digital', 70], ['Cronos analógico', 170], ['Lira de aço|Lira de acero', 340]]],
+  umbrella: ['Guarda-chuva|Paraguas', ['red', 'black', 'blue'], [['Garoa compacto|Llovizna compacto', 28], ['Garoa automático|Llovizna automático', 50], ['Serra reforçado|Sierra reforzado', 85]]],
+  suitcase: ['Mala de viagem|Maleta de viaje', ['blue', 'black', 'grey'], [['Rota de bordo|Ruta de cabina', 200], ['Rota média com rodinhas|Ruta mediana con ruedas', 320], ['Rota grande rígida|Ruta grande rígida', 460]]],
+  headphones: ['Fone de ouvido over-ear|Audífonos de diadema', ['black', 'white', 'blue'], [['Eco com fio|Eco alámbricos', 60], ['Onda Bluetooth sem fio|Onda Bluetooth inalámbricos', 150], ['Onda Pro Bluetooth com cancelamento de ruído|Onda Pro Bluetooth con cancelación de ruido', 400]]],
+  earbuds: ['Fone de ouvido intra-auricular|Audífonos in-ear', ['white', 'black'], [['Eco com fio|Eco alámbricos', 30], ['Onda Bluetooth sem fio|Onda Bluetooth inalámbricos', 100], ['Pulso Bluetooth esportivo|Pulso Bluetooth deportivos', 190]]],
+  speaker: ['Caixa de som|Bocina', ['blue', 'black', 'red'], [['Eco mini Bluetooth', 70], ['Onda Bluetooth à prova d’água|Onda Bluetooth contra agua', 180], ['Onda Festa Bluetooth 60 W|Onda Fiesta Bluetooth 60 W', 480]]],
+  charger: ['Carregador|Cargador', ['white', 'black'], [['Volt USB 12 W', 30], ['Volt rápido USB-C 20 W', 60], ['Raio turbo USB-C 65 W|Rayo turbo USB-C 65 W', 150]]],
+  cable: ['Cabo USB|Cable USB', ['black', 'white'], [['Volt tipo C 1 m', 18], ['Volt Lightning 1 m', 30], ['Raio tipo C trançado 2 m|Rayo tipo C trenzado 2 m', 42]]],
+  powerBank: ['Carregador portátil|Batería portátil', ['black', 'white'], [['Volt 5000 mAh', 60], ['Volt 10000 mAh', 100], ['Raio 20000 mAh|Rayo 20000 mAh', 180]]],
+  phoneCase: ['Capa de celular|Funda para celular', ['pink', 'black', 'blue'], [['Casco de silicone|Casco de silicón', 22], ['Casco anti-impacto|Casco de uso rudo', 45], ['Lira de couro|Lira de piel', 70]]],
+  smartphone: ['Celular', ['blue', 'black', 'white'], [['Nexo A1 64 GB', 650], ['Nexo M5 128 GB', 1100], ['Nexo Pro 5G 256 GB', 2200]]],
+  smartwatch: ['Smartwatch', ['black', 'pink', 'blue'], [['Pulso Band', 130], ['Pulso Fit', 260], ['Cometa GPS', 600]]],
+  mouse: ['Mouse', ['black', 'white'], [['Tecla com fio|Tecla alámbrico', 25], ['Tecla sem fio|Tecla inalámbrico', 55], ['Raio gamer|Rayo gamer', 120]]],
+  keyboard: ['Teclado', ['black', 'white'], [['Tecla com fio|Tecla alámbrico', 45], ['Tecla Bluetooth sem fio|Tecla Bluetooth inalámbrico', 110], ['Raio mecânico gamer|Rayo mecánico gamer', 240]]],
+  flashDrive: ['Pen drive|Memoria USB', ['red'], [['Nexo 32 GB', 25], ['Nexo 64 GB', 40], ['Nexo 128 GB', 70]]],
+  batteries: ['Pilhas|Pilas', ['yellow'], [['Volt alcalinas AA, 4 unidades|Volt alcalinas AA, 4 piezas', 15], ['Volt alcalinas AAA, 4 unidades|Volt alcalinas AAA, 4 piezas', 14], ['Raio recarregáveis AA|Rayo recargables AA', 55]]],
+  lightBulb: ['Lâmpada LED|Foco LED', ['yellow'], [['Lume 9 W|Lumen 9 W', 9], ['Lume 15 W|Lumen 15 W', 16], ['Lume inteligente Wi-Fi|Lumen inteligente Wi-Fi', 50]]],
+  blender: ['Liquidificador|Licuadora', ['red', 'black', 'white'], [['Lar 550 W|Hogar 550 W', 100], ['Lar copo de vidro|Hogar vaso de vidrio', 180], ['Chef turbo 1200 W', 290]]],
+  coffeeMaker: ['Cafeteira|Cafetera', ['black', 'red'], [['Lar elétrica 15 xícaras|Hogar eléctrica 6 tazas', 100], ['Chef programável|Chef programable', 220], ['Chef espresso', 550]]],
+  airFryer: ['Fritadeira air fryer|Freidora de aire', ['black', 'white'], [['Lar 3 L|Hogar 3 L', 230], ['Lar 4 L|Hogar 4 L', 320], ['Chef digital 6 L', 520]]],
+  fan: ['Ventilador', ['white', 'black'], [['Brisa de mesa', 100], ['Brisa de coluna|Brisa de pedestal', 190], ['Brisa de torre silencioso', 330]]],
+  iron: ['Ferro de passar|Plancha de ropa', ['blue'], [['Lar a seco|Hogar en seco', 60], ['Lar a vapor|Hogar de vapor', 110], ['Lira a vapor cerâmico|Lira de vapor cerámica', 190]]],
+  fryingPan: ['Frigideira|Sartén', ['red', 'black'], [['Lar antiaderente 20 cm|Hogar antiadherente 20 cm', 40], ['Chef antiaderente 28 cm|Chef antiadherente 28 cm', 90], ['Chef de ferro 24 cm|Chef de hierro 24 cm', 150]]],
+  mug: ['Caneca|Taza', ['blue', 'white', 'black', 'red'], [['Lar de cerâmica 350 ml|Hogar de cerámica 350 ml', 20], ['Lira de porcelana', 35], ['Serra térmica|Sierra térmica', 65]]],
+  waterBottle: ['Garrafa de água|Botella de agua', ['green', 'black', 'blue', 'pink'], [['Pulso esportiva 750 ml|Pulso deportiva 750 ml', 28], ['Serra térmica 500 ml|Sierra térmica 500 ml', 60], ['Serra térmica de aço 1 L|Sierra térmica de acero 1 L', 100]]],
+  towel: ['Toalha|Toalla', ['blue', 'white', 'grey', 'pink'], [['Fio de rosto|Hilo de manos', 18], ['Fio de banho|Hilo de baño', 42], ['Maré de praia|Marea de playa', 70]]],
+  pillow: ['Travesseiro|Almohada', ['white'], [['Nuvem de fibra|Nube de fibra', 35], ['Nuvem viscoelástico|Nube memory foam', 85], ['Nuvem cervical|Nube cervical', 140]]],
+  bedSheets: ['Jogo de lençol|Juego de sábanas', ['blue', 'white', 'grey'], [['Nuvem de microfibra|Nube de microfibra', 70], ['Fio de algodão|Hilo de algodón', 140], ['Lira 400 fios|Lira 400 hilos', 280]], 'bed'],
+  lamp: ['Luminária|Lámpara', ['yellow', 'black', 'white'], [['Lume de mesa|Lumen de escritorio', 55], ['Lume de cabeceira|Lumen de buró', 90], ['Lume de chão|Lumen de piso', 200]]],
+  drill: ['Furadeira|Taladro', ['yellow'], [['Obra 450 W', 140], ['Obra de impacto 750 W|Obra percutor 750 W', 240], ['Raio sem fio|Rayo inalámbrico', 380]]],
+  coffee: ['Café', ['brown'], [['Serra moído 500 g|Sierra molido 500 g', 24], ['Aurora solúvel 200 g|Aurora soluble 200 g', 20], ['Serra em grãos 1 kg|Sierra en grano 1 kg', 75]]],
+  rice: ['Arroz', ['green'], [['Safra branco 1 kg|Cosecha blanco 1 kg', 7], ['Safra integral 1 kg|Cosecha integral 1 kg', 9], ['Safra branco 5 kg|Cosecha blanco 5 kg', 29]]],
+  beans: ['Feijão|Frijol', ['red'], [['Safra preto 1 kg|Cosecha negro 1 kg', 9], ['Safra carioca 1 kg|Cosecha pinto 1 kg', 10], ['Safra preto 2 kg|Cosecha negro 2 kg', 17]]],
+  oliveOil: ['Azeite de oliva|Aceite de oliva', ['green'], [['Olival 250 ml|Olivar 250 ml', 22], ['Olival extra virgem 500 ml|Olivar extra virgen 500 ml', 40], ['Olival extra virgem 1 L|Olivar extra virgen 1 L', 72]]],
+  chocolate: ['Chocolate', ['red'], [['Cacau ao leite 90 g|Cacao con leche 90 g', 8], ['Cacau amargo 70%|Cacao amargo 70%', 15], ['Cacau caixa de bombons|Cacao caja surtida', 38]]],
+  shampoo: ['Shampoo', ['purple'], [['Flora hidratante 400 ml', 18], ['Flora anticaspa 400 ml', 26], ['Flora para cachos 750 ml|Flora para rizos 750 ml', 42]]],
+  sunscreen: ['Protetor solar|Protector solar', ['orange'], [['Maré FPS 30|Marea FPS 30', 35], ['Maré FPS 50|Marea FPS 50', 52], ['Flora facial FPS 70', 75]]],
+  toothpaste: ['Creme dental|Pasta dental', ['blue'], [['Alva menta|Alba menta', 6], ['Alva branqueador|Alba blanqueadora', 12], ['Alva para dentes sensíveis|Alba para dientes sensibles', 18]]],
+  perfume: ['Perfume', ['pink'], [['Brisa unissex 100 ml|Brisa unisex 100 ml', 70], ['Flora feminino 50 ml|Flora para mujer 50 ml', 140], ['Serra masculino 100 ml|Sierra para hombre 100 ml', 190]]],
+  deodorant: ['Desodorante', ['green'], [['Alva roll-on|Alba roll-on', 10], ['Pulso aerossol|Pulso en aerosol', 16], ['Flora sem alumínio|Flora sin aluminio', 30]]],
+  hairDryer: ['Secador de cabelo|Secadora de cabello', ['pink', 'black'], [['Brisa de viagem|Brisa de viaje', 70], ['Brisa 1900 W', 140], ['Lira profissional|Lira profesional', 290]]],
+  diapers: ['Fraldas|Pañales', ['blue'], [['Ninho, 30 unidades|Nido, 30 piezas', 38], ['Ninho noturnas, 48 unidades|Nido nocturnos, 48 piezas', 65], ['Ninho, 80 unidades|Nido, 80 piezas', 95]], 'clothes'],
+  toiletPaper: ['Papel higiênico|Papel higiénico', ['white'], [['Nuvem, 4 rolos|Nube, 4 rollos', 8], ['Nuvem folha dupla, 12 rolos|Nube hoja doble, 12 rollos', 22], ['Nuvem folha tripla, 24 rolos|Nube hoja triple, 24 rollos', 46]]],
+  detergent: ['Sabão para roupas|Detergente para ropa', ['blue'], [['Alva em pó 1 kg|Alba en polvo 1 kg', 14], ['Alva líquido 3 L|Alba líquido 3 L', 36], ['Alva em pó 4 kg|Alba en polvo 4 kg', 48]]],
+  dogFood: ['Ração para cachorro|Croquetas para perro', ['orange'], [['Patas adulto 2 kg', 32], ['Patas filhote 3 kg|Patas cachorro 3 kg', 55], ['Patas adulto 10 kg', 130], ['Patas premium 15 kg', 220]]],
+  catFood: ['Ração para gato|Croquetas para gato', ['purple'], [['Patas adulto 1 kg', 22], ['Patas castrados 3 kg|Patas esterilizado 3 kg', 65], ['Patas salmão 10 kg|Patas salmón 10 kg', 160]]],
+  football: ['Bola de futebol|Balón de fútbol', ['white'], [['Pátio recreativa|Patio recreativo', 45], ['Pulso futsal', 90], ['Cometa oficial de campo|Cometa profesional', 170]]],
+  yogaMat: ['Tapete de yoga', ['purple', 'blue', 'black', 'pink'], [['Lótus básico|Loto básico', 50], ['Lótus antiderrapante|Loto antiderrapante', 90], ['Lótus extra grosso|Loto extra grueso', 150]]],
+  dumbbells: ['Halteres|Mancuernas', ['grey'], [['Pulso 2 kg, par', 55], ['Pulso 5 kg, par', 120], ['Cometa 10 kg, par', 240]]],
+  notebook: ['Caderno|Cuaderno', ['green', 'blue', 'black', 'pink'], [['Traço pautado 96 folhas|Trazo de raya 100 hojas', 12], ['Traço universitário 200 folhas|Trazo profesional 200 hojas', 26], ['Lira capa dura|Lira pasta dura', 45]]],
+  pens: ['Canetas|Plumas', ['blue', 'black', 'red'], [['Traço esferográficas, 4 unidades|Trazo de punto mediano, 4 piezas', 7], ['Traço gel, 6 unidades|Trazo de gel, 6 piezas', 22], ['Traço ponta fina, 12 unidades|Trazo de punto fino, 12 piezas', 34]]],
+  teddyBear: ['Urso de pelúcia|Oso de peluche', ['brown', 'white', 'pink'], [['Ninho 25 cm|Nido 25 cm', 45], ['Ninho 45 cm|Nido 45 cm', 90], ['Ninho gigante 90 cm|Nido gigante 90 cm', 210]]],
+};
+
+/** What the shop that takes no transfer from the wallet sells on its own site. */
+// prettier-ignore
+export const CRAFT_MODELS: Partial<Record<Drawing, Model>> = {
+  mug: ['artesanal pintada à mão', 58],
+  coffee: ['especial do sítio 250 g', 42],
+  chocolate: ['artesanal com castanhas', 28],
+  handbag: ['artesanal de palha', 160],
+};
