@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { walletRoutes } from './wallet.routes';
+
+export const walletFeature: Feature = { routes: walletRoutes };

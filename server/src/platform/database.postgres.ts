@@ -1,0 +1,36 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Database } from './database';
+import type { Logger } from './logger';
+import { PATHS } from './paths';
+
+const MIGRATION_LOCK = 7_000_001;
+const CONNECT_TIMEOUT_MS = 10_000;
+
+export async function openPostgres(url: string, poolSize: number, log: Logger): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // A connection holds its prepared statements, so it is worth keeping.
+    idleTimeoutMillis: 0,
+  });
+  // A restarting database fails every connection, idle or lent. The pool replaces them.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'connection lost')));
+
+  const migrator = await pool.connect();
+  try {
+    await migrator.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(migrator), { migrationsFolder: PATHS.migrations });
+  } finally {
+    migrator.release(true);
+  }
+
+  return {
+    db: drizzle(pool, { casing: 'snake_case' }),
+    executeSql: (text, values) => pool.query(text, values),
+    close: () => pool.end(),
+  };
+}

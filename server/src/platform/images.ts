@@ -1,0 +1,22 @@
+import { LIMITS, Refusal } from '@ama/contract';
+import type { Sharp } from 'sharp';
+
+const FORMATS = ['jpeg', 'png', 'webp'];
+
+/** Checks an upload's kind and size from its header, then hands it, upright, to `render`. */
+export async function readImage<Result>(
+  upload: Buffer,
+  render: (image: Sharp) => Promise<Result>,
+): Promise<Result> {
+  const { default: sharp } = await import('sharp');
+  try {
+    const { format, width, height } = await sharp(upload, { limitInputPixels: false }).metadata();
+    if (!FORMATS.includes(format)) throw new Refusal('image_unreadable');
+    if (upload.length > LIMITS.imageBytes || width * height > LIMITS.imagePixels) {
+      throw new Refusal('image_too_large');
+    }
+    return await render(sharp(upload).autoOrient());
+  } catch (thrown) {
+    throw thrown instanceof Refusal ? thrown : new Refusal('image_unreadable');
+  }
+}
