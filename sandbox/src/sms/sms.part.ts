@@ -1,0 +1,3 @@
+import type { Part } from '../shell/part';
+
+export const smsPart: Part = { id: 'sms', title: 'Text messages' };

@@ -1,0 +1,3 @@
+import type { Part } from '../shell/part';
+
+export const stocksPart: Part = { id: 'stocks', title: 'Stock market' };

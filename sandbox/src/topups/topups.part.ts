@@ -1,0 +1,3 @@
+import type { Part } from '../shell/part';
+
+export const topupsPart: Part = { id: 'topups', title: 'Top-ups' };
