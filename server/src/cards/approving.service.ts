@@ -103,7 +103,10 @@ async function requireTermsHold(deps: Deps, { card, module }: Checked): Promise<
   throw new Refusal('terms_changed');
 }
 
-function flagOf(deps: Deps, { card: { terms }, module, member, standing }: Checked): string | null {
+async function flagOf(
+  deps: Deps,
+  { card: { terms }, module, member, standing }: Checked,
+): Promise<string | null> {
   if (module.funding !== 'payment' || !isPriced(terms)) return null;
   const { hasPaidPayee, paymentsInLastHour } = standing;
   const facts = { member, terms, isFirstToPayee: !hasPaidPayee, paymentsInLastHour };
@@ -134,7 +137,7 @@ async function commit(
   proof: Proof,
 ): Promise<Card | undefined> {
   const { module, member, standing, now } = checked;
-  const flag = flagOf(deps, checked);
+  const flag = await flagOf(deps, checked);
   const card = advance(checked, requestId, proof, flag !== null);
   const debit = debitOf(module, card);
 

@@ -25,7 +25,7 @@ export interface CardRules {
   /** Throws `invalid_proof` unless this unrevoked key of the member's signed `payload`. */
   checkProof(deps: Deps, key: DeviceKey, payload: object, proof: Proof): Promise<void>;
   /** The reason to hold a payment for an operator, if there is one. */
-  screen(deps: Deps, facts: PaymentFacts): string | null;
+  screen(deps: Deps, facts: PaymentFacts): string | null | Promise<string | null>;
 }
 
 export interface PaymentFacts {

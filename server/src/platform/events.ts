@@ -21,7 +21,8 @@ export interface EventMap {
   'case.opened': { kind: CaseKind; refId: string; userId: string | null; reason: string };
   /** The matter resolved itself before an operator decided it. */
   'case.withdrawn': { kind: CaseKind; refId: string };
-  trade: { userId: string; symbolOrItem: string; side: 'buy' | 'sell' };
+  trade: { userId: string; market: 'stock' | 'item'; symbolOrItem: string; side: 'buy' | 'sell' };
+  'connection.revoked': { userId: string; connectionId: string };
   'demo.member.created': { member: Member };
   /** Listeners erase what they hold, or throw a `Refusal` if the account cannot close yet. */
   'member.erased': { userId: string };
