@@ -9,9 +9,9 @@ export const SHOPPING_ERRORS = {
   },
   shop_unreachable: {
     status: 503,
-    en: 'The shop is not answering. Nothing was charged. Try again in a moment.',
-    es: 'La tienda no responde. No se cobró nada. Inténtalo de nuevo en un momento.',
-    pt: 'A loja não está respondendo. Nada foi cobrado. Tente de novo em instantes.',
+    en: 'The shop is not answering. Try again in a moment.',
+    es: 'La tienda no responde. Inténtalo de nuevo en un momento.',
+    pt: 'A loja não está respondendo. Tente de novo em instantes.',
   },
   shop_not_payable: {
     status: 422,
@@ -108,6 +108,12 @@ export const SHOPPING_ERRORS = {
     en: 'A refund cannot be requested for this order now.',
     es: 'Ahora no se puede pedir un reembolso de este pedido.',
     pt: 'Não é possível pedir reembolso deste pedido agora.',
+  },
+  refund_reason_needed: {
+    status: 400,
+    en: 'Tell the shop what went wrong, in up to 300 characters.',
+    es: 'Cuéntale a la tienda qué salió mal, en 300 caracteres como máximo.',
+    pt: 'Conte à loja o que deu errado, em até 300 caracteres.',
   },
   order_not_stuck: {
     status: 409,

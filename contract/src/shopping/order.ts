@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, lineSchema } from '../common';
+import { idSchema, instantSchema } from '../common';
 import { decimalSchema } from '../money';
 import { shopOrderTermsSchema } from './shop-order.card';
 
@@ -72,5 +72,7 @@ export const orderSchema = z.object({
 });
 export type Order = z.infer<typeof orderSchema>;
 
-export const refundRequestSchema = z.object({ reason: lineSchema(300) });
+export const refundRequestSchema = z.object({
+  reason: z.string().trim().min(1, 'refund_reason_needed').max(300, 'refund_reason_needed'),
+});
 export type RefundRequest = z.infer<typeof refundRequestSchema>;

@@ -1,7 +1,49 @@
 import type { ShopOrderTerms } from '@ama/contract';
-import type { KindView } from './kind-view';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PurchaseChange } from '@/components/shopping/PurchaseChange';
+import { PurchaseEditor } from '@/components/shopping/PurchaseEditor';
+import { PurchaseDelivery, PurchaseFigures } from '@/components/shopping/PurchaseFigures';
+import { PurchaseItem } from '@/components/shopping/PurchaseItem';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Group';
+import type { KindProps, KindView } from './kind-view';
+
+function Rows({ card, terms }: KindProps<ShopOrderTerms>): ReactElement {
+  return (
+    <>
+      {card.status === 'awaitingApproval' && <PurchaseChange terms={terms} />}
+      <PurchaseItem terms={terms} />
+      <PurchaseDelivery terms={terms} />
+      <Divider />
+      <PurchaseFigures terms={terms} />
+      <Divider />
+    </>
+  );
+}
+
+function After({ card }: KindProps<ShopOrderTerms>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="tinted"
+      icon="cube-outline"
+      label={t('shopping.viewOrder')}
+      onPress={() => router.push(`/orders/${card.id}`)}
+    />
+  );
+}
 
 export const shopOrderView: KindView<ShopOrderTerms> = {
   icon: 'bag-handle-outline',
   title: 'card.kinds.order',
+  labels: {
+    counterparty: 'shopping.seller',
+    receives: 'shopping.shopGets',
+    completed: 'orders.status.paid',
+  },
+  Rows,
+  Notice: PurchaseEditor,
+  After,
 };
