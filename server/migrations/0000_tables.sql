@@ -65,6 +65,48 @@ CREATE TABLE "audits" (
 	"checks" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "challenges" (
+	"nonce" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"intent" jsonb NOT NULL,
+	"proof" jsonb,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"device_id" uuid,
+	"is_restricted" boolean NOT NULL,
+	"can_enrol" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"phone" text PRIMARY KEY NOT NULL,
+	"country" text NOT NULL,
+	"language" text NOT NULL,
+	"code_stamp" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "community_opt_outs" (
+	"user_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "community_posts" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "community_posts_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"id" uuid NOT NULL,
+	"market" text NOT NULL,
+	"symbol_or_item" text NOT NULL,
+	"side" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "chat_cursors" (
 	"account" text PRIMARY KEY NOT NULL,
 	"cursor" text,
@@ -86,6 +128,7 @@ CREATE TABLE "connections" (
 	"kind" text NOT NULL,
 	"status" text NOT NULL,
 	"account" text,
+	"time_zone" text NOT NULL,
 	"pairing_code" text,
 	"pairing_expires_at" timestamp (3) with time zone,
 	"consent_state" text,
@@ -97,6 +140,134 @@ CREATE TABLE "connections" (
 	"linked_at" timestamp (3) with time zone,
 	CONSTRAINT "connections_pairingCode_unique" UNIQUE("pairing_code"),
 	CONSTRAINT "connections_consentState_unique" UNIQUE("consent_state")
+);
+--> statement-breakpoint
+CREATE TABLE "device_changes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "device_changes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"device_id" uuid NOT NULL,
+	"device_name" text NOT NULL,
+	"platform" text NOT NULL,
+	"keys" jsonb NOT NULL,
+	"session_id" uuid,
+	"code" text,
+	"signing_device_id" uuid,
+	"reason" text,
+	"effective_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"platform" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "identity_checks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "identity_checks_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"status" text NOT NULL,
+	"legal_name" text NOT NULL,
+	"birth_date" date NOT NULL,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "identity_photos" (
+	"check_id" uuid PRIMARY KEY NOT NULL,
+	"id_photo" "bytea" NOT NULL,
+	"selfie" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operator_log" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "operator_log_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"operator" text NOT NULL,
+	"action" text NOT NULL,
+	"subject" text NOT NULL,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operator_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"operator_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operators" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"store_id" uuid,
+	"password_hash" text NOT NULL,
+	"sealed_secret" "bytea" NOT NULL,
+	"last_code_step" integer DEFAULT 0 NOT NULL,
+	"is_demo" boolean NOT NULL,
+	CONSTRAINT "operators_email_unique" UNIQUE("email"),
+	CONSTRAINT "store_role_has_store" CHECK (("operators"."role" = 'store') = ("operators"."store_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "outbound_sends" (
+	"card_id" uuid PRIMARY KEY NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"is_sent" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "store_orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "store_orders_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"store_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"seller" text NOT NULL,
+	"buyer" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"price_cents" bigint NOT NULL,
+	"shipping_cents" bigint NOT NULL,
+	"address" text NOT NULL,
+	"status" text NOT NULL,
+	"cancel_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "store_photos" (
+	"product_id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	CONSTRAINT "store_photos_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "store_products" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "store_products_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"store_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"price_cents" bigint NOT NULL,
+	"stock" integer NOT NULL,
+	"is_listed" boolean NOT NULL,
+	"photo_id" uuid,
+	CONSTRAINT "store_products_seq_unique" UNIQUE("seq"),
+	CONSTRAINT "stock_not_negative" CHECK ("store_products"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "stores" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "stores_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"city" text NOT NULL,
+	"is_verified" boolean DEFAULT false NOT NULL,
+	"shipping_cents" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "stores_seq_unique" UNIQUE("seq"),
+	CONSTRAINT "stores_name_unique" UNIQUE("name")
 );
 --> statement-breakpoint
 CREATE TABLE "transactions" (
@@ -139,8 +310,12 @@ CREATE TABLE "wallets" (
 CREATE TABLE "device_keys" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"device_id" uuid NOT NULL,
 	"method" text NOT NULL,
 	"public_key" text NOT NULL,
+	"origin" text,
+	"passcode_hash" text,
+	"tries" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"revoked_at" timestamp (3) with time zone
 );
@@ -178,6 +353,14 @@ CREATE TABLE "throttles" (
 );
 --> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_ref_id_inbox_items_id_fk" FOREIGN KEY ("ref_id") REFERENCES "public"."inbox_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_changes" ADD CONSTRAINT "device_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identity_checks" ADD CONSTRAINT "identity_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identity_photos" ADD CONSTRAINT "identity_photos_check_id_identity_checks_id_fk" FOREIGN KEY ("check_id") REFERENCES "public"."identity_checks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operator_sessions" ADD CONSTRAINT "operator_sessions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_photos" ADD CONSTRAINT "store_photos_product_id_store_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."store_products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_products" ADD CONSTRAINT "store_products_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_keys" ADD CONSTRAINT "device_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_card_a_request" ON "cards" USING btree ("user_id","request_id");--> statement-breakpoint
@@ -191,11 +374,24 @@ CREATE UNIQUE INDEX "inbox_items_connection_id_ref_index" ON "inbox_items" USING
 CREATE INDEX "inbox_items_user_id_occurred_at_index" ON "inbox_items" USING btree ("user_id","occurred_at");--> statement-breakpoint
 CREATE INDEX "inbox_items_occurred_at_index" ON "inbox_items" USING btree ("occurred_at");--> statement-breakpoint
 CREATE INDEX "inbox_items_remind_at_index" ON "inbox_items" USING btree ("remind_at") WHERE "inbox_items"."remind_at" is not null;--> statement-breakpoint
+CREATE INDEX "challenges_expires_at_index" ON "challenges" USING btree ("expires_at") WHERE "challenges"."proof" is null;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "chat_rooms_inviter_index" ON "chat_rooms" USING btree ("inviter");--> statement-breakpoint
 CREATE INDEX "chat_rooms_due_at_index" ON "chat_rooms" USING btree ("due_at") WHERE "chat_rooms"."due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "connections_user_id_kind_index" ON "connections" USING btree ("user_id","kind");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_member_a_chat_account" ON "connections" USING btree ("account") WHERE "connections"."kind" = 'messaging';--> statement-breakpoint
 CREATE INDEX "connections_sync_due_at_index" ON "connections" USING btree ("sync_due_at") WHERE "connections"."sync_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "device_changes_user_id_status_index" ON "device_changes" USING btree ("user_id","status");--> statement-breakpoint
+CREATE INDEX "device_changes_session_id_seq_index" ON "device_changes" USING btree ("session_id","seq");--> statement-breakpoint
+CREATE INDEX "device_changes_effective_at_index" ON "device_changes" USING btree ("effective_at") WHERE "device_changes"."status" = 'waiting';--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "identity_checks_user_id_seq_index" ON "identity_checks" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "operator_sessions_operator_id_index" ON "operator_sessions" USING btree ("operator_id");--> statement-breakpoint
+CREATE INDEX "store_orders_store_id_status_seq_index" ON "store_orders" USING btree ("store_id","status","seq");--> statement-breakpoint
+CREATE INDEX "store_orders_user_id_seq_index" ON "store_orders" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "store_products_store_id_seq_index" ON "store_products" USING btree ("store_id","seq");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_seq_index" ON "transactions" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_created_at_index" ON "transactions" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_payee_key_created_at_index" ON "transactions" USING btree ("user_id","payee_key","created_at") WHERE "transactions"."payee_key" is not null;--> statement-breakpoint
