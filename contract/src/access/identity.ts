@@ -21,6 +21,8 @@ export const birthDateSchema = z.iso
 export const identityDetailsSchema = z.object({
   legalName: legalNameSchema,
   birthDate: birthDateSchema,
+  /** In sandbox mode, the status to answer with. Live mode ignores it. */
+  sandboxStatus: z.enum(KYC_STATUSES).optional(),
 });
 export type IdentityDetails = z.infer<typeof identityDetailsSchema>;
 

@@ -181,6 +181,12 @@ export const ACCESS_ERRORS = {
     es: 'Ese cambio ya no está pendiente.',
     pt: 'Essa alteração não está mais pendente.',
   },
+  cancelled_by_recovery: {
+    status: 409,
+    en: 'This was cancelled when your account was recovered. Nothing was charged.',
+    es: 'Esto se canceló al recuperar tu cuenta. No se cobró nada.',
+    pt: 'Isto foi cancelado na recuperação da sua conta. Nada foi cobrado.',
+  },
   wallet_not_empty: {
     status: 409,
     en: 'Empty your wallet before you delete your account.',

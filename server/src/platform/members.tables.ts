@@ -1,5 +1,5 @@
 import { COUNTRY_CODES, KEY_METHODS, KYC_STATUSES, LANGUAGES } from '@ama/contract';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 /** Inserting a user opens their wallet, by a trigger. */
@@ -18,6 +18,7 @@ export const users = pgTable('users', {
 });
 export type Member = typeof users.$inferSelect;
 
+/** A key gets its row when it starts to count, and keeps it so that old signatures can be checked. */
 export const deviceKeys = pgTable(
   'device_keys',
   {
@@ -25,8 +26,14 @@ export const deviceKeys = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
+    deviceId: uuid().notNull(),
     method: text({ enum: KEY_METHODS }).notNull(),
     publicKey: text().notNull(),
+    /** The only page whose assertions count, for a `webauthn` key. */
+    origin: text(),
+    passcodeHash: text(),
+    /** Passcode tries since the last right one. */
+    tries: integer().notNull().default(0),
     createdAt: instant().notNull(),
     revokedAt: instant(),
   },

@@ -1,10 +1,19 @@
+import { HOUR_MS } from '@ama/contract';
 import type { Feature } from '../../feature';
-import { authenticateSocket } from './sessions.service';
+import { authRoutes } from './auth.routes';
+import { tokenOf } from './credentials';
+import { forgetExpiredAccess } from './expiry.service';
+import { authenticateSocket, resumeSession } from './sessions.service';
 
 export const authFeature: Feature = {
+  routes: authRoutes,
   guards: {
     async member(deps, request) {
       request.session = await authenticateSocket(deps, request);
     },
+    async session(deps, request) {
+      request.session = await resumeSession(deps, tokenOf(deps, request));
+    },
   },
+  sweeps: [{ name: 'expired-access', everyMs: HOUR_MS, run: forgetExpiredAccess }],
 };

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { identityRoutes } from './identity.routes';
 
-export const identityFeature: Feature = {};
+export const identityFeature: Feature = { routes: identityRoutes };
