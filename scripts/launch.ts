@@ -34,6 +34,7 @@ async function launchWithSandbox(env: Env, sandboxHostname: string): Promise<Lau
   const defaults = { PUBLIC_URL: appUrl, LOG_LEVEL: 'warn', MODEL_URL: LOCAL_MODEL_URL };
   const config = readConfig({ ...defaults, ...sandbox.serverEnv, ...env, PORT: `${port}` });
   server = await startServer(config, { clock: sandbox.clock });
+  sandbox.keepTicking();
 
   return {
     addresses: { App: appUrl, Console: `${appUrl}/console`, Sandbox: sandbox.url },
@@ -44,7 +45,7 @@ async function launchWithSandbox(env: Env, sandboxHostname: string): Promise<Lau
   };
 }
 
-function fail(error: unknown): never {
+export function fail(error: unknown): never {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);
 }

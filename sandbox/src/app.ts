@@ -12,6 +12,7 @@ import { clockPart } from './clock.part';
 import { inboxesPart } from './inboxes/inboxes.part';
 import { payoutsPart } from './payouts/payouts.part';
 import { ratesPart } from './rates.part';
+import { reservesPart } from './reserves.part';
 import { html } from './shell/html';
 import { page } from './shell/page';
 import { secretOf, type App, type Part, type Sandbox } from './shell/part';
@@ -30,6 +31,7 @@ const PARTS: Part[] = [
   inboxesPart,
   smsPart,
   ratesPart,
+  reservesPart,
   clockPart,
 ];
 
@@ -42,7 +44,7 @@ export interface SandboxOptions {
   hostname?: string;
   port?: number;
   dataDir?: string;
-  /** Stops the clock at this time. Then nothing happens until it is moved or `tick` is called. */
+  /** Stops the clock at this time, so that it moves only when told to. */
   stoppedAt?: Date;
   fetch?: typeof fetch;
   onClockMoved?(): Promise<void>;
@@ -52,6 +54,8 @@ export interface RunningSandbox extends Sandbox {
   /** Everything that the wallet's server needs to run against this sandbox. */
   serverEnv: Record<string, string>;
   tick(): Promise<void>;
+  /** Until this is called, nothing happens by itself. */
+  keepTicking(): void;
   stop(): Promise<void>;
 }
 
@@ -129,11 +133,14 @@ export async function startSandbox(options: SandboxOptions): Promise<RunningSand
     ...PARTS.map((part) => part.serverEnv?.(sandbox)),
   ) as Record<string, string>;
   state.save();
-  const timer = stoppedAt ? undefined : setInterval(() => tick().catch(console.error), TICK_MS);
+  let timer: NodeJS.Timeout | undefined;
 
   return Object.assign(sandbox, {
     serverEnv,
     tick,
+    keepTicking() {
+      timer = setInterval(() => tick().catch(console.error), TICK_MS);
+    },
     async stop() {
       clearInterval(timer);
       await app.close();
