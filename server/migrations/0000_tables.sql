@@ -222,6 +222,34 @@ CREATE TABLE "outbound_sends" (
 	"is_sent" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "recipients" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"name" text NOT NULL,
+	"is_saved" boolean NOT NULL,
+	"member_id" uuid,
+	"rail" text,
+	"account" text,
+	"holder_name" text,
+	"institution" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "one_row_a_payee" UNIQUE NULLS NOT DISTINCT("user_id","member_id","rail","account"),
+	CONSTRAINT "member_or_account" CHECK (("recipients"."member_id" is null) <> ("recipients"."account" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "payout_returns" (
+	"seq" bigint PRIMARY KEY NOT NULL,
+	"rail_ref" text NOT NULL,
+	"card_id" uuid,
+	"amount_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"fx_rate" text,
+	"credited_micros" bigint,
+	CONSTRAINT "payout_returns_railRef_unique" UNIQUE("rail_ref")
+);
+--> statement-breakpoint
 CREATE TABLE "store_orders" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "store_orders_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -359,6 +387,8 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "identity_checks" ADD CONSTRAINT "identity_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identity_photos" ADD CONSTRAINT "identity_photos_check_id_identity_checks_id_fk" FOREIGN KEY ("check_id") REFERENCES "public"."identity_checks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operator_sessions" ADD CONSTRAINT "operator_sessions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipients" ADD CONSTRAINT "recipients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipients" ADD CONSTRAINT "recipients_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_photos" ADD CONSTRAINT "store_photos_product_id_store_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."store_products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_products" ADD CONSTRAINT "store_products_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -389,6 +419,10 @@ CREATE INDEX "device_changes_effective_at_index" ON "device_changes" USING btree
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "identity_checks_user_id_seq_index" ON "identity_checks" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "operator_sessions_operator_id_index" ON "operator_sessions" USING btree ("operator_id");--> statement-breakpoint
+CREATE INDEX "recipients_user_id_index" ON "recipients" USING btree ("user_id") WHERE "recipients"."is_saved";--> statement-breakpoint
+CREATE INDEX "recipients_member_id_index" ON "recipients" USING btree ("member_id") WHERE "recipients"."member_id" is not null;--> statement-breakpoint
+CREATE INDEX "payout_returns_card_id_index" ON "payout_returns" USING btree ("card_id");--> statement-breakpoint
+CREATE INDEX "payout_returns_seq_index" ON "payout_returns" USING btree ("seq") WHERE "payout_returns"."credited_micros" is null;--> statement-breakpoint
 CREATE INDEX "store_orders_store_id_status_seq_index" ON "store_orders" USING btree ("store_id","status","seq");--> statement-breakpoint
 CREATE INDEX "store_orders_user_id_seq_index" ON "store_orders" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "store_products_store_id_seq_index" ON "store_products" USING btree ("store_id","seq");--> statement-breakpoint
