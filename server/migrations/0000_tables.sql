@@ -107,6 +107,29 @@ CREATE TABLE "community_posts" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "cases" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "cases_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"ref_id" text NOT NULL,
+	"user_id" uuid,
+	"cause" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"outcome" text,
+	"reason" text,
+	"operator" text,
+	"decided_at" timestamp (3) with time zone,
+	CONSTRAINT "cases_kind_refId_unique" UNIQUE("kind","ref_id")
+);
+--> statement-breakpoint
+CREATE TABLE "listed_names" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "listed_names_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	CONSTRAINT "listed_names_seq_unique" UNIQUE("seq"),
+	CONSTRAINT "listed_names_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
 CREATE TABLE "chat_cursors" (
 	"account" text PRIMARY KEY NOT NULL,
 	"cursor" text,
@@ -408,6 +431,8 @@ CREATE INDEX "challenges_expires_at_index" ON "challenges" USING btree ("expires
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "cases_kind_seq_index" ON "cases" USING btree ("kind","seq");--> statement-breakpoint
+CREATE INDEX "open_cases" ON "cases" USING btree ("kind","seq") WHERE "cases"."decided_at" is null;--> statement-breakpoint
 CREATE INDEX "chat_rooms_inviter_index" ON "chat_rooms" USING btree ("inviter");--> statement-breakpoint
 CREATE INDEX "chat_rooms_due_at_index" ON "chat_rooms" USING btree ("due_at") WHERE "chat_rooms"."due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "connections_user_id_kind_index" ON "connections" USING btree ("user_id","kind");--> statement-breakpoint
