@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, pageQuerySchema } from '../common';
 import { userSchema } from '../member';
+import { FLAG_RULE_NAMES } from './controls';
 import { reasonSchema } from './operator';
 
 /** Each queue, with the ways in which one of its cases can be decided. */
@@ -8,12 +9,14 @@ export const CASE_OUTCOMES = {
   identity: ['verify', 'reject'],
   transfer: ['release', 'refuse'],
   recovery: ['match', 'reject'],
-  stuckPayment: ['retry'],
-  stuckOrder: ['retry'],
-  unmatchedTopup: ['credit', 'return'],
+  payment: ['retry'],
+  order: ['retry'],
+  topup: ['credit', 'return'],
 } as const;
 export type CaseKind = keyof typeof CASE_OUTCOMES;
 export type CaseOutcome<Kind extends CaseKind = CaseKind> = (typeof CASE_OUTCOMES)[Kind][number];
+
+const OUTCOMES = Object.values(CASE_OUTCOMES).flat();
 
 export const CASE_KINDS = Object.keys(CASE_OUTCOMES) as CaseKind[];
 export const caseKindSchema = z.enum(CASE_KINDS);
@@ -30,7 +33,6 @@ export const CASE_FACTS = [
   'received',
   'rail',
   'reference',
-  'flag',
 ] as const;
 export const CASE_PHOTOS = ['idPhoto', 'selfie', 'firstIdPhoto', 'firstSelfie'] as const;
 export type CasePhoto = (typeof CASE_PHOTOS)[number];
@@ -46,11 +48,12 @@ export const caseSchema = evidenceSchema.extend({
   id: idSchema,
   kind: caseKindSchema,
   member: userSchema.nullable(),
+  flags: z.array(z.enum(FLAG_RULE_NAMES)),
   createdAt: instantSchema,
   /** The outcome `lapsed` has no operator: the matter ended by itself. */
   decision: z
     .object({
-      outcome: z.string(),
+      outcome: z.enum([...OUTCOMES, 'lapsed']),
       reason: z.string().nullable(),
       operator: z.string().nullable(),
       decidedAt: instantSchema,
@@ -68,8 +71,10 @@ export type CaseQuery = z.infer<typeof caseQuerySchema>;
 export const openCountsSchema = z.partialRecord(caseKindSchema, z.number().int());
 export type OpenCounts = z.infer<typeof openCountsSchema>;
 
+export const casePhotoParamsSchema = z.object({ id: idSchema, photo: z.enum(CASE_PHOTOS) });
+
 export const caseDecisionSchema = z.object({
-  outcome: z.enum(Object.values(CASE_OUTCOMES).flat()),
+  outcome: z.enum(OUTCOMES),
   reason: reasonSchema,
   /** Whom to credit with unmatched money: a phone number or a handle. */
   member: z.string().max(40).optional(),

@@ -1,24 +1,32 @@
 import { z } from 'zod';
-import { idSchema, lineSchema } from '../common';
+import { idSchema, instantSchema, lineSchema } from '../common';
 import { countrySchema } from '../countries';
 import { reasonSchema } from './operator';
 
 /** A payment that meets any row is held for review. */
 export const FLAG_RULES = {
   largeFirstPayment: { fromUsd: '1500.00' },
-  manyPayments: { count: 30, minutes: 10 },
+  manyPayments: { perHour: 60 },
   listedName: {},
 } as const;
 export type FlagRule = keyof typeof FLAG_RULES;
+export const FLAG_RULE_NAMES = Object.keys(FLAG_RULES) as FlagRule[];
 
 export const listedNameSchema = z.object({ id: idSchema, name: z.string() });
 export type ListedName = z.infer<typeof listedNameSchema>;
 
 export const reasonedSchema = z.object({ reason: reasonSchema });
-export const newListedNameSchema = reasonedSchema.extend({ name: lineSchema(120) });
+export const newListedNameSchema = reasonedSchema.extend({ name: lineSchema(120).regex(/\p{L}/u) });
+export const memberSearchSchema = z.object({ member: lineSchema(40) });
 export const countryChangeSchema = reasonedSchema.extend({ country: countrySchema });
 export const storeVerdictSchema = reasonedSchema.extend({ isVerified: z.boolean() });
 
 export const MAX_APY_BPS = 2000;
 export const operatorRateSchema = z.object({ apyBps: z.number().int().min(0).max(MAX_APY_BPS) });
 export const operatorRateChangeSchema = operatorRateSchema.extend(reasonedSchema.shape);
+
+export const auditReportSchema = z.object({
+  ranAt: instantSchema,
+  checks: z.array(z.object({ name: z.string(), faults: z.array(z.string()) })),
+});
+export type AuditReport = z.infer<typeof auditReportSchema>;

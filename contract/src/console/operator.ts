@@ -27,7 +27,7 @@ export const operatorSignInSchema = z.object({
 });
 export type OperatorSignIn = z.infer<typeof operatorSignInSchema>;
 
-/** What the sign-in page offers: demo operators with their current code, in sandbox mode only. */
+/** What the sign-in page offers: demo operators, in sandbox mode and on this machine only. */
 export const consoleModeSchema = z.object({
   isSandbox: z.boolean(),
   demoSignIns: z.array(operatorSignInSchema.extend({ role: z.enum(OPERATOR_ROLES) })),

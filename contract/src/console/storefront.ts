@@ -1,7 +1,11 @@
 import { z } from 'zod';
-import { idSchema, lineSchema } from '../common';
+import { idSchema, lineSchema, pageQuerySchema } from '../common';
 import { amountSchema, decimalSchema } from '../money';
-import { storeOrderSchema, type StoreOrderStatus } from '../store/store-order';
+import {
+  STORE_ORDER_STATUSES,
+  storeOrderSchema,
+  type StoreOrderStatus,
+} from '../store/store-order';
 import { reasonSchema } from './operator';
 
 export const storeSchema = z.object({
@@ -40,18 +44,23 @@ export type ProductDraft = z.infer<typeof productDraftSchema>;
 export const productEditSchema = productDraftSchema.extend({ stockSeen: stockSchema });
 export type ProductEdit = z.infer<typeof productEditSchema>;
 
-export const ORDER_STEPS = {
-  ship: { from: ['paid'], to: 'shipped' },
-  deliver: { from: ['paid', 'shipped'], to: 'delivered' },
-  cancel: { from: ['paid', 'shipped'], to: 'refunded' },
-} satisfies Record<string, { from: StoreOrderStatus[]; to: StoreOrderStatus }>;
-
 export const orderStepSchema = z.discriminatedUnion('step', [
   z.object({ step: z.enum(['ship', 'deliver']) }),
   z.object({ step: z.literal('cancel'), reason: reasonSchema }),
 ]);
 export type OrderStep = z.infer<typeof orderStepSchema>;
 
+const STEP_STARTS: Record<OrderStep['step'], StoreOrderStatus[]> = {
+  ship: ['paid'],
+  deliver: ['paid', 'shipped'],
+  cancel: ['paid', 'shipped'],
+};
+
+export const canStepOrder = (status: StoreOrderStatus, step: OrderStep['step']): boolean =>
+  STEP_STARTS[step].includes(status);
+
 /** An order as its store sees it, with whom to hand it to. */
 export const storeSaleSchema = storeOrderSchema.extend({ buyer: z.string() });
 export type StoreSale = z.infer<typeof storeSaleSchema>;
+
+export const salesQuerySchema = pageQuerySchema.extend({ status: z.enum(STORE_ORDER_STATUSES) });

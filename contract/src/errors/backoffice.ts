@@ -31,11 +31,17 @@ export const BACKOFFICE_ERRORS = {
     es: 'Ese pedido ya cambió de estado.',
     pt: 'Esse pedido já mudou de situação.',
   },
-  dates_reversed: {
-    status: 400,
-    en: 'The first day comes after the last.',
-    es: 'El primer día es posterior al último.',
-    pt: 'O primeiro dia vem depois do último.',
+  store_order_open: {
+    status: 409,
+    en: 'An order of yours in Buy has not been delivered yet. Wait for it, then try again.',
+    es: 'Tienes un pedido en Comprar que aún no se entrega. Espera a recibirlo e inténtalo de nuevo.',
+    pt: 'Você tem um pedido em Comprar que ainda não foi entregue. Aguarde a entrega e tente de novo.',
+  },
+  store_stock_moved: {
+    status: 409,
+    en: 'The stock changed to {stock} while you were editing. Check your count and save again.',
+    es: 'Las existencias cambiaron a {stock} mientras editabas. Revisa la cantidad y guarda de nuevo.',
+    pt: 'O estoque mudou para {stock} enquanto você editava. Confira a quantidade e salve de novo.',
   },
   operator_sign_in_failed: {
     status: 401,

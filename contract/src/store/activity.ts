@@ -1,11 +1,17 @@
 import { z } from 'zod';
-import { TRANSACTION_KINDS, TRANSACTION_STATUSES } from '../transactions';
+import { instantSchema } from '../common';
+import { fromMicros, toMicros } from '../money';
+import { TRANSACTION_KINDS, TRANSACTION_STATUSES, type Transaction } from '../transactions';
 
-/** `from` and `to` are whole days, both included, in the time zone of the member's country. */
+/** From `from`, up to but not including `to`. Instants, because the app knows where a day begins. */
 export const activityFilterSchema = z.object({
   kind: z.enum(TRANSACTION_KINDS).optional(),
   status: z.enum(TRANSACTION_STATUSES).optional(),
-  from: z.iso.date().optional(),
-  to: z.iso.date().optional(),
+  from: instantSchema.optional(),
+  to: instantSchema.optional(),
 });
 export type ActivityFilter = z.infer<typeof activityFilterSchema>;
+
+/** What a movement does to the balance: a payment's total, negative, or what was credited. */
+export const movedUsd = ({ direction, amountUsd, feeUsd }: Transaction): string =>
+  direction === 'in' ? amountUsd : fromMicros(-toMicros(amountUsd) - toMicros(feeUsd));

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { activityRoutes } from './activity.routes';
 
-export const activityFeature: Feature = {};
+export const activityFeature: Feature = { routes: activityRoutes };

@@ -1,0 +1,38 @@
+import type { CaseKind, CaseOutcome } from '@ama/contract';
+import { sql } from 'drizzle-orm';
+import { bigint, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../platform/columns';
+
+export const cases = pgTable(
+  'cases',
+  {
+    id: uuid().primaryKey(),
+    seq: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    kind: text().$type<CaseKind>().notNull(),
+    /** The check, card or deposit in question. */
+    refId: text().notNull(),
+    userId: uuid(),
+    /** Why it was opened. For a transfer, the rules that it met, with commas between. */
+    cause: text().notNull(),
+    createdAt: instant().notNull(),
+    outcome: text().$type<CaseOutcome | 'lapsed'>(),
+    reason: text(),
+    operator: text(),
+    decidedAt: instant(),
+  },
+  (row) => [
+    unique().on(row.kind, row.refId),
+    index().on(row.kind, row.seq),
+    index('open_cases')
+      .on(row.kind, row.seq)
+      .where(sql`${row.decidedAt} is null`),
+  ],
+);
+export type CaseRow = typeof cases.$inferSelect;
+
+export const listedNames = pgTable('listed_names', {
+  id: uuid().primaryKey(),
+  seq: bigint({ mode: 'number' }).generatedAlwaysAsIdentity().unique(),
+  name: text().notNull().unique(),
+});
+export type ListedNameRow = typeof listedNames.$inferSelect;
