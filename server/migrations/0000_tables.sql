@@ -30,6 +30,13 @@ CREATE TABLE "cards" (
 	"ended_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "addresses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"rank" bigserial NOT NULL,
+	"parts" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "alerts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"seq" bigserial NOT NULL,
@@ -273,6 +280,24 @@ CREATE TABLE "payout_returns" (
 	CONSTRAINT "payout_returns_railRef_unique" UNIQUE("rail_ref")
 );
 --> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigserial NOT NULL,
+	"user_id" uuid NOT NULL,
+	"shop_id" text NOT NULL,
+	"checkout_id" text NOT NULL,
+	"terms" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"timeline" jsonb NOT NULL,
+	"decision" text,
+	"rail_ref" text,
+	"shop_order_id" text,
+	"label" text,
+	"tracking" jsonb,
+	"due_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "store_orders" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "store_orders_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -421,6 +446,7 @@ CREATE UNIQUE INDEX "one_card_a_decision" ON "cards" USING btree ("user_id","dec
 CREATE INDEX "cards_user_id_changed_at_index" ON "cards" USING btree ("user_id","changed_at");--> statement-breakpoint
 CREATE INDEX "cards_due_at_index" ON "cards" USING btree ("due_at") WHERE "cards"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "cards_approved_at_index" ON "cards" USING btree ("approved_at") WHERE "cards"."status" = 'executing';--> statement-breakpoint
+CREATE INDEX "addresses_user_id_rank_index" ON "addresses" USING btree ("user_id","rank");--> statement-breakpoint
 CREATE INDEX "alerts_user_id_seq_index" ON "alerts" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "unread_alerts" ON "alerts" USING btree ("user_id","seq") WHERE not "alerts"."is_read";--> statement-breakpoint
 CREATE UNIQUE INDEX "inbox_items_connection_id_ref_index" ON "inbox_items" USING btree ("connection_id","ref");--> statement-breakpoint
@@ -448,6 +474,9 @@ CREATE INDEX "recipients_user_id_index" ON "recipients" USING btree ("user_id") 
 CREATE INDEX "recipients_member_id_index" ON "recipients" USING btree ("member_id") WHERE "recipients"."member_id" is not null;--> statement-breakpoint
 CREATE INDEX "payout_returns_card_id_index" ON "payout_returns" USING btree ("card_id");--> statement-breakpoint
 CREATE INDEX "payout_returns_seq_index" ON "payout_returns" USING btree ("seq") WHERE "payout_returns"."credited_micros" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_order_a_checkout" ON "orders" USING btree ("shop_id","checkout_id");--> statement-breakpoint
+CREATE INDEX "orders_user_id_seq_index" ON "orders" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "orders_due_at_index" ON "orders" USING btree ("due_at") WHERE "orders"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "store_orders_store_id_status_seq_index" ON "store_orders" USING btree ("store_id","status","seq");--> statement-breakpoint
 CREATE INDEX "store_orders_user_id_seq_index" ON "store_orders" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "store_products_store_id_seq_index" ON "store_products" USING btree ("store_id","seq");--> statement-breakpoint
