@@ -3,12 +3,6 @@ import { PAYEE_ERRORS } from './payees';
 
 export const PAYMENT_ERRORS = {
   ...PAYEE_ERRORS,
-  currency_not_payable: {
-    status: 422,
-    en: 'This recipient is paid in {currency}. Give the amount in that currency or in dollars.',
-    es: 'Este destinatario recibe {currency}. Indica el monto en esa moneda o en dólares.',
-    pt: 'Este destinatário recebe em {currency}. Informe o valor nessa moeda ou em dólares.',
-  },
   below_rail_minimum: {
     status: 422,
     en: 'The least that {rail} carries is {limit}.',
@@ -38,6 +32,12 @@ export const PAYMENT_ERRORS = {
     en: 'That account is blocked and cannot receive money. Your money is back in your balance.',
     es: 'Esa cuenta está bloqueada y no puede recibir dinero. Tu dinero volvió a tu saldo.',
     pt: 'Essa conta está bloqueada e não pode receber dinheiro. Seu dinheiro voltou ao saldo.',
+  },
+  payout_holder_changed: {
+    status: 422,
+    en: 'That account now belongs to someone else, so we did not pay it. Ask for their current details. Your money is back in your balance.',
+    es: 'Esa cuenta ahora es de otra persona, así que no la pagamos. Pide sus datos actuales. Tu dinero volvió a tu saldo.',
+    pt: 'Essa conta agora é de outra pessoa, então não pagamos. Peça os dados atuais. Seu dinheiro voltou ao saldo.',
   },
   payout_over_payee_limit: {
     status: 422,
@@ -104,6 +104,12 @@ export const PAYMENT_ERRORS = {
     en: 'We found no QR code in that picture. Try a sharper one with the whole code in view, or paste the code.',
     es: 'No encontramos un código QR en esa imagen. Prueba con una más nítida donde se vea completo, o pega el código.',
     pt: 'Não encontramos um QR code nessa imagem. Tente uma mais nítida, com o código inteiro, ou cole o código.',
+  },
+  too_many_pictures: {
+    status: 429,
+    en: 'That is more than 20 pictures in a minute. Wait a moment.',
+    es: 'Son más de 20 imágenes en un minuto. Espera un momento.',
+    pt: 'São mais de 20 imagens em um minuto. Aguarde um momento.',
   },
   qr_expired: {
     status: 422,

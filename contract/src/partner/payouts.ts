@@ -34,6 +34,7 @@ export const PAYOUT_REFUSALS = [
   'account_not_found',
   'account_closed',
   'account_blocked',
+  'holder_changed',
   'over_payee_limit',
   'over_rail_limit',
   'charge_paid',
@@ -46,6 +47,8 @@ export type PayoutRefusal = z.infer<typeof payoutRefusalSchema>;
 export const payoutOrderSchema = bankAccountSchema.extend({
   /** Ours. Ordering again under the same key pays nothing more and answers how it stands. */
   key: z.string().max(100),
+  /** The name that the payer saw. Keys and phones change hands, so any other holder is refused. */
+  holderName: z.string().nullable(),
   amount: decimalSchema,
   currency: currencySchema,
   /** Reaches the payee: a Pix txid, a SPEI concept. */

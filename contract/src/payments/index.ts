@@ -15,5 +15,7 @@ export { writePixCode } from './qr/pix';
 export * from './qr/read';
 export type { PayableCode, QrReading } from './qr/reading';
 export * from './rails';
+export * from './receipts';
 export * from './recipients';
+export * from './samples';
 export * from './send.card';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pricedTermsSchema } from '../cards/terms';
 import { idSchema } from '../common';
-import { amountSchema, currencySchema } from '../money';
+import { amountSchema, currencySchema, moneySchema } from '../money';
 import { arrivalSchema, payoutRailSchema } from './rails';
 
 export const sendRequestSchema = z.object({
@@ -9,6 +9,8 @@ export const sendRequestSchema = z.object({
   recipientId: idSchema,
   amount: amountSchema.optional(),
   currency: currencySchema.default('USD'),
+  /** The amount was written with a bare `$`, so the card offers to read it as pesos. */
+  mayBePesos: z.boolean().optional(),
 });
 export type SendRequest = z.infer<typeof sendRequestSchema>;
 
@@ -16,6 +18,8 @@ export type SendRequest = z.infer<typeof sendRequestSchema>;
 export const transferTermsSchema = pricedTermsSchema.extend({
   route: z.union([z.object({ memberId: idSchema }), z.object({ rail: payoutRailSchema })]),
   arrival: arrivalSchema,
+  /** The amount as asked for, when that was in neither dollars nor the payee's currency. */
+  askedAs: moneySchema.optional(),
 });
 export type TransferTerms = z.infer<typeof transferTermsSchema>;
 

@@ -1,3 +1,5 @@
 import type { Feature } from '../../feature';
+import { qrPayKind } from './qr-pay.kind';
+import { qrRoutes } from './qr.routes';
 
-export const qrFeature: Feature = {};
+export const qrFeature: Feature = { routes: qrRoutes, kinds: [qrPayKind] };

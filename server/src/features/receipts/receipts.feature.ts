@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { receiptRoutes } from './receipts.routes';
 
-export const receiptsFeature: Feature = {};
+export const receiptsFeature: Feature = { routes: receiptRoutes };

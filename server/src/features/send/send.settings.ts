@@ -1,1 +1,6 @@
-export const SEND_SETTINGS = {};
+import { amountSchema } from '@ama/contract';
+
+export const SEND_SETTINGS = {
+  /** Colombia indexes Bre-B's cap every year. */
+  BREB_MAX_COP: amountSchema.optional(),
+};

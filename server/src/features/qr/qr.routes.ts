@@ -1,0 +1,13 @@
+import { qrPictureSchema, Refusal } from '@ama/contract';
+import type { Deps } from '../../cards';
+import { MEMBER, type Api } from '../../platform/http';
+import { readPicture } from './pictures.service';
+
+export function qrRoutes(app: Api, deps: Deps): void {
+  const schema = { consumes: ['multipart/form-data'], response: { 200: qrPictureSchema } };
+  app.post('/qr/pictures', { config: MEMBER, schema }, async (request) => {
+    const file = request.isMultipart() && (await request.file());
+    if (!file) throw new Refusal('image_unreadable');
+    return readPicture(deps, request.session.userId, await file.toBuffer());
+  });
+}
