@@ -52,7 +52,12 @@ export const alertPageSchema = pageSchema(alertSchema).extend({
 });
 export type AlertPage = z.infer<typeof alertPageSchema>;
 
+export const INBOX_ACTIONS = ['payment', 'purchase'] as const;
+export type InboxAction = (typeof INBOX_ACTIONS)[number];
+
 export const inboxDetailSchema = inboxItemSchema.extend({
+  /** The cards that its words could fill in, if the member asks. */
+  actions: z.array(z.enum(INBOX_ACTIONS)),
   /** A draft that answers it and still waits for Send. */
   draftCardId: idSchema.nullable(),
 });

@@ -40,6 +40,8 @@ export type ConnectionList = z.infer<typeof connectionListSchema>;
 export const linkRequestSchema = z.object({
   /** The phone app's own address for the consent screen to come back to. A browser sends none. */
   returnTo: z.string().max(200).optional(),
+  /** The device's IANA zone, in which "tomorrow at three" is meant. */
+  timeZone: z.string().max(60).optional(),
 });
 
 export const linkStartedSchema = z.object({

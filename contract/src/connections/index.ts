@@ -3,3 +3,4 @@ export * from './connection';
 export * from './outbound.card';
 export * from './sandbox-calls';
 export * from './sources';
+export * from './text';

@@ -3,11 +3,9 @@ import { baseTermsSchema } from '../cards/terms';
 import { idSchema, instantSchema } from '../common';
 import { LIMITS } from '../limits';
 import { connectionKindSchema } from './connection';
+import { toOneLine, toPlainText } from './text';
 
 export const SUBJECT_CHARS = 200;
-
-/** Runs of spaces, line breaks and other control characters become one space. */
-export const toOneLine = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
 export const emailAddressSchema = z
   .string()
@@ -18,7 +16,7 @@ export const emailAddressSchema = z
 export const draftTextSchema = z
   .string()
   .max(LIMITS.messageChars, 'message_too_long')
-  .trim()
+  .overwrite(toPlainText)
   .min(1, 'draft_empty');
 
 export const outboundRequestSchema = z.object({
@@ -50,8 +48,8 @@ export const outboundTermsSchema = baseTermsSchema.extend({
   subject: z.string().nullable(),
   /** Exactly what is sent. */
   text: z.string(),
-  /** The Message-ID of the e-mail that this answers. */
-  inReplyTo: z.string().nullable(),
+  /** The chat that it goes to, or the Message-ID of the e-mail that it answers. */
+  thread: z.string().nullable(),
   event: z.object({ startsAt: instantSchema, endsAt: instantSchema }).nullable(),
 });
 export type OutboundTerms = z.infer<typeof outboundTermsSchema>;

@@ -91,3 +91,6 @@ export const CHAT_SEND_CALL = partnerCall({
   request: z.object({ roomId: z.string(), key: z.string(), text: z.string() }),
   response: outcomeSchema,
 });
+
+/** Tells the server that something was delivered, so that it need not wait for its next poll. */
+export const INBOX_NOTICE = { path: '/inboxes', body: z.object({}) };

@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature';
+import { outboundKind } from './outbound.kind';
 
-export const outboundFeature: Feature = {};
+export const outboundFeature: Feature = { kinds: [outboundKind] };

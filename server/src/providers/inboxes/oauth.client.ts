@@ -34,9 +34,13 @@ export interface OAuthClient {
 
 const DEFAULT_TTL_SECONDS = 3600;
 
-function discover({ issuer, clientId, clientSecret }: OAuthSettings): Promise<oidc.Configuration> {
+function discover(
+  { issuer, clientId, clientSecret }: OAuthSettings,
+  request: typeof fetch,
+): Promise<oidc.Configuration> {
   const url = new URL(issuer);
   return oidc.discovery(url, clientId, clientSecret, undefined, {
+    [oidc.customFetch]: (address, init) => request(address, init as RequestInit),
     timeout: INBOX_TIMEOUT_MS / 1000,
     execute: url.protocol === 'http:' ? [oidc.allowInsecureRequests] : [],
   });
@@ -55,12 +59,12 @@ function toFault(error: unknown): never {
 }
 
 /** The authorization code flow with PKCE, against any provider that publishes OpenID metadata. */
-export function createOAuthClient(settings: OAuthSettings): OAuthClient {
+export function createOAuthClient(settings: OAuthSettings, request: typeof fetch): OAuthClient {
   let known: oidc.Configuration | undefined;
   async function ask<Answer>(
     call: (config: oidc.Configuration) => Promise<Answer>,
   ): Promise<Answer> {
-    known ??= await discover(settings).catch(toFault);
+    known ??= await discover(settings, request).catch(toFault);
     return call(known).catch(toFault);
   }
 

@@ -12,6 +12,11 @@ import { readEvents, writeEvent } from './icalendar';
 
 const ALREADY_THERE = 412;
 
+export interface CalDavServer {
+  url: string;
+  request: typeof fetch;
+}
+
 interface Session {
   headers: Record<string, string>;
   fetch: typeof fetch;
@@ -19,7 +24,7 @@ interface Session {
 
 /** Runs `work` on the member's calendars. tsdav's errors lose the status, so it is noted here. */
 async function withCalendars<Result>(
-  serverUrl: string,
+  { url: serverUrl, request }: CalDavServer,
   access: Access,
   work: (calendars: DAVCalendar[], session: Session) => Promise<Result>,
 ): Promise<Result> {
@@ -27,7 +32,10 @@ async function withCalendars<Result>(
   const session: Session = {
     headers: { authorization: `Bearer ${access.accessToken}` },
     fetch: async (url, init) => {
-      const response = await fetch(url, { ...init, signal: AbortSignal.timeout(INBOX_TIMEOUT_MS) });
+      const response = await request(url, {
+        ...init,
+        signal: AbortSignal.timeout(INBOX_TIMEOUT_MS),
+      });
       lastStatus = response.status;
       return response;
     },
@@ -48,11 +56,11 @@ async function withCalendars<Result>(
 }
 
 export const listOverCalDav = (
-  url: string,
+  server: CalDavServer,
   access: Access,
   window: CalendarWindow,
 ): Promise<CalendarEvent[]> =>
-  withCalendars(url, access, async (calendars, session) => {
+  withCalendars(server, access, async (calendars, session) => {
     // A server places all-day events in its own zone, so ask for a day more on each side.
     const timeRange = {
       start: new Date(window.from.getTime() - DAY_MS).toISOString(),
@@ -74,8 +82,12 @@ export const listOverCalDav = (
     );
   });
 
-export const addOverCalDav = (url: string, access: Access, event: NewEvent): Promise<void> =>
-  withCalendars(url, access, async (calendars, session) => {
+export const addOverCalDav = (
+  server: CalDavServer,
+  access: Access,
+  event: NewEvent,
+): Promise<void> =>
+  withCalendars(server, access, async (calendars, session) => {
     const file = { filename: `${event.uid}.ics`, iCalString: writeEvent(event) };
     // Subscribed calendars, such as public holidays, refuse the write.
     for (const calendar of calendars) {

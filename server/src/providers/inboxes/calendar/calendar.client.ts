@@ -1,6 +1,6 @@
 import type { Calendar } from './calendar';
 
-export const createCalendar = (calDavUrl: string): Calendar => ({
-  list: async (...call) => (await import('./caldav')).listOverCalDav(calDavUrl, ...call),
-  add: async (...call) => (await import('./caldav')).addOverCalDav(calDavUrl, ...call),
+export const createCalendar = (url: string, request: typeof fetch): Calendar => ({
+  list: async (...call) => (await import('./caldav')).listOverCalDav({ url, request }, ...call),
+  add: async (...call) => (await import('./caldav')).addOverCalDav({ url, request }, ...call),
 });

@@ -36,7 +36,7 @@ function occurrencesOf(event: ICAL.Event, window: CalendarWindow): CalendarEvent
     if (item.component.getFirstPropertyValue('status') === 'CANCELLED') return [];
     const startsAt = toInstant(item, startDate, window.timeZone);
     return {
-      ref: `${event.uid}@${startsAt.toISOString()}`,
+      ref: `${startsAt.toISOString()}:${event.uid}`,
       title: item.summary ?? '',
       details: [item.location, item.description].filter(Boolean).join('\n'),
       startsAt,

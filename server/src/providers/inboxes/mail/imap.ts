@@ -33,10 +33,7 @@ async function readInbox(client: ImapFlow, cursor: string | null, since: Date): 
   const mails: Mail[] = [];
   for (const { uid, source, internalDate } of rows) {
     if (!source || !internalDate) continue;
-    // One mail that cannot be parsed must not hold up all that follow it.
-    const mail = await readMail(`${uidValidity}:${uid}`, source, new Date(internalDate)).catch(
-      () => null,
-    );
+    const mail = await readMail(`${uidValidity}:${uid}`, source, new Date(internalDate));
     if (mail) mails.push(mail);
   }
   const reachedUid = uids.at(-1) === found.at(-1) ? newestUid : uids.at(-1);

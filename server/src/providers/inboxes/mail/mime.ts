@@ -4,6 +4,7 @@ import { simpleParser } from 'mailparser';
 import MailComposer from 'nodemailer/lib/mail-composer/index.js';
 import type { Mail, OutgoingMail } from './mailbox';
 
+const ONE_LINE = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
 const HEADINGS = ['h1', 'h2', 'h3', 'h4', 'h5', 'h6'];
 
 // mailparser's own conversion skips HTML that sits beside an attachment, and keeps image addresses.
@@ -14,12 +15,12 @@ const htmlToText = (html: string): string =>
     selectors: [
       { selector: 'img', format: 'skip' },
       { selector: 'a', options: { ignoreHref: true } },
-      ...['tr', 'td', 'th'].map((selector) => ({ selector, format: 'block' })),
+      ...['tr', 'td', 'th'].map((selector) => ({ selector, format: 'block', options: ONE_LINE })),
       ...HEADINGS.map((selector) => ({ selector, options: { uppercase: false } })),
     ],
   });
 
-export async function readMail(ref: string, source: Buffer, receivedAt: Date): Promise<Mail> {
+async function parseMail(ref: string, source: Buffer, receivedAt: Date): Promise<Mail> {
   const mail = await simpleParser(source, {
     skipHtmlToText: true,
     skipTextToHtml: true,
@@ -41,6 +42,10 @@ export async function readMail(ref: string, source: Buffer, receivedAt: Date): P
     receivedAt,
   };
 }
+
+/** Null for a mail that cannot be parsed, which must not hold up all that follow it. */
+export const readMail = (ref: string, source: Buffer, receivedAt: Date): Promise<Mail | null> =>
+  parseMail(ref, source, receivedAt).catch(() => null);
 
 export const writeMail = (from: string, mail: OutgoingMail): Promise<Buffer> =>
   new MailComposer({

@@ -20,7 +20,10 @@ const LOGGER: NonNullable<Matrix.ICreateClientOpts['logger']> = {
  * The SDK's own sync loop keeps its place in memory. Ours is a cursor in the database, so that any
  * server can take the next poll.
  */
-export function createMessenger({ url, account, accessToken }: MatrixSettings): Messenger {
+export function createMessenger(
+  { url, account, accessToken }: MatrixSettings,
+  fetchFn: typeof fetch,
+): Messenger {
   async function ask<Answer>(
     call: (client: Matrix.MatrixClient, sdk: typeof Matrix) => Promise<Answer>,
   ): Promise<Answer> {
@@ -29,6 +32,7 @@ export function createMessenger({ url, account, accessToken }: MatrixSettings): 
       baseUrl: url,
       userId: account,
       accessToken,
+      fetchFn,
       logger: LOGGER,
       localTimeoutMs: INBOX_TIMEOUT_MS,
     });
