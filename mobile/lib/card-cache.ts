@@ -1,4 +1,5 @@
 import type { Card } from '@ama/contract';
+import { fetchCard } from '@/services/cards.service';
 import { queryClient } from './query-client';
 
 export const cardKey = (cardId: string): string[] => ['cards', cardId];
@@ -9,4 +10,10 @@ export const newerCard = (known: Card | undefined, arrived: Card): Card =>
 
 export function rememberCard(card: Card): void {
   queryClient.setQueryData<Card>(cardKey(card.id), (known) => newerCard(known, card));
+}
+
+export async function reloadCard(cardId: string): Promise<Card> {
+  const card = await fetchCard(cardId);
+  rememberCard(card);
+  return card;
 }

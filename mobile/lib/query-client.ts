@@ -1,27 +1,15 @@
-import { Refusal } from '@ama/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { isRefusal } from './refusals';
+import { isStored, serializeCache } from './stored-cache';
 
 /** Raise it when a cached answer changes shape: a cache of another version is dropped. */
 const CACHE_VERSION = '1';
 
-/** What stays readable offline, by the first segment of its key. Inbox content is never stored. */
-const STORED_KEYS: unknown[] = [
-  'health',
-  'me',
-  'wallet',
-  'thread',
-  'cards',
-  'activity',
-  'recipients',
-  'orders',
-  'holdings',
-];
-
 const isWorthRetrying = (failures: number, error: Error): boolean =>
-  failures < 2 && error instanceof Refusal && error.code === 'network_error';
+  failures < 2 && isRefusal(error, 'network_error');
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -31,15 +19,19 @@ export const queryClient = new QueryClient({
   },
 });
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'cache' });
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'cache',
+  throttleTime: 250,
+  serialize: serializeCache,
+});
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister,
   buster: CACHE_VERSION,
   maxAge: Infinity,
   dehydrateOptions: {
-    shouldDehydrateQuery: ({ queryKey, state }) =>
-      state.data !== undefined && STORED_KEYS.includes(queryKey[0]),
+    shouldDehydrateQuery: ({ queryKey, state }) => isStored(queryKey, state.data),
   },
 };
 

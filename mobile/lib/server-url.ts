@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 
-const DEFAULT_PORT = 3000;
+const DEFAULT_PORT = 4100;
 
 /** `extra.serverUrl` when the build names a server, and otherwise the computer that Metro runs on. */
 export function serverUrl(): string {

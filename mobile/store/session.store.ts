@@ -1,6 +1,9 @@
 import { create } from 'zustand';
 import { isMembers, queryClient, wipeCache } from '@/lib/query-client';
 import { forgetSession, loadSession, saveSession, type Session } from '@/lib/saved-session';
+import { useApprovalStore } from './approval.store';
+import { closeCard } from './sheet.store';
+import { useTurnsStore } from './turns.store';
 
 interface SessionState {
   isRestored: boolean;
@@ -24,5 +27,8 @@ export async function signIn(token: string): Promise<void> {
 /** Forgets the session and everything cached for it on this device. Approval keys stay. */
 export async function signOut(): Promise<void> {
   useSessionStore.setState({ session: null });
+  useTurnsStore.setState({ turns: [] });
+  useApprovalStore.setState({}, true);
+  closeCard();
   await Promise.all([forgetSession(), wipeCache()]);
 }

@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type TextInput, type TextInputProps } from 'react-native';
 import MaskInput, { type Mask } from 'react-native-mask-input';
 import { TYPE_SCALE } from '@/constants/theme';
@@ -16,9 +16,6 @@ export interface InputProps extends Omit<TextInputProps, 'style' | 'className'> 
   ref?: Ref<TextInput>;
 }
 
-/** Lets a container, such as the card's sheet, make room while one of its inputs has the focus. */
-export const InputFocusContext = createContext<((isFocused: boolean) => void) | null>(null);
-
 /** A labelled input with its error below. Forms use it through `Field`. */
 export function Input({
   label,
@@ -33,11 +30,6 @@ export function Input({
 }: InputProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const tellContainer = use(InputFocusContext);
-  const setFocus = (hasFocus: boolean): void => {
-    setIsFocused(hasFocus);
-    tellContainer?.(hasFocus);
-  };
   const restingBorder = isFocused ? 'border-accent' : 'border-line';
   return (
     <View className="gap-1.5">
@@ -56,11 +48,11 @@ export function Input({
           placeholder=""
           placeholderTextColor={colors.muted}
           onFocus={(event) => {
-            setFocus(true);
+            setIsFocused(true);
             onFocus?.(event);
           }}
           onBlur={(event) => {
-            setFocus(false);
+            setIsFocused(false);
             onBlur?.(event);
           }}
           style={{

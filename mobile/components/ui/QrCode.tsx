@@ -1,18 +1,21 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import type Svg from 'react-native-svg';
 
 interface QrCodeProps {
   value: string;
   label: string;
   size?: number;
+  /** The drawing, margin included, to save as a picture. */
+  ref?: Ref<Svg>;
 }
 
 /** Black on white in both themes, since many scanners cannot read an inverted code. */
-export function QrCode({ value, label, size = 200 }: QrCodeProps): ReactElement {
+export function QrCode({ value, label, size = 232, ref }: QrCodeProps): ReactElement {
   return (
-    <View role="img" aria-label={label} className="self-center rounded-xl bg-white p-4">
-      <QRCode value={value} size={size} />
+    <View role="img" aria-label={label} className="self-center overflow-hidden rounded-xl">
+      <QRCode value={value} size={size} quietZone={24} getRef={ref as (drawing: Svg) => void} />
     </View>
   );
 }

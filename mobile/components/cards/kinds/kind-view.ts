@@ -9,7 +9,15 @@ export interface KindProps<KindTerms extends Terms = Terms> {
 
 /** Translation keys that a kind may replace. The defaults are under `card.labels`. */
 export type CardLabel =
-  'counterparty' | 'receives' | 'amount' | 'total' | 'approve' | 'decline' | 'completed';
+  | 'counterparty'
+  | 'receives'
+  | 'amount'
+  | 'rate'
+  | 'fee'
+  | 'total'
+  | 'approve'
+  | 'decline'
+  | 'completed';
 
 /** How one kind of card differs from the common one. Every figure must come from `terms`. */
 export interface KindView<KindTerms extends Terms = Terms> {

@@ -1,0 +1,21 @@
+import { usePathname } from 'expo-router';
+import { lazy, Suspense, useEffect, type ReactElement } from 'react';
+import { useConnection } from '@/hooks/useConnection';
+import { closeCard, useSheetStore } from '@/store/sheet.store';
+
+// The sheet's animation and gesture libraries are a fifth of the web app, so they load apart.
+const loadSheet = (): Promise<typeof import('@/components/cards/CardSheet')> =>
+  import('@/components/cards/CardSheet');
+const CardSheet = lazy(loadSheet);
+
+/** What runs beside every screen once a member is in: the socket, and the card's sheet. */
+export function MemberLayer(): ReactElement {
+  const cardId = useSheetStore((state) => state.cardId);
+  const pathname = usePathname();
+  useConnection();
+  useEffect(closeCard, [pathname]);
+  // Fetched ahead, so that a card still opens when the network goes.
+  useEffect(() => void loadSheet().catch(() => undefined), []);
+
+  return <Suspense>{cardId !== null && <CardSheet key={cardId} cardId={cardId} />}</Suspense>;
+}
