@@ -346,6 +346,50 @@ CREATE TABLE "stores" (
 	CONSTRAINT "stores_name_unique" UNIQUE("name")
 );
 --> statement-breakpoint
+CREATE TABLE "deposits" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"rail" text NOT NULL,
+	"rail_ref" text NOT NULL,
+	"local_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"match_key" text,
+	"payer" text,
+	"paid_at" timestamp (3) with time zone NOT NULL,
+	"status" text NOT NULL,
+	"user_id" uuid,
+	"topup_id" uuid,
+	"fit" text,
+	"current_rate" text,
+	"credited_micros" bigint,
+	"failed_returns" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "statement_marks" (
+	"name" text PRIMARY KEY NOT NULL,
+	"read_to" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "topups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"rail" text NOT NULL,
+	"currency" text NOT NULL,
+	"local_minor" bigint NOT NULL,
+	"amount_micros" bigint NOT NULL,
+	"total_micros" bigint NOT NULL,
+	"fx_rate" text NOT NULL,
+	"covered_minor" bigint NOT NULL,
+	"credited_micros" bigint NOT NULL,
+	"match_key" text,
+	"instructions" jsonb,
+	"status" text NOT NULL,
+	"return_card_id" uuid,
+	"revision" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "quote_not_overused" CHECK ("topups"."covered_minor" <= "topups"."local_minor")
+);
+--> statement-breakpoint
 CREATE TABLE "transactions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "transactions_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -480,6 +524,13 @@ CREATE INDEX "orders_due_at_index" ON "orders" USING btree ("due_at") WHERE "ord
 CREATE INDEX "store_orders_store_id_status_seq_index" ON "store_orders" USING btree ("store_id","status","seq");--> statement-breakpoint
 CREATE INDEX "store_orders_user_id_seq_index" ON "store_orders" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "store_products_store_id_seq_index" ON "store_products" USING btree ("store_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_deposit_a_payment" ON "deposits" USING btree ("rail","rail_ref");--> statement-breakpoint
+CREATE INDEX "deposits_topup_id_paid_at_index" ON "deposits" USING btree ("topup_id","paid_at");--> statement-breakpoint
+CREATE INDEX "deposits_paid_at_id_index" ON "deposits" USING btree ("paid_at","id");--> statement-breakpoint
+CREATE INDEX "deposits_status_id_index" ON "deposits" USING btree ("status","id") WHERE "deposits"."status" in ('received', 'returning');--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_topup_a_rail" ON "topups" USING btree ("user_id","rail") WHERE "topups"."status" = 'awaiting';--> statement-breakpoint
+CREATE INDEX "topups_match_key_created_at_index" ON "topups" USING btree ("match_key","created_at");--> statement-breakpoint
+CREATE INDEX "topups_user_id_created_at_index" ON "topups" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_seq_index" ON "transactions" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_created_at_index" ON "transactions" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_payee_key_created_at_index" ON "transactions" USING btree ("user_id","payee_key","created_at") WHERE "transactions"."payee_key" is not null;--> statement-breakpoint
