@@ -125,8 +125,7 @@ CREATE TABLE "cases" (
 	"outcome" text,
 	"reason" text,
 	"operator" text,
-	"decided_at" timestamp (3) with time zone,
-	CONSTRAINT "cases_kind_refId_unique" UNIQUE("kind","ref_id")
+	"decided_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "listed_names" (
@@ -501,8 +500,8 @@ CREATE INDEX "challenges_expires_at_index" ON "challenges" USING btree ("expires
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_case_a_matter" ON "cases" USING btree ("kind","ref_id") WHERE "cases"."decided_at" is null;--> statement-breakpoint
 CREATE INDEX "cases_kind_seq_index" ON "cases" USING btree ("kind","seq");--> statement-breakpoint
-CREATE INDEX "open_cases" ON "cases" USING btree ("kind","seq") WHERE "cases"."decided_at" is null;--> statement-breakpoint
 CREATE INDEX "chat_rooms_inviter_index" ON "chat_rooms" USING btree ("inviter");--> statement-breakpoint
 CREATE INDEX "chat_rooms_due_at_index" ON "chat_rooms" USING btree ("due_at") WHERE "chat_rooms"."due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "connections_user_id_kind_index" ON "connections" USING btree ("user_id","kind");--> statement-breakpoint
