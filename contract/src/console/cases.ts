@@ -33,6 +33,7 @@ export const CASE_FACTS = [
   'received',
   'rail',
   'reference',
+  'problem',
 ] as const;
 export const CASE_PHOTOS = ['idPhoto', 'selfie', 'firstIdPhoto', 'firstSelfie'] as const;
 export type CasePhoto = (typeof CASE_PHOTOS)[number];

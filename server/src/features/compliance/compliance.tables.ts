@@ -1,6 +1,6 @@
 import type { CaseKind, CaseOutcome } from '@ama/contract';
 import { sql } from 'drizzle-orm';
-import { bigint, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/columns';
 
 export const cases = pgTable(
@@ -21,11 +21,10 @@ export const cases = pgTable(
     decidedAt: instant(),
   },
   (row) => [
-    unique().on(row.kind, row.refId),
-    index().on(row.kind, row.seq),
-    index('open_cases')
-      .on(row.kind, row.seq)
+    uniqueIndex('one_open_case_a_matter')
+      .on(row.kind, row.refId)
       .where(sql`${row.decidedAt} is null`),
+    index().on(row.kind, row.seq),
   ],
 );
 export type CaseRow = typeof cases.$inferSelect;
