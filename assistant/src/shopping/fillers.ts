@@ -12,7 +12,7 @@ export const FILLERS = new Set(
   muestrame ver hay tienes tienen tiene favor porfa gracias hola oye nuevo nueva nuevos nuevas bueno
   buena buenos algo algun alguna par pares paquete paquetes caja cajas pieza piezas unidad unidades
   talla mejor prefiero sean sea cambia cambialo cambiala ponme llevo gustaria hace falta urge tienda
-  compras hacer puedes si tambien pero
+  linea compras hacer puedes si tambien pero
   os as um uma uns umas do da dos das no na nos nas em com pra pro e ou eu meu minha meus minhas mim
   esse essa isso esses essas quero queria preciso precisando procuro procurando procura to tou estou
   acha ache achar encontra pede compre mostra tem ter voce vc vcs pfv obrigado obrigada oi ola ai

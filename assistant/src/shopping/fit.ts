@@ -1,14 +1,25 @@
 import type { Language, VariantOption } from '@ama/contract';
-import { BED_SIZES, COLOURS, findValue, LETTER_SIZES } from './attributes';
+import { BED_SIZES, COLOURS, FEATURES, findValue, LETTER_SIZES } from './attributes';
 import { isLike } from './likeness';
 import { takeMeasures } from './measures';
 import { Phrase } from './phrase';
-import { answersTo, findKind } from './product-kind';
+import { answersTo, findKind, nameOfKind } from './product-kind';
 import { takeFeatures, type Wish } from './wish';
+
+/**
+ * What to type into a shop's search box, in the shop's language. The product's bare name is asked
+ * for as well, since one stray word can empty a strict search.
+ */
+export function shopQueries({ kind, keywords }: Wish, language: Language): string[] {
+  const name = kind ? nameOfKind(kind, language) : '';
+  const words = keywords.filter((word) => !Object.hasOwn(FEATURES, word));
+  return [...new Set([[name, ...words].join(' ').trim(), name])].filter(Boolean);
+}
 
 export interface Fit {
   /** Higher is better. */
   score: number;
+  hasKeywords: boolean;
   hasMeasures: boolean;
 }
 
@@ -30,6 +41,7 @@ export function fitTitle(wish: Wish, title: string, language: Language): Fit | n
       matched.length +
       Number(listed === wish.kind) * 2 +
       Number(colour !== null && colour === wish.colour),
+    hasKeywords: matched.length === wish.keywords.length,
     hasMeasures: wish.measures.every((measure) => measures.includes(measure)),
   };
 }

@@ -115,6 +115,24 @@ export const SHOPPING_ERRORS = {
     es: 'Cuéntale a la tienda qué salió mal, en 300 caracteres como máximo.',
     pt: 'Conte à loja o que deu errado, em até 300 caracteres.',
   },
+  order_being_placed: {
+    status: 409,
+    en: 'This order is on its way to the shop. You can cancel once the shop confirms it.',
+    es: 'Este pedido va rumbo a la tienda. Podrás cancelarlo cuando la tienda lo confirme.',
+    pt: 'Este pedido está a caminho da loja. Você poderá cancelar quando a loja confirmar.',
+  },
+  order_in_progress: {
+    status: 409,
+    en: 'One of your orders is still in progress. Wait until it is delivered or refunded.',
+    es: 'Uno de tus pedidos sigue en curso. Espera a que se entregue o se reembolse.',
+    pt: 'Um dos seus pedidos ainda está em andamento. Aguarde a entrega ou o reembolso.',
+  },
+  shop_takes_no_requests: {
+    status: 422,
+    en: 'This shop handles cancellations and refunds only on its own site. What it sends back still reaches your balance.',
+    es: 'Esta tienda solo gestiona cancelaciones y reembolsos en su sitio. Lo que devuelva llegará igual a tu saldo.',
+    pt: 'Esta loja só trata cancelamentos e reembolsos no próprio site. O que ela devolver chega ao seu saldo do mesmo jeito.',
+  },
   order_not_stuck: {
     status: 409,
     en: 'This order is no longer waiting for its shop.',

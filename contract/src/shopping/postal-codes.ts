@@ -4,6 +4,8 @@ export const SHOPPING_COUNTRIES = ['BR', 'MX'] as const;
 export const shoppingCountrySchema = z.enum(SHOPPING_COUNTRIES);
 export type ShoppingCountry = z.infer<typeof shoppingCountrySchema>;
 
+export const SHOP_RAILS = { BR: 'pix', MX: 'spei' } as const;
+
 /** The last prefix of a range of postal codes, and the state that holds it. */
 type Range = readonly [lastPrefix: string, state: string | null];
 

@@ -15,6 +15,8 @@ export const shopOrderRequestSchema = z.object({
   addressId: idSchema.optional(),
   /** The shop's cheapest option, unless given. */
   shippingId: shopRefSchema.optional(),
+  /** An order of the same item, whose price the card is compared with. */
+  earlierOrderId: idSchema.optional(),
 });
 export type ShopOrderRequest = z.infer<typeof shopOrderRequestSchema>;
 
