@@ -1,13 +1,55 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loading } from '@/components/ui/QueryView';
+import { FrozenNotice } from '@/components/devices/FrozenNotice';
+import { MissingKeyNotice } from '@/components/devices/MissingKeyNotice';
+import { AccountGroup } from '@/components/profile/AccountGroup';
+import { LeavingGroup } from '@/components/profile/LeavingGroup';
+import { LimitGroup } from '@/components/profile/LimitGroup';
+import { PreferenceGroups } from '@/components/profile/PreferenceGroups';
+import { Group } from '@/components/ui/Group';
+import { QueryView } from '@/components/ui/QueryView';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useMe } from '@/hooks/useMe';
+
+const LINKS = [
+  ['devices', 'phone-portrait-outline'],
+  ['connections', 'link-outline'],
+  ['recipients', 'people-outline'],
+  ['orders', 'cube-outline'],
+] as const;
 
 export default function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen isTab title={t('tabs.profile')}>
-      <Loading />
+    <Screen isTab title={t('profile.title')}>
+      <QueryView query={useMe()}>
+        {(me) => (
+          <>
+            {me.isFrozen && <FrozenNotice />}
+            <MissingKeyNotice />
+            <AccountGroup me={me} />
+            <LimitGroup isVerified={me.kycStatus === 'verified'} />
+            <Group>
+              {LINKS.map(([name, icon]) => (
+                <Row
+                  key={name}
+                  icon={icon}
+                  title={t(`profile.links.${name}`)}
+                  onPress={() => router.push(`/${name}`)}
+                />
+              ))}
+            </Group>
+            <PreferenceGroups />
+            <LeavingGroup phone={me.phone} />
+            <Text variant="caption" tone="muted" className="text-center">
+              {t('welcome.notBank')}
+            </Text>
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

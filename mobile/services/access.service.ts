@@ -1,0 +1,32 @@
+import type {
+  Challenge,
+  Country,
+  Intent,
+  Language,
+  OtpRequest,
+  OtpSent,
+  SessionState,
+  Signed,
+  Token,
+  VerifyRequest,
+} from '@ama/contract';
+import { api } from '@/lib/api';
+
+export const requestCode = (request: OtpRequest): Promise<OtpSent> =>
+  api.post('/auth/otp', request);
+
+export const verifyCode = (request: VerifyRequest): Promise<Token> =>
+  api.post('/auth/verify', request);
+
+export const createDemoMember = (country: Country, language: Language): Promise<Token> =>
+  api.post('/demo/members', { country, language });
+
+export const fetchSessionState = (): Promise<SessionState> => api.get('/auth/session');
+
+export const requestChallenge = (intent: Intent): Promise<Challenge> =>
+  api.post('/auth/challenges', intent);
+
+export const confirmSession = (signed: Signed): Promise<SessionState> =>
+  api.post('/auth/confirm', signed);
+
+export const endSession = (): Promise<void> => api.post('/auth/sign-out', {});
