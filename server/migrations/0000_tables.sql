@@ -217,6 +217,19 @@ CREATE TABLE "identity_photos" (
 	"selfie" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "interest_progress" (
+	"is_only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"midnight" timestamp (3) with time zone NOT NULL,
+	"after_user_id" uuid,
+	CONSTRAINT "one_row" CHECK ("interest_progress"."is_only")
+);
+--> statement-breakpoint
+CREATE TABLE "interest_rates" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "interest_rates_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"apy_bps" integer NOT NULL,
+	"set_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "operator_log" (
 	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "operator_log_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"operator" text NOT NULL,
@@ -295,6 +308,24 @@ CREATE TABLE "orders" (
 	"tracking" jsonb,
 	"due_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "fills" (
+	"card_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"symbol" text NOT NULL,
+	"units" bigint NOT NULL,
+	"amount_micros" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "holdings" (
+	"user_id" uuid NOT NULL,
+	"symbol" text NOT NULL,
+	"units" bigint NOT NULL,
+	"reserved_units" bigint NOT NULL,
+	"cost_micros" bigint NOT NULL,
+	CONSTRAINT "holdings_user_id_symbol_pk" PRIMARY KEY("user_id","symbol"),
+	CONSTRAINT "sells_only_what_is_held" CHECK ("holdings"."reserved_units" between 0 and "holdings"."units")
 );
 --> statement-breakpoint
 CREATE TABLE "store_orders" (
