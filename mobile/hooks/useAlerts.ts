@@ -1,4 +1,4 @@
-import type { Alert, Card, InboxAction, InboxDetail, InboxItem } from '@ama/contract';
+import type { Alert, Card, InboxAction, InboxDetail, InboxBrief } from '@ama/contract';
 import {
   useMutation,
   useQuery,
@@ -33,7 +33,7 @@ export const useMarkRead = (): UseMutationResult<void, Error, string | undefined
 export const useInboxItem = (id: string): UseQueryResult<InboxDetail | null> =>
   useQuery({ queryKey: ['alerts', 'item', id], queryFn: () => fetchItem(id) });
 
-export const useInboxItems = (ids: string[]): UseQueryResult<InboxItem[]> =>
+export const useInboxItems = (ids: string[]): UseQueryResult<InboxBrief[]> =>
   useQuery({ queryKey: ['alerts', 'items', ids], queryFn: () => fetchItems(ids) });
 
 /** Prepares an ordinary card from what a message says, and opens it. */

@@ -4,7 +4,7 @@ import {
   type Card,
   type InboxAction,
   type InboxDetail,
-  type InboxItem,
+  type InboxBrief,
   type PageQuery,
 } from '@ama/contract';
 import { api } from '@/lib/api';
@@ -22,7 +22,7 @@ export const fetchItem = (id: string): Promise<InboxDetail | null> =>
     throw error;
   });
 
-export const fetchItems = (ids: string[]): Promise<InboxItem[]> =>
+export const fetchItems = (ids: string[]): Promise<InboxBrief[]> =>
   api.get('/inbox', { ids: ids.join(',') });
 
 export const actOnItem = (id: string, action: InboxAction): Promise<Card> =>

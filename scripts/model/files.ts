@@ -12,5 +12,6 @@ export const DEFAULT_MODEL = {
   size: 'about 3.3 GB with its runtime',
 };
 
-export const hasDownloadedModel = (): boolean =>
-  existsSync(MODEL_DIR) && readdirSync(MODEL_DIR).some((file) => file.endsWith('.gguf'));
+export const hasDefaultModel = (): boolean =>
+  existsSync(MODEL_DIR) &&
+  readdirSync(MODEL_DIR).some((file) => file.endsWith(path.basename(DEFAULT_MODEL.source)));

@@ -3,14 +3,14 @@ import { existsSync, mkdirSync, openSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline/promises';
 import { isListening, LOCAL_MODEL_URL } from '@ama/assistant';
-import { DEFAULT_MODEL, hasDownloadedModel, MODEL_DIR } from './files';
+import { DEFAULT_MODEL, hasDefaultModel, MODEL_DIR } from './files';
 
 const LOG_FILE = path.join(MODEL_DIR, 'model.log');
 const DECLINED_FILE = path.join(MODEL_DIR, 'declined');
 
 async function isWanted(): Promise<boolean> {
   // A log means that an earlier start was told yes, and its download may need resuming.
-  if (hasDownloadedModel() || existsSync(LOG_FILE)) return true;
+  if (hasDefaultModel() || existsSync(LOG_FILE)) return true;
   if (!process.stdin.isTTY || existsSync(DECLINED_FILE)) return false;
 
   const terminal = createInterface({ input: process.stdin, output: process.stdout });

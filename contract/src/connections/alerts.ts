@@ -52,6 +52,12 @@ export const alertPageSchema = pageSchema(alertSchema).extend({
 });
 export type AlertPage = z.infer<typeof alertPageSchema>;
 
+/** An item as a row of a list, its text cut to a summary. */
+export const inboxBriefSchema = inboxItemSchema
+  .omit({ text: true })
+  .extend({ summary: z.string() });
+export type InboxBrief = z.infer<typeof inboxBriefSchema>;
+
 export const INBOX_ACTIONS = ['payment', 'purchase'] as const;
 export type InboxAction = (typeof INBOX_ACTIONS)[number];
 

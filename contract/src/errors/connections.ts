@@ -87,8 +87,8 @@ export const CONNECTION_ERRORS = {
   },
   nothing_to_buy: {
     status: 422,
-    en: 'I found nothing in that message that the shops sell. Tell me in chat what you want.',
-    es: 'No encontré en ese mensaje nada que vendan las tiendas. Dime en el chat qué quieres.',
-    pt: 'Não encontrei nessa mensagem nada que as lojas vendam. Diga no chat o que você quer.',
+    en: 'I could not tell exactly what to buy from that message. Name the product in chat and I will show the options.',
+    es: 'No pude saber exactamente qué comprar con ese mensaje. Dime el producto en el chat y te muestro las opciones.',
+    pt: 'Não deu para saber exatamente o que comprar por essa mensagem. Diga o produto no chat e eu mostro as opções.',
   },
 } satisfies Catalogue;

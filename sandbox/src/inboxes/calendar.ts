@@ -39,22 +39,28 @@ export function serveCalendar(app: App, sandbox: Sandbox): void {
     return { outcome: 'ok' as const, objects: Object.values(accountOf(sandbox, address).events) };
   });
 
-  servePartner(app, sandbox, CALENDAR_ADD_CALL, ({ accessToken, uid, title, startsAt, source }) => {
-    const account = addressFor(sandbox, accessToken, 'calendar');
-    if (!account) return { outcome: 'unauthorized' as const };
-    const { events } = accountOf(sandbox, account);
-    if (!events[uid])
-      inboxesOf(sandbox).sent.push({
-        channel: 'calendar',
-        account,
-        to: account,
-        subject: startsAt,
-        text: title,
-        source,
-      });
-    events[uid] ??= source;
-    return { outcome: 'ok' as const };
-  });
+  servePartner(
+    app,
+    sandbox,
+    CALENDAR_ADD_CALL,
+    async ({ accessToken, uid, title, startsAt, source }) => {
+      const account = addressFor(sandbox, accessToken, 'calendar');
+      if (!account) return { outcome: 'unauthorized' as const };
+      const { events } = accountOf(sandbox, account);
+      if (!events[uid])
+        inboxesOf(sandbox).sent.push({
+          channel: 'calendar',
+          account,
+          to: account,
+          subject: startsAt,
+          text: title,
+          source,
+        });
+      events[uid] ??= source;
+      await nudgeServer(sandbox);
+      return { outcome: 'ok' as const };
+    },
+  );
 
   control(app, '/inboxes/event', deliverySchema, ({ address, ...event }) => {
     accountOf(sandbox, address).events[randomUUID()] =

@@ -42,13 +42,13 @@ function InboxSources({ ids }: { ids: string[] }): ReactElement {
   if (!items?.length) return <Notice text={t(items ? 'alerts.gone' : 'ui.offlineMessage')} />;
   return (
     <Framed>
-      {items.map(({ id, source, senderName, title, text, event }) => (
+      {items.map(({ id, source, senderName, title, summary, event }) => (
         <Row
           key={id}
           testID="source"
           icon={SOURCE_ICONS[source]}
           title={[senderName, title].filter(Boolean).join(' · ') || t('alerts.untitled')}
-          detail={event ? eventTime(event) : text}
+          detail={event ? eventTime(event) : summary}
           onPress={() => router.push(`/inbox/${id}`)}
         />
       ))}

@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, not } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, not } from 'drizzle-orm';
 import { only, type Db } from '../../platform/db';
 import { alerts, inboxItems, type AlertRow, type ItemRow } from './alerts.tables';
 
@@ -56,6 +56,11 @@ export async function markAlertsRead(db: Db, userId: string, refId?: string): Pr
     .where(and(eq(alerts.userId, userId), isUnread, refId ? eq(alerts.refId, refId) : undefined))
     .returning({ seq: alerts.seq });
   return marked.length > 0;
+}
+
+export async function findSummaries(db: Db, refIds: string[]): Promise<Map<string, string>> {
+  const rows = await db.select().from(alerts).where(inArray(alerts.refId, refIds));
+  return new Map(rows.map(({ refId, summary }) => [refId, summary]));
 }
 
 export async function updateSummary(db: Db, refId: string, summary: string): Promise<void> {

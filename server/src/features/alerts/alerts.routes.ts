@@ -1,10 +1,12 @@
 import {
   alertPageSchema,
+  cardSchema,
   idParamsSchema,
+  INBOX_ACTIONS,
   idSchema,
   INBOX_NOTICE,
   inboxDetailSchema,
-  inboxItemSchema,
+  inboxBriefSchema,
   MAX_SOURCES,
   pageQuerySchema,
 } from '@ama/contract';
@@ -12,7 +14,8 @@ import { z } from 'zod';
 import type { Deps } from '../../cards';
 import { MEMBER, type Api } from '../../platform/http';
 import { onPartnerNotice } from '../../providers/partner/partner.webhook';
-import { listAlerts, listItems, markRead, showItem } from './alerts.service';
+import { actOnItem, showItem } from './acting.service';
+import { listAlerts, listItems, markRead } from './alerts.service';
 import { collectSoon } from './collecting.service';
 
 const idsSchema = z.object({
@@ -45,7 +48,7 @@ export async function alertRoutes(app: Api, deps: Deps): Promise<void> {
     '/inbox',
     {
       config: MEMBER,
-      schema: { querystring: idsSchema, response: { 200: z.array(inboxItemSchema) } },
+      schema: { querystring: idsSchema, response: { 200: z.array(inboxBriefSchema) } },
     },
     ({ session, query }) => listItems(deps, session.userId, query.ids),
   );
@@ -54,6 +57,18 @@ export async function alertRoutes(app: Api, deps: Deps): Promise<void> {
     '/inbox/:id',
     { config: MEMBER, schema: { params: idParamsSchema, response: { 200: inboxDetailSchema } } },
     ({ session, params }) => showItem(deps, session.userId, params.id),
+  );
+
+  app.post(
+    '/inbox/:id/:action',
+    {
+      config: MEMBER,
+      schema: {
+        params: idParamsSchema.extend({ action: z.enum(INBOX_ACTIONS) }),
+        response: { 200: cardSchema },
+      },
+    },
+    ({ session, params }) => actOnItem(deps, session.userId, params.id, params.action),
   );
 
   if (deps.config.APP_MODE === 'sandbox') {

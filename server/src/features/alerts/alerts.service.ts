@@ -2,16 +2,20 @@ import {
   MAX_UNREAD_SHOWN,
   Refusal,
   type AlertPage,
-  type InboxDetail,
-  type InboxItem,
+  type InboxBrief,
   type PageQuery,
 } from '@ama/contract';
 import { v7 as uuid } from 'uuid';
 import type { Db } from '../../platform/db';
 import { toPage } from '../../platform/paging';
 import type { Platform } from '../../platform/platform';
-import { findOpenDrafts } from '../connections/open-drafts';
-import { countUnread, findAlerts, markAlertsRead, replaceAlert } from './alerts.repository';
+import {
+  countUnread,
+  findAlerts,
+  findSummaries,
+  markAlertsRead,
+  replaceAlert,
+} from './alerts.repository';
 import type { ItemRow } from './alerts.tables';
 import { viewAlert, viewItem } from './alerts.view';
 import { extractOf } from './importance';
@@ -60,22 +64,17 @@ export async function getItem(db: Db, userId: string, id: string): Promise<ItemR
   return item;
 }
 
-export async function showItem(deps: Platform, userId: string, id: string): Promise<InboxDetail> {
-  const item = await getItem(deps.db, userId, id);
-  const drafts = await findOpenDrafts(deps, deps.db, userId, item.source);
-  return {
-    ...viewItem(item),
-    actions: [],
-    draftCardId: drafts.find(({ replyTo }) => replyTo === id)?.id ?? null,
-  };
-}
-
 /** In the order asked for, without those that have since been deleted. */
 export async function listItems(
   { db }: Platform,
   userId: string,
   ids: string[],
-): Promise<InboxItem[]> {
-  const items = await findItems(db, userId, ids);
-  return ids.flatMap((id) => items.filter((item) => item.id === id).map(viewItem));
+): Promise<InboxBrief[]> {
+  const [items, summaries] = [await findItems(db, userId, ids), await findSummaries(db, ids)];
+  return items
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+    .map((item) => ({
+      ...viewItem(item),
+      summary: summaries.get(item.id) ?? extractOf(item.text),
+    }));
 }

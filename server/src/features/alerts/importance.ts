@@ -1,4 +1,5 @@
 import { clipText, foldText, toOneLine, type AlertReason } from '@ama/contract';
+import { withoutLinks } from '../help/safe-text';
 
 export const EXTRACT_CHARS = 200;
 
@@ -30,10 +31,7 @@ const ASKING = anyOf(
 const MONEY =
   /\$|\b(?:\d{2,}(?![:\dh])|money|cash|bucks|dollars?|dinero|plata|lana|pesos|dolares|lucas|varos|bolivares|bs|dinheiro|grana|reais|pix|transferencia|clabe)\b/;
 
-const LINK = /\b(?:[a-z][a-z\d+.-]{0,20}:\/\/|www\.)\S*[^\s.,;:!?)]/gi;
 const QUOTED_LINE = /^>.*$/gm;
-
-export const withoutLinks = (text: string): string => text.replace(LINK, '');
 
 /** Why these words need the member's attention, if they do. */
 export function reasonsIn(text: string): AlertReason[] {

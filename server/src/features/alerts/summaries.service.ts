@@ -2,21 +2,14 @@ import { clipText, SECOND_MS, toOneLine } from '@ama/contract';
 import type { Deps } from '../../cards';
 import { getMember } from '../../platform/members';
 import { askAbout, LANGUAGE_NAMES } from '../help/prompts';
+import { keepsToFigures, withoutLinks } from '../help/safe-text';
 import { updateSummary } from './alerts.repository';
 import type { ItemRow } from './alerts.tables';
-import { EXTRACT_CHARS, withoutLinks } from './importance';
+import { EXTRACT_CHARS } from './importance';
 
 /** A first sync brings dozens of mails, and the member may be waiting on the same model. */
 const MAX_A_SYNC = 3;
 const READ_CHARS = 2500;
-
-const numbersIn = (text: string): string[] => text.match(/\d+(?:[.,:]\d+)*/g) ?? [];
-
-/** A summary may leave a figure out, but never bring one of its own. */
-function isFaithful(summary: string, source: string): boolean {
-  const known = numbersIn(source);
-  return numbersIn(summary).every((number) => known.includes(number));
-}
 
 async function summarise(deps: Deps, item: ItemRow): Promise<void> {
   const { language } = await getMember(deps.db, item.userId);
@@ -26,7 +19,7 @@ async function summarise(deps: Deps, item: ItemRow): Promise<void> {
     askAbout(task, source, { maxTokens: 80, timeoutMs: 30 * SECOND_MS }),
   );
   const summary = clipText(toOneLine(withoutLinks(written ?? '')), EXTRACT_CHARS);
-  if (!summary || !isFaithful(summary, source)) return;
+  if (!summary || !keepsToFigures(summary, source)) return;
   await updateSummary(deps.db, item.id, summary);
   deps.realtime.changed(deps.db, item.userId, 'alerts');
 }

@@ -151,3 +151,9 @@ export async function finishConsent(
   await deps.events.emit(deps.db, 'connection.linked', { connectionId: linked.id });
   return viewConnection(linked);
 }
+
+export const activeConnections = async (
+  { db }: Platform,
+  userId: string,
+): Promise<ConnectionRow[]> =>
+  (await repository.findConnections(db, userId)).filter(({ status }) => status === 'active');

@@ -1,11 +1,18 @@
-import { DAY_MS } from '@ama/contract';
+import { DAY_MS, HOUR_MS } from '@ama/contract';
 import { TZDate } from '@date-fns/tz';
 import ICAL from 'ical.js';
+import { LRUCache } from 'lru-cache';
+import { createContext, runInContext } from 'node:vm';
+import { sha256 } from '../../../platform/secrets';
 import type { CalendarEvent, CalendarWindow, NewEvent } from './calendar';
 
 /** Fifty years of a daily event. Anyone can send an invitation that repeats every second. */
 const MAX_STEPS = 20_000;
 const MAX_OCCURRENCES = 50;
+const READ_TIMEOUT_MS = 1000;
+
+const watchdog = createContext();
+const unreadable = new LRUCache<string, true>({ max: 10_000, ttl: HOUR_MS });
 
 function toInstant(event: ICAL.Event, time: ICAL.Time, homeZone: string): Date {
   if (!time.isDate && time.zone !== ICAL.Timezone.localTimezone) return time.toJSDate();
@@ -47,12 +54,21 @@ function occurrencesOf(event: ICAL.Event, window: CalendarWindow): CalendarEvent
 }
 
 function readObject(source: string, window: CalendarWindow): CalendarEvent[] {
-  try {
-    return ICAL.Component.fromString(source)
+  const fingerprint = sha256(source).toString('base64');
+  if (unreadable.has(fingerprint)) return [];
+  const read = (): CalendarEvent[] =>
+    ICAL.Component.fromString(source)
       .getAllSubcomponents('vevent')
       .flatMap((component) => occurrencesOf(new ICAL.Event(component), window));
+  try {
+    // ical.js never returns from a rule with no next date, such as every 30 February. Only the
+    // timeout of `vm` can interrupt code that does not yield.
+    return runInContext('read()', Object.assign(watchdog, { read }), {
+      timeout: READ_TIMEOUT_MS,
+    }) as CalendarEvent[];
   } catch {
     // One malformed invitation must not hide the rest of the calendar.
+    unreadable.set(fingerprint, true);
     return [];
   }
 }

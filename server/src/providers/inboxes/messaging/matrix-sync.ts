@@ -8,7 +8,7 @@ const wordsSchema = z.string().optional().catch(undefined);
 
 const eventSchema = z.object({
   type: z.string(),
-  sender: z.string(),
+  sender: z.string().regex(/^@[\x21-\x7e]{1,254}$/),
   state_key: wordsSchema,
   event_id: wordsSchema,
   origin_server_ts: z.number().min(0).max(MAX_DATE_MS).catch(0),
@@ -23,7 +23,11 @@ const eventSchema = z.object({
 });
 type MatrixEvent = z.infer<typeof eventSchema>;
 
-const eventsSchema = z.object({ events: z.array(eventSchema).default([]) }).prefault({});
+/** Other homeservers write some of these. One that is malformed must not stop everyone's chats. */
+const eventListSchema = z
+  .array(z.unknown())
+  .transform((events) => events.flatMap((event) => eventSchema.safeParse(event).data ?? []));
+const eventsSchema = z.object({ events: eventListSchema.default([]) }).prefault({});
 const roomsOf = <Room extends z.ZodType>(
   room: Room,
 ): z.ZodDefault<z.ZodRecord<z.ZodString, Room>> => z.record(z.string(), room).default({});

@@ -1,0 +1,16 @@
+import type { Translated } from '@ama/contract';
+import type { Platform } from '../../platform/platform';
+
+/** What is said in place of an answer that only a language model could give. */
+export const needsModel = ({ config }: Platform): Translated =>
+  config.APP_MODE === 'sandbox'
+    ? {
+        en: 'That needs a language model, and none is answering: start one with “npm run model”.',
+        es: 'Eso necesita un modelo de lenguaje y ninguno responde: inicia uno con «npm run model».',
+        pt: 'Isso precisa de um modelo de linguagem e nenhum está respondendo: inicie um com “npm run model”.',
+      }
+    : {
+        en: 'That needs my language model, which is not available right now.',
+        es: 'Eso necesita mi modelo de lenguaje, que ahora no está disponible.',
+        pt: 'Isso precisa do meu modelo de linguagem, que não está disponível agora.',
+      };
