@@ -43,6 +43,18 @@ export const TOPUP_ERRORS = {
     es: 'Pasaron los 30 minutos sin que nos llegara un pago. Si pagaste, igual se acreditará.',
     pt: 'Os 30 minutos acabaram sem que um pagamento chegasse. Se você pagou, o valor ainda será creditado.',
   },
+  topup_cancelled: {
+    status: 409,
+    en: 'You cancelled this top-up. If you had paid, it will still be credited.',
+    es: 'Cancelaste esta recarga. Si ya habías pagado, igual se acreditará.',
+    pt: 'Você cancelou esta recarga. Se já tinha pago, o valor ainda será creditado.',
+  },
+  too_many_claims: {
+    status: 429,
+    en: 'That is too many tries. Wait ten minutes; if you paid, we will find it by ourselves.',
+    es: 'Son demasiados intentos. Espera diez minutos; si pagaste, lo encontraremos por nuestra cuenta.',
+    pt: 'Foram tentativas demais. Aguarde dez minutos; se você pagou, vamos encontrar o pagamento.',
+  },
   invalid_bank_reference: {
     status: 400,
     en: 'Enter the reference on your bank’s receipt: 4 to 20 digits.',

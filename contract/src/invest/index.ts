@@ -1,4 +1,5 @@
 export * from '../partner/issuer';
+export * from './changes';
 export * from './interest';
 export * from './listing';
 export * from './portfolio';

@@ -5,7 +5,7 @@ import { amountSchema, currencySchema } from '../money';
 import { topupInstructionsSchema } from '../topups/instructions';
 import { partnerCall } from './call';
 
-const partnerRailSchema = topupRailSchema.exclude(['pix']);
+export const partnerRailSchema = topupRailSchema.exclude(['pix']);
 const depositIdSchema = z.string().min(1).max(100);
 
 export const depositSchema = z.object({
@@ -71,3 +71,9 @@ export const DEPOSIT_RETURN_CALL = partnerCall({
   request: z.object({ id: depositIdSchema, key: z.string().max(35) }),
   response: z.object({ status: z.enum(['pending', 'returned', 'refused']) }),
 });
+
+/** A notice only says where to look. What was paid is always asked of the partner. */
+export const DEPOSIT_NOTICE = {
+  path: '/deposits',
+  body: z.object({ ids: z.array(depositIdSchema).max(1000) }),
+};

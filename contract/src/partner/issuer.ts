@@ -46,3 +46,6 @@ export const STOCK_POSITIONS_CALL = partnerCall({
   request: z.object({}),
   response: z.object({ positions: z.record(z.string(), decimalSchema) }),
 });
+
+/** Says that the session has changed, so that queued orders need not wait for the calendar. */
+export const MARKET_NOTICE = { path: '/market', body: z.object({}) };

@@ -57,7 +57,8 @@ export const topupClaimSchema = z.object({
 });
 export type TopupClaim = z.infer<typeof topupClaimSchema>;
 
-export const UNMATCHED_STATUSES = ['held', 'returning', 'returned', 'credited'] as const;
+/** `received` and `returning` are on their way to the status after them. */
+export const DEPOSIT_STATUSES = ['received', 'credited', 'held', 'returning', 'returned'] as const;
 
 /** Money that arrived and belongs to no member that we can name: a case for an operator. */
 export const unmatchedDepositSchema = z.object({
@@ -69,7 +70,7 @@ export const unmatchedDepositSchema = z.object({
   /** What it was addressed to, as the provider reported it. */
   matchKey: z.string().nullable(),
   payer: z.string().nullable(),
-  status: z.enum(UNMATCHED_STATUSES),
+  status: z.enum(DEPOSIT_STATUSES),
   /** The provider refused the last attempt to send it back. */
   hasFailedReturn: z.boolean(),
   paidAt: instantSchema,
