@@ -9,7 +9,8 @@ import { Field } from './ui/Field';
 import { Panel } from './ui/Panel';
 import { Pill } from './ui/Pill';
 
-const isAdverse = (outcome: string): boolean => ['reject', 'refuse', 'return'].includes(outcome);
+const isAdverse = (outcome: string): boolean =>
+  ['reject', 'refuse', 'return', 'refund'].includes(outcome);
 
 function factRows({ facts, flags, member, decision }: Case): [string, string][] {
   const rows: [string, string | null | undefined][] = [

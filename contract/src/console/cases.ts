@@ -10,7 +10,7 @@ export const CASE_OUTCOMES = {
   transfer: ['release', 'refuse'],
   recovery: ['match', 'reject'],
   payment: ['retry'],
-  order: ['retry'],
+  order: ['retry', 'refund'],
   topup: ['credit', 'return'],
 } as const;
 export type CaseKind = keyof typeof CASE_OUTCOMES;

@@ -1,6 +1,4 @@
-import { afterCommit } from '../../platform/db';
-import { followOrder } from '../shopping/following.service';
-import { findOrder } from '../shopping/orders.repository';
+import { refundStuckOrder, retryStuckOrder } from '../shopping/refunds.service';
 import { stuckPaymentDesk } from './card.desks';
 import type { Desk } from './desk';
 
@@ -10,8 +8,6 @@ export const stuckOrderDesk: Desk = {
     const { facts, photos } = await stuckPaymentDesk.evidence(deps, row);
     return { facts: { ...facts, problem: row.cause }, photos };
   },
-  async decide(deps, tx, { refId }) {
-    const order = await findOrder(tx, refId);
-    if (order) afterCommit(tx, () => deps.tasks.soon(() => followOrder(deps, order)));
-  },
+  decide: (deps, tx, { refId }, { outcome }) =>
+    (outcome === 'refund' ? refundStuckOrder : retryStuckOrder)(deps, tx, refId),
 };
