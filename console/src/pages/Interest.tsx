@@ -1,4 +1,4 @@
-import { formatDecimal, fromMinor, MAX_APY_BPS, toMinor } from '@ama/contract';
+import { apyBpsSchema, formatDecimal, fromMinor, toMinor } from '@ama/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Decision } from '../components/Decision';
@@ -15,7 +15,7 @@ const toBps = (percent: string): number => Number(toMinor(typedDecimal(percent))
 
 export function Interest(): ReactNode {
   const rate = useQuery({ queryKey: ['rate'], queryFn: fetchRate });
-  const label = t('interest.next', { max: toPercent(MAX_APY_BPS) });
+  const label = t('interest.next', { max: toPercent(apyBpsSchema.maxValue ?? 0) });
   return (
     <Loaded query={rate}>
       {({ apyBps }) => (

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, lineSchema } from '../common';
 import { countrySchema } from '../countries';
+import { apyBpsSchema } from '../invest/interest';
 import { reasonSchema } from './operator';
 
 /** A payment that meets any row is held for review. */
@@ -21,8 +22,7 @@ export const memberSearchSchema = z.object({ member: lineSchema(40) });
 export const countryChangeSchema = reasonedSchema.extend({ country: countrySchema });
 export const storeVerdictSchema = reasonedSchema.extend({ isVerified: z.boolean() });
 
-export const MAX_APY_BPS = 2000;
-export const operatorRateSchema = z.object({ apyBps: z.number().int().min(0).max(MAX_APY_BPS) });
+export const operatorRateSchema = z.object({ apyBps: apyBpsSchema });
 export const operatorRateChangeSchema = operatorRateSchema.extend(reasonedSchema.shape);
 
 export const auditReportSchema = z.object({

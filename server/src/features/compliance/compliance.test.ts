@@ -241,6 +241,14 @@ it('finds a member by phone or handle, and changes their country', async () => {
   expect(await member.ok('GET', '/me')).toMatchObject({ country: 'BO' });
 });
 
+it('sets the interest rate that members see, within its cap', async () => {
+  expect(await operator.outcome('PUT', '/interest', { apyBps: 4250, reason: 'Slip' })).toBe(
+    'invalid_request',
+  );
+  await operator.ok('PUT', '/interest', { apyBps: 425, reason: 'Yields fell' });
+  expect(await (await world.member()).ok('GET', '/wallet')).toMatchObject({ apyBps: 425 });
+});
+
 it('shows the latest audit, which passes', async () => {
   expect(await world.audit()).toEqual([]);
   expect(await operator.ok('GET', '/audit')).toMatchObject({

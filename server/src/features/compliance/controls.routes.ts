@@ -4,12 +4,15 @@ import {
   countryChangeSchema,
   idParamsSchema,
   memberSearchSchema,
+  operatorRateChangeSchema,
+  operatorRateSchema,
   userSchema,
 } from '@ama/contract';
 import type { Deps } from '../../cards';
 import type { Api } from '../../platform/http';
+import { currentApyBps } from '../interest/interest.service';
 import { COMPLIANCE as config } from '../operators/operators.guards';
-import { describeLatestAudit, lookUpMember, moveMember } from './controls.service';
+import { changeRate, describeLatestAudit, lookUpMember, moveMember } from './controls.service';
 
 export function controlRoutes(app: Api, deps: Deps): void {
   app.post(
@@ -31,5 +34,22 @@ export function controlRoutes(app: Api, deps: Deps): void {
     `${CONSOLE_API}/audit`,
     { config, schema: { response: { 200: auditReportSchema.nullable() } } },
     () => describeLatestAudit(deps),
+  );
+
+  app.get(
+    `${CONSOLE_API}/interest`,
+    { config, schema: { response: { 200: operatorRateSchema } } },
+    async () => ({
+      apyBps: await currentApyBps(deps),
+    }),
+  );
+
+  app.put(
+    `${CONSOLE_API}/interest`,
+    { config, schema: { body: operatorRateChangeSchema } },
+    async ({ operator, body }, reply) => {
+      await changeRate(deps, operator, body);
+      return reply.status(204).send();
+    },
   );
 }

@@ -3,6 +3,7 @@ import type { Deps } from '../../cards';
 import { transact, type Db } from '../../platform/db';
 import type { Member } from '../../platform/members';
 import { getLatestAudit } from '../audit/audit.service';
+import { setApyBps } from '../interest/interest.service';
 import { logAction, type Actor } from '../operators/log.service';
 import { findMember } from '../profile/members.repository';
 import { changeCountry, viewMember } from '../profile/profile.service';
@@ -36,6 +37,16 @@ export const moveMember = (
       subject: `${userId} ${country}`,
       reason,
     });
+  });
+
+export const changeRate = (
+  deps: Deps,
+  actor: Actor,
+  { apyBps, reason }: { apyBps: number; reason: string },
+): Promise<void> =>
+  transact(deps.db, async (tx) => {
+    await setApyBps(deps, tx, apyBps);
+    await logAction(deps, tx, actor, { action: 'interest.set', subject: `${apyBps} bps`, reason });
   });
 
 export async function describeLatestAudit(deps: Deps): Promise<AuditReport | null> {

@@ -5,7 +5,7 @@ import { addOperator, COMMAND_LINE } from '../operators/operators.service';
 import { ensureStore } from '../store/stores.service';
 import { DEMO_CASES } from './demo-cases';
 import { DEMO_STORE, stockDemoStore } from './demo-store';
-import { buyStocks, shopInStore } from './demo-trades';
+import { tradeStocks, shopInStore } from './demo-trades';
 
 /** False if they exist already, which is how a restart, or a second server, knows not to seed. */
 async function addDemoOperators(deps: Deps, storeId: string): Promise<boolean> {
@@ -24,7 +24,7 @@ export async function seedShowcase(deps: Deps): Promise<void> {
 
   const openStore = async (): Promise<void> =>
     shopInStore(deps, await stockDemoStore(deps, { ...COMMAND_LINE, storeId }));
-  for (const step of [openStore, buyStocks, ...DEMO_CASES]) {
+  for (const step of [openStore, tradeStocks, ...DEMO_CASES]) {
     await step(deps).catch((err: unknown) => deps.log.error({ err }, 'demo data left out'));
   }
 }
