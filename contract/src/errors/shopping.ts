@@ -13,6 +13,12 @@ export const SHOPPING_ERRORS = {
     es: 'La tienda no responde. Inténtalo de nuevo en un momento.',
     pt: 'A loja não está respondendo. Tente de novo em instantes.',
   },
+  shop_went_silent: {
+    status: 503,
+    en: 'The shop stopped answering, so we did not pay it. Your money is back in your balance.',
+    es: 'La tienda dejó de responder, así que no le pagamos. Tu dinero volvió a tu saldo.',
+    pt: 'A loja parou de responder, então não pagamos. Seu dinheiro voltou ao saldo.',
+  },
   shop_not_payable: {
     status: 422,
     en: 'This shop takes this order only on its own site.',

@@ -9,7 +9,7 @@ import {
   type UcpCheckout,
 } from '@ama/contract';
 import type { Platform } from '../../platform/platform';
-import { ucpClient, type UcpClient } from '../../providers/ucp/ucp.client';
+import { isRefused, ucpClient, type UcpClient } from '../../providers/ucp/ucp.client';
 import type { Shop } from '../../providers/ucp/ucp.settings';
 import { readBill, requireCheckout, shippingOptionsOf, type Bill } from './checkout.reading';
 import { getShop } from './shops';
@@ -98,8 +98,8 @@ export async function recheckTerms(
   try {
     const shop = getShop(platform, terms.shopId);
     const client = ucpClient(platform, shop);
-    const checkout = requireCheckout(await client.getCheckout(terms.checkoutId));
-    if (checkout.status === 'canceled') return 'order_changed';
+    const checkout = await client.getCheckout(terms.checkoutId);
+    if (isRefused(checkout) || checkout.status === 'canceled') return 'order_changed';
     const basket = { ...terms.item, address: terms.address, shippingId: terms.shipping.id };
     return isBillOf(terms, await restate(client, shop, checkout, basket)) ? null : 'order_changed';
   } catch (thrown) {

@@ -1,10 +1,4 @@
-import {
-  MINUTE_MS,
-  SHOP_RAILS,
-  type ErrorCode,
-  type ShopOrderRequest,
-  type ShopOrderTerms,
-} from '@ama/contract';
+import { MINUTE_MS, SHOP_RAILS, type ShopOrderRequest, type ShopOrderTerms } from '@ama/contract';
 import { prepareCard, type Deps, type KindCard, type Outcome } from '../../cards';
 import { addMs } from '../../platform/clock';
 import { afterCommit, type Db } from '../../platform/db';
@@ -14,6 +8,7 @@ import { recheckTerms } from './checkout.service';
 import { followOrder } from './following.service';
 import { PRICED_AGAIN } from './orders.phrases';
 import { decide, findOrder } from './orders.repository';
+import type { Decision } from './orders.tables';
 import { recordEvents } from './recording.service';
 import { onceOnly } from './timeline';
 
@@ -22,18 +17,24 @@ export type OrderCard = KindCard<ShopOrderRequest, ShopOrderTerms, unknown>;
 /** How long an approved order waits for a silent shop before the money goes back. */
 const WAIT_FOR_SHOP_MS = 10 * MINUTE_MS;
 
-async function objectionOf(deps: Deps, card: OrderCard): Promise<ErrorCode | null> {
-  const now = deps.clock.now();
-  const isOutOfTime = addMs(card.sentAt ?? now, WAIT_FOR_SHOP_MS) <= now;
-  return isOutOfTime ? 'shop_unreachable' : recheckTerms(deps, card.terms);
+/** The shop is asked one last time. Its silence throws, until it has lasted too long. */
+async function proposalFor(deps: Deps, card: OrderCard): Promise<Decision> {
+  try {
+    return (await recheckTerms(deps, card.terms)) ?? 'pay';
+  } catch (thrown) {
+    const now = deps.clock.now();
+    if (addMs(card.sentAt ?? now, WAIT_FOR_SHOP_MS) > now) throw thrown;
+    return 'shop_went_silent';
+  }
 }
 
-/** The shop is asked one last time. Once paying is decided, nothing that it says can undo it. */
-async function reasonNotToPay(deps: Deps, card: OrderCard): Promise<ErrorCode | null> {
-  const decided = (await findOrder(deps.db, card.id))?.decision;
-  const objection = decided ? null : await objectionOf(deps, card);
-  const decision = decided ?? (await decide(deps.db, card.id, objection ? 'stop' : 'pay'));
-  return decision === 'pay' ? null : (objection ?? 'order_changed');
+/** Null while the member's account is frozen. Once made, nothing that the shop says undoes it. */
+async function decisionOn(deps: Deps, card: OrderCard): Promise<Decision | null> {
+  const made = (await findOrder(deps.db, card.id))?.decision;
+  if (made) return made;
+  const proposal = await proposalFor(deps, card);
+  const { frozenAt } = await getMember(deps.db, card.userId);
+  return frozenAt && proposal === 'pay' ? null : decide(deps.db, card.id, proposal);
 }
 
 async function offerAgain(deps: Deps, { id, userId, payload, terms }: OrderCard): Promise<void> {
@@ -51,13 +52,14 @@ async function recordPayment(deps: Deps, tx: Db, orderId: string, railRef?: stri
 
 /** The card ends when the rail has paid. From then on it is the order that is followed. */
 export async function payForOrder(deps: Deps, card: OrderCard): Promise<Outcome> {
-  const code = await reasonNotToPay(deps, card);
-  if (code) {
+  const decision = await decisionOn(deps, card);
+  if (!decision) return { status: 'pending', stage: 'frozen' };
+  if (decision !== 'pay') {
     const apply = async (tx: Db): Promise<void> => {
-      if (code === 'order_changed')
+      if (decision === 'order_changed')
         afterCommit(tx, () => deps.tasks.soon(() => offerAgain(deps, card)));
     };
-    return { status: 'failed', code, apply };
+    return { status: 'failed', code: decision, apply };
   }
   const { address, paymentReference: reference } = card.terms;
   const outcome = await payOut(deps, card, { rail: SHOP_RAILS[address.country], reference });

@@ -1,7 +1,7 @@
 import type { PageQuery } from '@ama/contract';
 import { and, asc, desc, eq, isNotNull, lt, lte, ne, sql } from 'drizzle-orm';
 import { only, type Db } from '../../platform/db';
-import { orders, type OrderRow } from './orders.tables';
+import { orders, type Decision, type OrderRow } from './orders.tables';
 
 /** False if the checkout already belongs to an order. */
 export async function insertOrder(db: Db, order: typeof orders.$inferInsert): Promise<boolean> {
@@ -80,7 +80,7 @@ export async function takeTurn(
 export async function decide(
   db: Db,
   id: string,
-  proposal: 'pay' | 'stop',
+  proposal: Decision,
 ): Promise<OrderRow['decision']> {
   const decision = sql`coalesce(${orders.decision}, ${proposal})`;
   const rows = await db

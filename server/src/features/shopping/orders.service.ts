@@ -55,7 +55,7 @@ async function requestOfShop(
 export async function cancelOrder(deps: Deps, userId: string, id: string): Promise<Order> {
   const order = await getOwnOrder(deps, userId, id);
   if (eventOf(order, 'cancelled')) return viewOrder(order);
-  if (order.status === 'draft' && (await decide(deps.db, id, 'stop')) === 'stop') {
+  if (order.status === 'draft' && (await decide(deps.db, id, 'cancelled_by_member')) !== 'pay') {
     await endCard(deps, deps.db, id, { status: 'failed', code: 'cancelled_by_member' });
   } else if (order.status === 'paid' && order.shopOrderId) {
     const snapshot = await requestOfShop(deps, order, { type: 'cancellation' });

@@ -1,7 +1,16 @@
-import { ORDER_STATUSES, type OrderEvent, type ShopOrderTerms, type Tracking } from '@ama/contract';
+import {
+  ORDER_STATUSES,
+  type ErrorCode,
+  type OrderEvent,
+  type ShopOrderTerms,
+  type Tracking,
+} from '@ama/contract';
 import { sql } from 'drizzle-orm';
 import { bigserial, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/columns';
+
+/** To pay the shop, or the reason not to. */
+export type Decision = 'pay' | ErrorCode;
 
 /** A row is written with the approval, and shares its card's id. */
 export const orders = pgTable(
@@ -17,7 +26,7 @@ export const orders = pgTable(
     status: text({ enum: ORDER_STATUSES }).notNull(),
     timeline: jsonb().$type<OrderEvent[]>().notNull(),
     /** Written once, before the rail is asked, so that paying and giving up never both happen. */
-    decision: text({ enum: ['pay', 'stop'] }),
+    decision: text().$type<Decision>(),
     railRef: text(),
     shopOrderId: text(),
     label: text(),

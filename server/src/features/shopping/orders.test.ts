@@ -270,7 +270,7 @@ describe('a shop is not paid', () => {
     await world.advance(10 * MINUTE_MS);
     expect(await member.card(abandoned.id)).toMatchObject({
       status: 'failed',
-      failureCode: 'shop_unreachable',
+      failureCode: 'shop_went_silent',
     });
     expect([payoutOf(cancelled), payoutOf(abandoned), await member.balance()]).toEqual([
       undefined,
@@ -278,6 +278,14 @@ describe('a shop is not paid', () => {
       '100.000000',
     ]);
   });
+});
+
+test('a freeze stops a payment that is still waiting for its shop', async () => {
+  const member = await brazilian();
+  const card = await member.prepare(orderRequest(SHOES));
+  beforePaying(() => member.ok('POST', '/me/freeze'));
+  await payFor(world, member, card);
+  expect([(await member.card(card.id)).stage, payoutOf(card)]).toEqual(['frozen', undefined]);
 });
 
 describe('money that comes back', () => {

@@ -1,4 +1,5 @@
 import type { OrderEvent, OrderEventType, UcpOrder } from '@ama/contract';
+import { isDeepStrictEqual } from 'node:util';
 import { transact, type Db } from '../../platform/db';
 import type { Platform } from '../../platform/platform';
 import { orderNews, VIEW_ORDER } from './orders.phrases';
@@ -38,7 +39,8 @@ export function recordEvents(
     const before = await lockOrder(tx, orderId);
     const known = new Set(before.timeline.map(({ key }) => key));
     const fresh = heard.filter(({ key }) => !known.has(key) && known.add(key));
-    if (fresh.length === 0) return before;
+    const isRetracked = facts.tracking && !isDeepStrictEqual(facts.tracking, before.tracking);
+    if (fresh.length === 0 && !isRetracked) return before;
 
     const now = platform.clock.now();
     const history = { terms: before.terms, timeline: [...before.timeline, ...fresh] };
