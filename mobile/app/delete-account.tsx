@@ -18,6 +18,8 @@ const REMEDIES: Record<DeletionBlocker, { icon: IconName; href: string }> = {
   frozen: { icon: 'snow-outline', href: '/devices' },
   holdings: { icon: 'trending-up-outline', href: '/invest' },
   inFlight: { icon: 'time-outline', href: '/activity' },
+  orders: { icon: 'cube-outline', href: '/orders' },
+  storeOrders: { icon: 'storefront-outline', href: '/store/orders' },
   balance: { icon: 'paper-plane-outline', href: '/send' },
 };
 

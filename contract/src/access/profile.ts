@@ -12,7 +12,14 @@ export const profileEditSchema = z
   .partial();
 export type ProfileEdit = z.infer<typeof profileEditSchema>;
 
-export const DELETION_BLOCKERS = ['frozen', 'holdings', 'inFlight', 'balance'] as const;
+export const DELETION_BLOCKERS = [
+  'frozen',
+  'holdings',
+  'inFlight',
+  'orders',
+  'storeOrders',
+  'balance',
+] as const;
 export type DeletionBlocker = (typeof DELETION_BLOCKERS)[number];
 
 /** `GET /me/deletion`: what must be cleared before the account can be deleted. */

@@ -15,10 +15,10 @@ import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/useMe';
 
 const LINKS = [
-  ['devices', 'phone-portrait-outline'],
-  ['connections', 'link-outline'],
-  ['recipients', 'people-outline'],
-  ['orders', 'cube-outline'],
+  ['devices', 'phone-portrait-outline', '/devices'],
+  ['connections', 'link-outline', '/connections'],
+  ['recipients', 'people-outline', '/send'],
+  ['orders', 'cube-outline', '/orders'],
 ] as const;
 
 export default function ProfileScreen(): ReactElement {
@@ -33,12 +33,12 @@ export default function ProfileScreen(): ReactElement {
             <AccountGroup me={me} />
             <LimitGroup isVerified={me.kycStatus === 'verified'} />
             <Group>
-              {LINKS.map(([name, icon]) => (
+              {LINKS.map(([name, icon, href]) => (
                 <Row
                   key={name}
                   icon={icon}
                   title={t(`profile.links.${name}`)}
-                  onPress={() => router.push(`/${name}`)}
+                  onPress={() => router.push(href)}
                 />
               ))}
             </Group>

@@ -51,7 +51,11 @@ export function PhotoField({ control, photo }: PhotoFieldProps): ReactElement {
           className="items-center justify-center overflow-hidden rounded-lg bg-bubble"
         >
           {field.value ? (
-            <Image source={field.value} alt={t('identity.photoAdded')} style={THUMBNAIL} />
+            <Image
+              source={field.value}
+              accessibilityLabel={t('identity.photoAdded')}
+              style={THUMBNAIL}
+            />
           ) : (
             <Icon name={ICONS[photo]} size={28} color="muted" />
           )}

@@ -55,6 +55,7 @@ const enrolUnsigned = (
     const now = deps.clock.now();
     const isSettingUp = (await listKeys(tx, userId)).every(
       (old) =>
+        isLive(old) &&
         old.deviceId === session.deviceId &&
         old.method !== key.method &&
         now < addMs(old.createdAt, SET_UP_MS),

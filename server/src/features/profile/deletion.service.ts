@@ -17,6 +17,9 @@ import type { Platform, Session } from '../../platform/platform';
 import { whenSigned } from '../auth/challenges.service';
 import { revokeAllAccess } from '../devices/revoking.service';
 import { withdrawSignUp } from '../identity/identity.service';
+import { hasFollowedOrder } from '../shopping/orders.repository';
+import { hasHoldings } from '../stocks/stocks.service';
+import { countUndeliveredOrders } from '../store/orders.repository';
 import { updateMember } from './members.repository';
 
 /** One cent to a bank, with its fee. Less than this cannot be taken out. */
@@ -31,8 +34,10 @@ export async function checkDeletion(
   const running = await findRunningCards(db, { userId, approvedBy: clock.now(), limit: 1 });
   const isBlockedBy: Record<DeletionBlocker, boolean> = {
     frozen: (await getMember(db, userId)).frozenAt !== null,
-    holdings: false,
+    holdings: await hasHoldings(db, userId),
     inFlight: running.length > 0,
+    orders: await hasFollowedOrder(db, userId),
+    storeOrders: (await countUndeliveredOrders(db, userId)) > 0,
     balance: balanceMicros >= SMALLEST_PAYOUT_MICROS,
   };
   return {
