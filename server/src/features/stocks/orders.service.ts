@@ -91,7 +91,7 @@ function orderOf({ id, terms }: OrderCard): z.input<typeof STOCK_ORDER_CALL.requ
 export async function placeOrder(
   deps: Deps,
   card: OrderCard,
-  book: (tx: Db, fill: FillRow) => Promise<void>,
+  book: (tx: Db, fill: FillRow, railRef: string) => Promise<void>,
 ): Promise<Outcome> {
   const order = orderOf(card);
   const answer = await callPartner(deps, STOCK_ORDER_CALL, order);
@@ -114,7 +114,7 @@ export async function placeOrder(
     status: 'completed',
     railRef: answer.reference,
     async apply(tx) {
-      await book(tx, fill);
+      await book(tx, fill, answer.reference);
       deps.realtime.changed(tx, userId, 'holdings');
       await deps.events.emit(tx, 'trade', { userId, market: 'stock', symbolOrItem: symbol, side });
       await deps.events.emit(tx, 'announce', {

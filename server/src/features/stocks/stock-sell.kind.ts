@@ -79,7 +79,7 @@ export const stockSellKind: CardKindModule<StockSellRequest, StockSellTerms> = {
   },
 
   execute: (deps, card) =>
-    placeOrder(deps, card, async (tx, fill) => {
+    placeOrder(deps, card, async (tx, fill, railRef) => {
       const feeMicros = smaller(toMicros(card.terms.feeUsd), fill.amountMicros);
       const fee = { from: ISSUER, to: { type: 'fees' }, amountMicros: feeMicros } as const;
       await post(tx, [{ key: `${card.id}:fee`, at: deps.clock.now(), moves: [fee] }]);
@@ -91,6 +91,7 @@ export const stockSellKind: CardKindModule<StockSellRequest, StockSellTerms> = {
         amountMicros: fill.amountMicros - feeMicros,
         counterparty: card.counterparty,
         cardId: card.id,
+        railRef,
       });
       await recordSale(tx, fill, toUnits(card.terms.units));
     }),

@@ -24,6 +24,7 @@ import { collectorOf } from './collectors';
 import { catchUpTo } from './reconciling.service';
 import { priceTopup } from './topup-pricing';
 import {
+  endEarlierQuotes,
   findOpenTopups,
   findTopup,
   insertTopup,
@@ -108,7 +109,7 @@ export const topupKind: CardKindModule<TopupRequest, TopupTerms> = {
 
   async onApproved(deps, tx, { id, userId, payload, terms }) {
     const now = deps.clock.now();
-    const isOpened = await insertTopup(tx, {
+    const topup: TopupRow = {
       id,
       userId,
       rail: railFor(await getMember(tx, userId), terms.rail),
@@ -126,8 +127,10 @@ export const topupKind: CardKindModule<TopupRequest, TopupTerms> = {
       revision: 1,
       createdAt: now,
       expiresAt: addMs(now, TOPUP_TTL_MS),
-    });
-    if (!isOpened) throw new Refusal('topup_already_open');
+    };
+    if (!(await insertTopup(tx, topup))) throw new Refusal('topup_already_open');
+    // Otherwise paying a cent on each would let one member hold any number of locked rates.
+    await endEarlierQuotes(tx, topup);
   },
 
   async onFailed(deps, tx, { id }) {

@@ -1,4 +1,6 @@
-import { and, asc, desc, eq, lte, sql } from 'drizzle-orm';
+import { TOPUP_TTL_MS } from '@ama/contract';
+import { and, asc, desc, eq, gt, gte, lte, sql } from 'drizzle-orm';
+import { addMs } from '../../platform/clock';
 import { only, type Db } from '../../platform/db';
 import { topups, type DepositRow, type TopupRow } from './topups.tables';
 
@@ -6,6 +8,25 @@ import { topups, type DepositRow, type TopupRow } from './topups.tables';
 export async function insertTopup(db: Db, topup: TopupRow): Promise<boolean> {
   const rows = await db.insert(topups).values(topup).onConflictDoNothing().returning();
   return rows.length > 0;
+}
+
+/** Ends the locked rate of the member's part-paid top-ups on the rail of a new one. */
+export async function endEarlierQuotes(
+  db: Db,
+  { userId, rail, createdAt }: TopupRow,
+): Promise<void> {
+  await db
+    .update(topups)
+    .set({ expiresAt: createdAt, revision: sql`${topups.revision} + 1` })
+    .where(
+      and(
+        eq(topups.userId, userId),
+        gte(topups.createdAt, addMs(createdAt, -TOPUP_TTL_MS)),
+        eq(topups.rail, rail),
+        eq(topups.status, 'credited'),
+        gt(topups.expiresAt, createdAt),
+      ),
+    );
 }
 
 export const findTopup = async (db: Db, id: string): Promise<TopupRow | undefined> =>
