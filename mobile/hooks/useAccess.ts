@@ -11,6 +11,7 @@ import {
   verifyCode,
 } from '@/services/access.service';
 import { askToJoin, enrolKey } from '@/services/devices.service';
+import { askToConfirm } from '@/store/overlay.store';
 import { signIn, signOut, useSessionStore } from '@/store/session.store';
 import { refreshAccess } from './useSessionState';
 import { useSigner } from './useSigner';
@@ -57,12 +58,17 @@ export const useAskToJoin = (): Action =>
     if (prepared) await askToJoin(prepared);
   });
 
-export const useSignOut = (): Action =>
-  useMutation({
+/** With a `warning`, it asks first. */
+export function useSignOut(warning?: string): Action {
+  const { t } = useTranslation();
+  const question = { title: t('profile.signOutTitle'), confirmLabel: t('profile.signOut') };
+  return useMutation({
     async mutationFn() {
+      if (warning && !(await askToConfirm({ ...question, message: warning }))) return;
       // A phone can drop its token offline. Only the server can take back a browser's cookie.
       const holdsToken = useSessionStore.getState().session?.token !== undefined;
       await endSession().catch((error: unknown) => holdsToken || Promise.reject(error));
       await signOut();
     },
   });
+}

@@ -1,5 +1,6 @@
 import { deviceLabelSchema, Refusal, type DeviceLabel, type NewDevice } from '@ama/contract';
 import { modelName, osName } from 'expo-device';
+import { t } from 'i18next';
 import { Platform } from 'react-native';
 import { signer, UNSUPPORTED_REASON } from './signer';
 
@@ -7,7 +8,10 @@ const MOST_NAME_CHARS = 60;
 
 export function describeDevice(): DeviceLabel {
   const platform = deviceLabelSchema.shape.platform.catch('other').parse(Platform.OS);
-  const name = (platform === 'web' ? osName : modelName) || platform;
+  const name =
+    platform === 'web'
+      ? t('devices.browserOn', { system: osName ?? 'web' })
+      : modelName || platform;
   return { name: name.slice(0, MOST_NAME_CHARS), platform };
 }
 

@@ -171,9 +171,9 @@ export const ACCESS_ERRORS = {
   },
   last_device: {
     status: 409,
-    en: 'This is your only device. Add another before you remove it.',
-    es: 'Este es tu único dispositivo. Agrega otro antes de quitarlo.',
-    pt: 'Este é seu único aparelho. Adicione outro antes de removê-lo.',
+    en: 'No other device can approve. Add another before you remove this one.',
+    es: 'Ningún otro dispositivo puede aprobar. Agrega otro antes de quitar este.',
+    pt: 'Nenhum outro aparelho pode aprovar. Adicione outro antes de remover este.',
   },
   change_not_pending: {
     status: 409,

@@ -21,6 +21,7 @@ export default function ApprovalScreen(): ReactElement {
   return (
     <StepScreen
       title={t('approval.title')}
+      signOutWarning={t('approval.signOutWarning')}
       footer={
         <>
           <ErrorNotice error={setUp.error} />

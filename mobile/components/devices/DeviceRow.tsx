@@ -15,16 +15,15 @@ export function DeviceRow({ device, onRemove }: DeviceRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { name, platform, methods, isCurrent, createdAt } = device;
-  const isBrowser = platform === 'web';
   const ways = methods.map((method) => t(`devices.method.${method}`)).sort();
   const since = isCurrent
     ? t('devices.current')
-    : t('devices.added', { time: format.dateTime(createdAt) });
+    : t('devices.added', { date: format.date(createdAt) });
   return (
     <Row
       testID="device"
-      icon={isBrowser ? 'desktop-outline' : 'phone-portrait-outline'}
-      title={isBrowser ? t('devices.browserOn', { name }) : name}
+      icon={platform === 'web' ? 'desktop-outline' : 'phone-portrait-outline'}
+      title={name}
       detail={`${since}\n${ways.join(' · ') || t('devices.noKey')}`}
       trailing={
         onRemove && (

@@ -8,11 +8,7 @@ import { useFieldError } from '@/hooks/useFieldError';
 import type { IdentityFields } from '@/lib/identity-form';
 import type { IdentitySubmission } from '@/services/identity.service';
 
-const PARTS = [
-  ['day', '31'],
-  ['month', '12'],
-  ['year', '1990'],
-] as const;
+const PARTS = ['day', 'month', 'year'] as const;
 
 export type IdentityControl = Control<IdentityFields, unknown, IdentitySubmission>;
 
@@ -26,13 +22,13 @@ export function BirthDateField({ control }: { control: IdentityControl }): React
         {t('identity.birthDate')}
       </Text>
       <View className="flex-row gap-2">
-        {PARTS.map(([part, example]) => (
+        {PARTS.map((part) => (
           <View key={part} className="flex-1">
             <Input
               label={t(`identity.${part}`)}
-              placeholder={example}
+              placeholder={t(`identity.${part}Shape`)}
               value={field.value[part]}
-              mask={[...example].map(() => /\d/)}
+              mask={Array(part === 'year' ? 4 : 2).fill(/\d/)}
               keyboardType="number-pad"
               onChangeText={(text) => field.onChange({ ...field.value, [part]: text })}
             />

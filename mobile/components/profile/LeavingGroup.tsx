@@ -6,26 +6,15 @@ import { Group } from '@/components/ui/Group';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { useSignOut } from '@/hooks/useAccess';
-import { askToConfirm } from '@/store/overlay.store';
 
 export function LeavingGroup({ phone }: { phone: string }): ReactElement {
   const { t } = useTranslation();
-  const signOut = useSignOut();
-
-  async function askToSignOut(): Promise<void> {
-    const isConfirmed = await askToConfirm({
-      title: t('profile.signOutTitle'),
-      message: t('profile.signOutMessage', { phone: formatPhone(phone) }),
-      confirmLabel: t('profile.signOut'),
-    });
-    if (isConfirmed) signOut.mutate();
-  }
-
+  const signOut = useSignOut(t('profile.signOutMessage', { phone: formatPhone(phone) }));
   return (
     <>
       <ErrorNotice error={signOut.error} />
       <Group>
-        <Row icon="log-out-outline" title={t('profile.signOut')} onPress={askToSignOut} />
+        <Row icon="log-out-outline" title={t('profile.signOut')} onPress={signOut.mutate} />
         <Row
           isDestructive
           icon="trash-outline"

@@ -14,12 +14,12 @@ import type { Platform } from '../../platform/platform';
 import { bindSession } from '../auth/sessions.service';
 import { adoptRecoveredIdentity } from '../identity/identity.service';
 import { findChange, findDueChanges, updateChange } from './changes.repository';
-import { insertDevice, listLiveDevices } from './devices.repository';
+import { insertDevice } from './devices.repository';
 import type { ChangeRow } from './devices.tables';
 import { unfreezeAfterRecovery } from './freeze.service';
 import { insertKeys, isLive, listKeys, revokeKeys } from './keys.repository';
 import { APPLIED, notify, waitingNotice } from './notices';
-import { revokeAllAccess, revokeDevices } from './revoking.service';
+import { revokeAllAccess, revokeDevices, wouldLockOut } from './revoking.service';
 
 const SWEEP_BATCH = 100;
 
@@ -109,7 +109,7 @@ async function endWait(deps: Deps, tx: Db, { id, userId }: ChangeRow): Promise<v
   const change = await findChange(tx, id);
   if (change?.status !== 'waiting') return;
   const wouldLeaveNone =
-    change.kind === 'revokeDevice' && (await listLiveDevices(tx, userId)).length === 1;
+    change.kind === 'revokeDevice' && (await wouldLockOut(tx, userId, change.deviceId));
   if (wouldLeaveNone) await updateChange(tx, id, { status: 'cancelled' });
   else await applyChange(deps, tx, change);
 }

@@ -22,7 +22,7 @@ import { insertDevice, listLiveDevices } from './devices.repository';
 import type { ChangeRow, KeyDraft } from './devices.tables';
 import { draftKey } from './drafts.service';
 import { isLive, listKeys } from './keys.repository';
-import { cancelChanges } from './revoking.service';
+import { cancelChanges, wouldLockOut } from './revoking.service';
 
 /** After its first key, a session has this long to add the rest, lest a stolen token add one. */
 const SET_UP_MS = 15 * MINUTE_MS;
@@ -84,7 +84,9 @@ async function changeDevice(
   const devices = await listLiveDevices(tx, userId);
   const device = devices.find(({ id }) => id === deviceId);
   if (!device) throw new Refusal('not_found');
-  if (kind === 'revokeDevice' && devices.length === 1) throw new Refusal('last_device');
+  if (kind === 'revokeDevice' && (await wouldLockOut(tx, userId, deviceId))) {
+    throw new Refusal('last_device');
+  }
 
   await cancelChanges(deps, tx, userId, (old) => old.kind === kind && old.deviceId === deviceId);
   const change = await insertChange(tx, {

@@ -4,7 +4,7 @@ import { endSessions } from '../auth/sessions.service';
 import { listOpenChanges, updateChange } from './changes.repository';
 import { listLiveDevices, markDevicesRevoked } from './devices.repository';
 import type { ChangeRow } from './devices.tables';
-import { listKeys, revokeKeys } from './keys.repository';
+import { isLive, listKeys, revokeKeys } from './keys.repository';
 
 /** Cancels the chosen changes of a member that are still open, and says how many there were. */
 export async function cancelChanges(
@@ -23,6 +23,9 @@ export async function cancelChanges(
   if (chosen.length > 0) realtime.changed(tx, userId, 'devices');
   return chosen.length;
 }
+
+export const wouldLockOut = async (db: Db, userId: string, deviceId: string): Promise<boolean> =>
+  !(await listKeys(db, userId)).some((key) => isLive(key) && key.deviceId !== deviceId);
 
 /** A revoked device loses its keys, its sessions, and whatever change it had set going. */
 export async function revokeDevices(
