@@ -27,9 +27,8 @@ export async function raiseAddress(db: Db, id: string): Promise<void> {
     .where(eq(addresses.id, id));
 }
 
-/** One of a member's addresses, or all of them. */
-export async function deleteAddresses(db: Db, userId: string, id?: string): Promise<void> {
-  await db
-    .delete(addresses)
-    .where(and(eq(addresses.userId, userId), id ? eq(addresses.id, id) : undefined));
+/** One of a member's addresses, or all of them. False if there was none. */
+export async function deleteAddresses(db: Db, userId: string, id?: string): Promise<boolean> {
+  const isMeant = and(eq(addresses.userId, userId), id ? eq(addresses.id, id) : undefined);
+  return (await db.delete(addresses).where(isMeant).returning({ id: addresses.id })).length > 0;
 }

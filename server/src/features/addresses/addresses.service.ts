@@ -71,8 +71,10 @@ export async function preferAddress(
   return address;
 }
 
-export const removeAddress = ({ db }: Platform, userId: string, id: string): Promise<void> =>
-  deleteAddresses(db, userId, id);
+export async function removeAddress({ db }: Platform, userId: string, id: string): Promise<void> {
+  if (!(await deleteAddresses(db, userId, id))) throw new Refusal('not_found');
+}
 
-export const eraseAddresses = (db: Db, userId: string): Promise<void> =>
-  deleteAddresses(db, userId);
+export async function eraseAddresses(db: Db, userId: string): Promise<void> {
+  await deleteAddresses(db, userId);
+}

@@ -64,7 +64,7 @@ test('nobody can order to, prefer or remove another member’s address', async (
   const order = orderRequest('aurora-mug-1.black', { addressId: id });
   expect((await other.call('POST', '/cards', order)).body.code).toBe('address_required');
   expect((await other.call('POST', `/addresses/${id}/prefer`)).status).toBe(404);
-  await other.call('DELETE', `/addresses/${id}`);
+  expect((await other.call('DELETE', `/addresses/${id}`)).status).toBe(404);
   expect((await owner.ok('GET', '/addresses')).items).toHaveLength(2);
 });
 
