@@ -5,7 +5,7 @@ import { t } from '../lib/i18n';
 export const Brand = (): ReactNode => (
   <div className="flex items-center gap-3">
     <ShieldCheck aria-hidden className="size-9 rounded-lg bg-accent p-2 text-white" />
-    <p className="text-base font-bold leading-tight">
+    <p className="font-bold leading-tight">
       Ai Money Assistant
       <span className="block text-xs font-medium text-muted">{t('common.console')}</span>
     </p>

@@ -10,7 +10,7 @@ export const Log = (): ReactNode => (
   <Paged queryKey={['log']} fetchPage={fetchLog} empty={t('log.empty')}>
     {(entries) => (
       <div className="overflow-x-auto rounded-2xl border border-hairline bg-card">
-        <table className="w-full min-w-[48rem] table-fixed text-left [&_:is(td,th)]:px-4 [&_:is(td,th)]:py-3">
+        <table className="w-full text-left [overflow-wrap:break-word] [&_:is(td,th)]:px-4 [&_:is(td,th)]:py-3">
           <thead className="text-muted">
             <tr>
               {COLUMNS.map((column) => (
@@ -25,7 +25,7 @@ export const Log = (): ReactNode => (
                 <td>{entry.operator}</td>
                 <td className="font-mono text-xs">{entry.action}</td>
                 <td className="font-mono text-xs">{entry.subject}</td>
-                <td>{entry.reason}</td>
+                <td className="min-w-40 [overflow-wrap:anywhere]">{entry.reason}</td>
               </tr>
             ))}
           </tbody>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, pageQuerySchema } from '../common';
+import { idSchema, instantSchema, lineSchema, pageQuerySchema } from '../common';
 import { userSchema } from '../member';
 import { FLAG_RULE_NAMES } from './controls';
 import { reasonSchema } from './operator';
@@ -40,7 +40,7 @@ export type CasePhoto = (typeof CASE_PHOTOS)[number];
 
 /** What an operator looks at to decide. */
 export const evidenceSchema = z.object({
-  facts: z.partialRecord(z.enum(CASE_FACTS), z.string()),
+  facts: z.partialRecord(z.enum(CASE_FACTS), z.string().optional()),
   photos: z.array(z.enum(CASE_PHOTOS)),
 });
 export type Evidence = z.infer<typeof evidenceSchema>;
@@ -78,6 +78,6 @@ export const caseDecisionSchema = z.object({
   outcome: z.enum(OUTCOMES),
   reason: reasonSchema,
   /** Whom to credit with unmatched money: a phone number or a handle. */
-  member: z.string().max(40).optional(),
+  member: lineSchema(40).or(z.literal('')).optional(),
 });
 export type CaseDecision = z.infer<typeof caseDecisionSchema>;

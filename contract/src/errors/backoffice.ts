@@ -4,8 +4,8 @@ export const BACKOFFICE_ERRORS = {
   store_not_in_area: {
     status: 403,
     en: 'Buy is not available in your area. It serves La Paz, Bolivia.',
-    es: 'Comprar no está disponible en tu zona. Funciona en La Paz, Bolivia.',
-    pt: 'Comprar não está disponível na sua região. Funciona em La Paz, na Bolívia.',
+    es: 'La Tienda no está disponible en tu zona. Funciona en La Paz, Bolivia.',
+    pt: 'A Loja não está disponível na sua região. Funciona em La Paz, na Bolívia.',
   },
   store_product_gone: {
     status: 409,
@@ -30,12 +30,6 @@ export const BACKOFFICE_ERRORS = {
     en: 'That order has already moved on.',
     es: 'Ese pedido ya cambió de estado.',
     pt: 'Esse pedido já mudou de situação.',
-  },
-  store_order_open: {
-    status: 409,
-    en: 'An order of yours in Buy has not been delivered yet. Wait for it, then try again.',
-    es: 'Tienes un pedido en Comprar que aún no se entrega. Espera a recibirlo e inténtalo de nuevo.',
-    pt: 'Você tem um pedido em Comprar que ainda não foi entregue. Aguarde a entrega e tente de novo.',
   },
   store_stock_moved: {
     status: 409,

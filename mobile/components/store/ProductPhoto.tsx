@@ -12,7 +12,10 @@ interface ProductPhotoProps {
 export function ProductPhoto({ product: { photoId }, isLarge }: ProductPhotoProps): ReactElement {
   const box = isLarge ? 'h-56 rounded-xl' : 'h-14 w-14 rounded-lg';
   return (
-    <View aria-hidden className={`items-center justify-center overflow-hidden bg-tint ${box}`}>
+    <View
+      aria-hidden
+      className={`items-center justify-center overflow-hidden ${photoId ? 'bg-card' : 'bg-tint'} ${box}`}
+    >
       {photoId ? (
         <Image
           source={{ uri: storePhotoUrl(photoId) }}

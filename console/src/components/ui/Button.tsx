@@ -2,7 +2,7 @@ import { cva, type VariantProps } from 'class-variance-authority';
 import type { ComponentProps, ReactNode } from 'react';
 
 const styles = cva(
-  'inline-flex min-h-11 shrink-0 items-center justify-center gap-2 rounded-xl px-4 font-semibold transition hover:opacity-85 active:opacity-70 disabled:opacity-50',
+  'inline-flex min-h-11 shrink-0 items-center justify-center gap-2 rounded-xl px-4 font-semibold transition hover:brightness-95 active:brightness-90 disabled:opacity-50',
   {
     variants: {
       tone: {

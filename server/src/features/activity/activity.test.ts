@@ -51,6 +51,7 @@ describe('Activity', () => {
   it.each([
     ['limit=201', 'page_too_large'],
     ['from=yesterday', 'invalid_request'],
+    ['from=0000-01-01T00:00:00Z', 'invalid_request'],
     ['kind=loan', 'invalid_request'],
   ])('refuses %s', async (query, code) => {
     expect((await member.call<Problem>('GET', `/activity?${query}`)).body.code).toBe(code);

@@ -16,7 +16,6 @@ import type { Platform } from '../../platform/platform';
 import { logAction } from '../operators/log.service';
 import { orderNews, SEE_ORDERS } from './orders.phrases';
 import {
-  countUndeliveredOrders,
   findOrdersOfMember,
   findOrdersOfStore,
   findUnbalancedStores,
@@ -64,7 +63,7 @@ async function refund(platform: Platform, tx: Db, order: OrderRow): Promise<void
     kind: 'refund',
     cardId: order.id,
     amountMicros: totalCents(order) * MICROS_PER_CENT,
-    counterparty: storeCounterparty(order.storeId, order.seller),
+    counterparty: storeCounterparty(order.seller),
   });
   // What has left the store may never come back, so only the store can count it in again.
   if (order.status === 'shipped') return;
@@ -101,11 +100,6 @@ export const stepOrder = (
     });
     return sale;
   });
-
-/** An undelivered order may yet be refunded, and the refund needs a wallet to go to. */
-export async function requireNoOpenOrders(db: Db, userId: string): Promise<void> {
-  if ((await countUndeliveredOrders(db, userId)) > 0) throw new Refusal('store_order_open');
-}
 
 export const auditStores = async ({ db }: Platform): Promise<string[]> =>
   (await findUnbalancedStores(db)).map(

@@ -4,6 +4,7 @@ import {
   isInStoreArea,
   priceStoreOrder,
   Refusal,
+  STORE_CITY,
   toMinor,
   type CartLine,
   type Counterparty,
@@ -19,10 +20,11 @@ import { addStock, findListings, lockProducts, type Listing } from './products.r
 
 type Line = CartLine & { listing: Listing };
 
-export const storeCounterparty = (id: string, name: string): Counterparty => ({
+/** A store has no account number to show. Its name is unique, and the terms carry its id. */
+export const storeCounterparty = (name: string): Counterparty => ({
   type: 'store',
   name,
-  account: id,
+  account: STORE_CITY,
   country: 'BO',
 });
 
@@ -61,7 +63,7 @@ async function offerFor(db: Db, request: StoreOrderRequest): Promise<Offer<Store
   }));
   const figures = priceStoreOrder(items, fromMinor(store.shippingCents));
   return {
-    counterparty: storeCounterparty(store.id, store.name),
+    counterparty: storeCounterparty(store.name),
     payee: { type: 'store', owner: store.id },
     terms: { ...figures, channel: 'store', storeId: store.id, items, address: request.address },
     blockedBy: shortage(lines),

@@ -1,6 +1,6 @@
 import type { Feature } from '../../feature';
 import { catalogueRoutes } from './catalogue.routes';
-import { auditStores, requireNoOpenOrders } from './orders.service';
+import { auditStores } from './orders.service';
 import { productRoutes } from './products.routes';
 import { storeOrderKind } from './store-order.kind';
 import { storeRoutes } from './stores.routes';
@@ -12,6 +12,5 @@ export const storeFeature: Feature = {
     productRoutes(app, deps);
     storeRoutes(app, deps);
   },
-  on: { 'member.erased': (_deps, tx, { userId }) => requireNoOpenOrders(tx, userId) },
   audits: [{ name: 'Stores hold what their orders add up to', run: auditStores }],
 };

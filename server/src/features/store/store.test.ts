@@ -206,10 +206,10 @@ describe('a store operator', () => {
 
   it('uploads a photo, which is served as a small JPEG; anything else is refused', async () => {
     const { id } = await keeper.list();
-    const upload = (bytes: Buffer) => {
+    const upload = (bytes: Buffer, by = keeper) => {
       const form = new FormData();
       form.set('photo', new Blob([bytes]), 'photo.png');
-      return keeper.outcome('PUT', `/products/${id}/photo`, form);
+      return by.outcome('PUT', `/products/${id}/photo`, form);
     };
     const create = { width: 2000, height: 1000, channels: 3, background: 'teal' } as const;
     expect(
@@ -217,10 +217,22 @@ describe('a store operator', () => {
     ).toBe('image_unreadable');
     expect(await upload(await sharp({ create }).png().toBuffer())).toBe('ok');
 
+    expect(await keeper.outcome('GET', `/products/${id}/photo`)).toBe('ok');
+    expect(await rival.outcome('GET', `/products/${id}/photo`)).toBe('not_found');
+    expect(await upload(await sharp({ create }).png().toBuffer(), rival)).toBe('not_found');
+
     const { photoId } = await (await buyer()).ok<StoreProduct>('GET', `/store/products/${id}`);
     const photo = await (await fetch(`${world.url}/store/photos/${photoId}`)).arrayBuffer();
     expect(await sharp(photo).metadata()).toMatchObject({ format: 'jpeg', width: 720 });
   });
+});
+
+it('keeps an account open while an order could still be refunded to it', async () => {
+  const member = await buyer('11.50');
+  const id = await buy(member, await keeper.list());
+  expect(await member.ok('GET', '/me/deletion')).toMatchObject({ blockers: ['storeOrders'] });
+  await step(id, { step: 'deliver' });
+  expect(await member.ok('GET', '/me/deletion')).toMatchObject({ blockers: [] });
 });
 
 describe('Community', () => {
