@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddDeviceDialog } from '@/components/devices/AddDeviceDialog';
 import { DeviceRow } from '@/components/devices/DeviceRow';
+import { FreezeRow } from '@/components/devices/FreezeRow';
 import { FrozenNotice } from '@/components/devices/FrozenNotice';
 import { MissingKeyNotice } from '@/components/devices/MissingKeyNotice';
 import { PendingChange } from '@/components/devices/PendingChange';
@@ -42,15 +43,7 @@ export default function DevicesScreen(): ReactElement {
             <ErrorNotice error={revoke.error ?? freeze.error} />
             <Group>
               <Row icon="add-outline" title={t('devices.add')} onPress={() => setIsAdding(true)} />
-              {!isFrozen && (
-                <Row
-                  isDestructive
-                  icon="snow-outline"
-                  title={t('freeze.action')}
-                  detail={t('freeze.detail')}
-                  onPress={freeze.mutate}
-                />
-              )}
+              {!isFrozen && <FreezeRow onPress={freeze.mutate} />}
             </Group>
           </>
         )}

@@ -2,6 +2,7 @@ import type { SessionState } from '@ama/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FreezeRow } from '@/components/devices/FreezeRow';
 import { Group } from '@/components/ui/Group';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -49,13 +50,7 @@ export function JoinOptions({
           detail={t('confirm.recoverDetail')}
           onPress={startOver(() => router.push('/recover'))}
         />
-        <Row
-          isDestructive
-          icon="snow-outline"
-          title={t('freeze.action')}
-          detail={t('freeze.detail')}
-          onPress={freeze.mutate}
-        />
+        <FreezeRow onPress={freeze.mutate} />
       </Group>
     </>
   );
