@@ -2,6 +2,7 @@ import { CONNECTION_KINDS } from '@ama/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConnectionPanel } from '@/components/connections/ConnectionPanel';
+import { SandboxLink } from '@/components/topups/SandboxLink';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -22,6 +23,7 @@ export default function ConnectionsScreen(): ReactElement {
           CONNECTION_KINDS.map((kind) => <ConnectionPanel key={kind} kind={kind} list={list} />)
         }
       </QueryView>
+      <SandboxLink label={t('connections.openSandbox')} panel="inboxes" />
     </Screen>
   );
 }

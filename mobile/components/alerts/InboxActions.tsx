@@ -1,4 +1,4 @@
-import { draftTextSchema, type InboxDetail } from '@ama/contract';
+import { draftTextSchema, isOpen, type InboxDetail } from '@ama/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,11 +9,20 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { useInboxAction } from '@/hooks/useAlerts';
-import { useCreateCard } from '@/hooks/useCard';
+import { useCard, useCreateCard } from '@/hooks/useCard';
 import { useIsOffline } from '@/store/connection.store';
 import { openCard } from '@/store/sheet.store';
 
 const replySchema = z.object({ text: draftTextSchema });
+
+function OpenDraft({ cardId }: { cardId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: card } = useCard(cardId);
+  if (!card || !isOpen(card)) return null;
+  return (
+    <Button variant="outlined" label={t('alerts.openDraft')} onPress={() => openCard(cardId)} />
+  );
+}
 
 export function InboxActions({ item }: { item: InboxDetail }): ReactElement {
   const { t } = useTranslation();
@@ -49,13 +58,7 @@ export function InboxActions({ item }: { item: InboxDetail }): ReactElement {
         </View>
       )}
       <ErrorNotice error={action.error} />
-      {!!draftCardId && (
-        <Button
-          variant="outlined"
-          label={t('alerts.openDraft')}
-          onPress={() => openCard(draftCardId)}
-        />
-      )}
+      {!!draftCardId && <OpenDraft cardId={draftCardId} />}
       <Field control={control} name="text" label={t('alerts.reply')} multiline />
       <ErrorNotice error={draft.error} />
       <Button

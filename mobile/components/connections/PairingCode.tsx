@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SandboxLink } from '@/components/topups/SandboxLink';
 import { CopyRow } from '@/components/ui/CopyRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -25,6 +26,7 @@ export function PairingCode({ code, expiresAt, assistantAccount }: PairingCodePr
         <CopyRow label={t('connections.code')} value={code} testID="pairing-code" />
         <CopyRow label={t('connections.assistantAccount')} value={assistantAccount} />
       </View>
+      <SandboxLink label={t('connections.openSandbox')} panel="inboxes" />
       <Text variant="detail" tone="muted" isTabular>
         {t('connections.codeLasts', { time: left.text })}
       </Text>

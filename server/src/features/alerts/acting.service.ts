@@ -1,4 +1,4 @@
-import { readRequest as moneyStatedIn, readShopping } from '@ama/assistant';
+import { readRequest, readShopping } from '@ama/assistant';
 import {
   COUNTRIES,
   INBOX_ACTIONS,
@@ -9,6 +9,7 @@ import {
   spotPayees,
   type Card,
   type CardRequest,
+  type Country,
   type InboxAction,
   type InboxDetail,
   type Money,
@@ -31,8 +32,25 @@ import { contactsNamed } from './contacts';
 type PayeeClue = { code: string } | { account: string } | { contact: Recipient };
 
 const MAX_SENTENCES = 30;
+const READ_CHARS = 3900;
 
 const wordsOf = ({ title, text }: ItemRow): string => `${title}\n${text}`;
+
+/** The accounts that a text writes out, each as `resolveRecipient` takes it. */
+function accountsIn(text: string, country: Country): string[] {
+  const read = (words: string): [account: string, typed: string][] =>
+    spotPayees(words).flatMap(({ typed }) => {
+      const payee = readPayee(typed, country);
+      return payee.type === 'bank' ? [[payee.account, typed]] : [];
+    });
+  // A phone or an e-mail address is usually a signature. It counts only with a rail named on its line.
+  const numbered = read(text).filter(([account]) => !/^\+\d+$|@/.test(account));
+  const named = text
+    .split('\n')
+    .flatMap(read)
+    .filter(([, typed]) => /^[a-z][\w-]* /i.test(typed));
+  return [...new Map(numbered.length > 0 ? numbered : named).values()];
+}
 
 /** A payment code, else the one account that is written out, else the one contact who asks for money. */
 async function findPayee(deps: Deps, member: Member, item: ItemRow): Promise<PayeeClue | null> {
@@ -40,15 +58,8 @@ async function findPayee(deps: Deps, member: Member, item: ItemRow): Promise<Pay
   const [code] = codes;
   if (code) return codes.size === 1 ? { code } : null;
 
-  // A signature's bare phone number or e-mail address is not an instruction to pay it.
-  const accounts = new Map(
-    spotPayees(item.text).flatMap(({ typed }) => {
-      const payee = readPayee(typed, member.country);
-      return payee.type === 'bank' && !/^\S+@/.test(typed) ? [[payee.account, typed]] : [];
-    }),
-  );
-  const [account] = accounts.values();
-  if (account) return accounts.size === 1 ? { account } : null;
+  const [account, another] = accountsIn(item.text, member.country);
+  if (account) return another ? null : { account };
 
   const asksForMoney = item.reasons.includes('moneyRequest') || item.reasons.includes('bill');
   const [contact, namesake] = asksForMoney
@@ -63,7 +74,11 @@ function moneyIn(
   item: ItemRow,
   railCurrency?: Money['currency'],
 ): Partial<Money> & { mayBePesos?: boolean } {
-  const { amount, currency, hasDollarSign } = moneyStatedIn(wordsOf(item), {
+  // In quotation marks, the reader takes it as someone else's words and reports only what they ask for.
+  const quoted = `pay this "${wordsOf(item)
+    .replace(/["“”«»]/g, ' ')
+    .slice(0, READ_CHARS)}"`;
+  const { amount, currency, hasDollarSign } = readRequest(quoted, {
     language,
     country,
     contacts: [],

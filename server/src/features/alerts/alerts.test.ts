@@ -113,6 +113,11 @@ describe('acting on an alert', () => {
       { receiveAmount: '480.00', receiveCurrency: 'MXN' },
     ],
     [
+      'a key with its rail named',
+      `Fatura de R$ 89,90.\nChave Pix: ${pixKey}\nDúvidas: ajuda@luz.example`,
+      { receiveAmount: '89.90', receiveCurrency: 'BRL' },
+    ],
+    [
       'a Pix code',
       `Sua fatura:\n${pixCode}\nObrigado`,
       { kind: 'qrPay', receiveAmount: '54.20', receiveCurrency: 'BRL' },
@@ -170,7 +175,7 @@ describe('acting on an alert', () => {
   it('orders a product that a message names', async () => {
     const { member, alerts } = await receiving('messaging', {
       from: 'Mamá',
-      text: 'Hola hija. ¿Me compras una licuadora?',
+      text: 'Hola hija. ¿Me compras 1 kg de arroz?',
     });
     const card = await member.ok('POST', `/inbox/${alerts[0].refId}/purchase`, {});
     expect(card).toMatchObject({ kind: 'order', warnings: borrowed('messaging', '@mama:sandbox') });

@@ -29,7 +29,7 @@ const ASKING = anyOf(
 
 /** "Send me the photo" asks for no money. */
 const MONEY =
-  /\$|\b(?:\d{2,}(?![:\dh])|money|cash|bucks|dollars?|dinero|plata|lana|pesos|dolares|lucas|varos|bolivares|bs|dinheiro|grana|reais|pix|transferencia|clabe)\b/;
+  /\$|\b(?:(?<!:)\d{2,}(?![:\dh])|money|cash|bucks|dollars?|dinero|plata|lana|pesos|dolares|lucas|varos|bolivares|bs|dinheiro|grana|reais|pix|transferencia|clabe)\b/;
 
 const QUOTED_LINE = /^>.*$/gm;
 

@@ -26,7 +26,9 @@ const ASK_THEM: Translated = {
 };
 const APPOINTMENT: Translated = { en: 'Appointment', es: 'Cita', pt: 'Compromisso' };
 const BARE_HOUR = /^\d{1,2}$/;
-const FOLLOW_UP_WORDS = 3;
+const CORRECTING =
+  /^(?:\W|make it|move it|change it|instead|actually|better|please|sorry|to|no|mejor|que sea|cambialo|por favor|perdon|para|melhor|muda|na verdade|pode ser|nao|pra)*$/;
+const WITH_NAME = /\b(?:with|con|com) (?:[oa] |el |la |the )?(\p{L}+)/iu;
 
 const LEAD_IN =
   /^(?:(?:please|can you|could you|i (?:want|need) to|por favor|quiero|necesito|quero|preciso|book|schedule|reserve|set up|add|put|create|remind me(?: to| about| of)?|(?:ag[eé]nd|res[eé]rv|an[oó]t|agr[eé]g|progr[aá]m|m[aá]rc|adicion|coloc|s[aá]c)[aáeé]r?(?:me)?|pon(?:me)?|recu[eé]rdame|lembr[ae](?: de)?|me|an?|un[ao]?|uma?) )+/i;
@@ -47,15 +49,11 @@ const wantsMessage = ({ text }: Turn<Booking>): boolean =>
 
 /** "At 4", "better on Friday": a day or a time, and little else. */
 function isFollowUp(turn: Turn<Booking>): boolean {
-  const { spokeLast, memory, text, reading } = turn;
+  const { spokeLast, memory, text } = turn;
   if (!spokeLast || !memory) return false;
   if (wantsMessage(turn) || BARE_HOUR.test(text)) return true;
   const { day, time, rest } = readWhen(text, new Date(0), 'UTC', false);
-  const isOwnRequest =
-    !['none', 'clarify', 'cancel', 'confirm'].includes(reading.intent) && rest !== '';
-  return (
-    (day !== null || time !== null) && !isOwnRequest && rest.split(' ').length <= FOLLOW_UP_WORDS
-  );
+  return (day !== null || time !== null) && CORRECTING.test(foldText(rest));
 }
 
 function readBooking({ clock }: Deps, turn: Turn<Booking>, timeZone: string): Booking {
@@ -70,7 +68,7 @@ function readBooking({ clock }: Deps, turn: Turn<Booking>, timeZone: string): Bo
   const earlier = isFollowUp(turn) ? memory : undefined;
   return {
     title: titleIn(rest) || APPOINTMENT[language],
-    host: reading.recipient,
+    host: reading.recipient ?? WITH_NAME.exec(rest)?.[1] ?? null,
     ...earlier,
     dayMs: day?.getTime() ?? earlier?.dayMs ?? null,
     time: time ?? earlier?.time ?? null,
