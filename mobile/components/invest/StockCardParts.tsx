@@ -1,7 +1,8 @@
 import type { StockBuyTerms, StockSellTerms } from '@ama/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { KindProps } from '@/components/cards/kinds/kind-view';
+import { Headline } from '@/components/cards/Headline';
+import type { KindProps, KindView } from '@/components/cards/kinds/kind-view';
 import { Button } from '@/components/ui/Button';
 import { Figure } from '@/components/ui/Figure';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
@@ -11,7 +12,20 @@ import { MarketClosed } from './MarketClosed';
 
 type StockProps = KindProps<StockBuyTerms | StockSellTerms>;
 
-export function StockRows({ terms }: StockProps): ReactElement {
+/** An estimate, and called one afterwards too: the fill itself is told in chat and in Activity. */
+function StockEstimate({ card, terms }: StockProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const units = `${format.decimal(terms.units, 2, 6)} ${terms.symbol}`;
+  return (
+    <Headline
+      label={t(card.endedAt ? 'invest.card.estimated' : 'invest.card.about')}
+      value={terms.kind === 'stockBuy' ? units : format.usd(terms.amountUsd)}
+    />
+  );
+}
+
+function StockRows({ terms }: StockProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isBuy = terms.kind === 'stockBuy';
@@ -32,7 +46,7 @@ export function StockRows({ terms }: StockProps): ReactElement {
   );
 }
 
-export function StockNotice({ terms }: StockProps): ReactElement {
+function StockNotice({ terms }: StockProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -42,7 +56,7 @@ export function StockNotice({ terms }: StockProps): ReactElement {
   );
 }
 
-export function CancelQueuedOrder({ card }: StockProps): ReactElement | null {
+function CancelQueuedOrder({ card }: StockProps): ReactElement | null {
   const { t } = useTranslation();
   const cancel = useCancelStockOrder();
   if (card.stage !== 'pendingUntilOpen') return null;
@@ -58,3 +72,11 @@ export function CancelQueuedOrder({ card }: StockProps): ReactElement | null {
     </>
   );
 }
+
+/** What the cards of a buy and a sale share. */
+export const STOCK_CARD_PARTS = {
+  Headline: StockEstimate,
+  Rows: StockRows,
+  Notice: StockNotice,
+  After: CancelQueuedOrder,
+} satisfies Partial<KindView<StockBuyTerms | StockSellTerms>>;

@@ -51,6 +51,7 @@ export function StockList(): ReactElement {
           <MarketClosed opensAt={market.opensAt} />
           <Input
             label={t('invest.search')}
+            placeholder={t('invest.searchExample')}
             value={search}
             onChangeText={(text) => setSearch(text)}
             autoCorrect={false}

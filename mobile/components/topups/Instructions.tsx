@@ -1,4 +1,4 @@
-import { decimalMarkFor, type Topup, type TopupInstructions } from '@ama/contract';
+import { type Topup, type TopupInstructions } from '@ama/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { QrCode } from '@/components/ui/QrCode';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useShare } from '@/hooks/useShare';
-import { instructionFields } from './instruction-fields';
+import { amountToPaste, instructionFields } from './instruction-fields';
 
 const STEPS = [1, 2, 3];
 
@@ -24,8 +24,6 @@ export function Instructions({ topup, instructions }: InstructionsProps): ReactE
   const format = useFormat();
   const share = useShare();
   const amount = format.money(topup.localAmount, topup.currency);
-  // The bank's app reads the country's decimal mark, whatever language this app is in.
-  const bankMark = decimalMarkFor({ ...format.reader, language: 'es' });
   const fields = instructionFields(instructions).map(([name, value]) => ({
     name,
     value,
@@ -41,7 +39,7 @@ export function Instructions({ topup, instructions }: InstructionsProps): ReactE
         ))}
         <CopyRow
           label={t('topup.fields.amount')}
-          value={topup.localAmount.replace('.', bankMark)}
+          value={amountToPaste(topup.localAmount, format.reader.country)}
           shown={amount}
         />
       </Group>

@@ -1,4 +1,4 @@
-import type { TopupInstructions } from '@ama/contract';
+import { COUNTRIES, type Country, type TopupInstructions } from '@ama/contract';
 
 export type InstructionField = [name: string, value: string];
 
@@ -29,3 +29,9 @@ export const instructionFields = (instructions: TopupInstructions): InstructionF
   Object.entries(fieldsByName(instructions)).filter(
     (field): field is InstructionField => field[1] !== undefined,
   );
+
+/** As the country's banks take it. A field for whole Colombian pesos would read ",00" as hundreds. */
+export function amountToPaste(amount: string, country: Country): string {
+  const { currency, decimalMark } = COUNTRIES[country];
+  return (currency === 'COP' ? amount.replace(/\.00$/, '') : amount).replace('.', decimalMark);
+}
