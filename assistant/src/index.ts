@@ -1,2 +1,4 @@
 export * from './model';
+export { moneyStatedIn, readRequest, warmUpReader } from './reader';
 export * from './reading';
+export * from './shopping';

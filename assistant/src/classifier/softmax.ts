@@ -1,0 +1,61 @@
+export interface Example<Label> {
+  features: readonly string[];
+  label: Label;
+}
+
+/** Gives each label's probability. */
+export type Classifier<Label> = (features: readonly string[]) => Map<Label, number>;
+
+const EPOCHS = 8;
+const LEARNING_RATE = 0.22;
+/** Each pass hides this share of the features, so that no single word carries a label alone. */
+const DROPOUT = 0.3;
+const NEGLIGIBLE = 0.002;
+
+/** Park and Miller's generator: every server trains the very same weights. */
+function seededRandom(): () => number {
+  let state = 1;
+  return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
+}
+
+function probabilities(rows: readonly Float32Array[], size: number, weight: number): Float32Array {
+  const scores = new Float32Array(size);
+  for (const row of rows) for (let label = 0; label < size; label++) scores[label]! += row[label]!;
+  const top = Math.max(...scores);
+  const odds = scores.map((score) => Math.exp((score - top) * weight));
+  const total = odds.reduce((sum, each) => sum + each, 0);
+  return odds.map((each) => each / total);
+}
+
+/** Multinomial logistic regression by stochastic gradient descent. */
+export function train<Label>(examples: readonly Example<Label>[]): Classifier<Label> {
+  const labels = [...new Set(examples.map(({ label }) => label))];
+  const weights = new Map<string, Float32Array>();
+  const rowOf = (feature: string): Float32Array => {
+    const row = weights.get(feature) ?? new Float32Array(labels.length);
+    weights.set(feature, row);
+    return row;
+  };
+  const lessons = examples.map(({ features, label }) => ({
+    rows: features.map(rowOf),
+    answer: labels.indexOf(label),
+    order: 0,
+  }));
+  const random = seededRandom();
+  for (let epoch = 0; epoch < EPOCHS; epoch++) {
+    const rate = LEARNING_RATE * (1 - epoch / EPOCHS);
+    for (const lesson of lessons) lesson.order = random();
+    for (const { rows, answer } of lessons.sort((a, b) => a.order - b.order)) {
+      const shown = rows.filter(() => random() >= DROPOUT);
+      probabilities(shown, labels.length, 1).forEach((probability, label) => {
+        const error = probability - Number(label === answer);
+        if (Math.abs(error) > NEGLIGIBLE) for (const row of shown) row[label]! -= rate * error;
+      });
+    }
+  }
+  return (features) => {
+    const rows = features.flatMap((feature) => weights.get(feature) ?? []);
+    const odds = probabilities(rows, labels.length, 1 - DROPOUT);
+    return new Map(labels.map((label, index) => [label, odds[index] ?? 0]));
+  };
+}

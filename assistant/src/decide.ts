@@ -1,0 +1,69 @@
+import { classify } from './classifier/classify';
+import type { Parse } from './grammar/parse';
+import { makesCard, type Intent } from './reading';
+import type { Sentence } from './sentence';
+import { GLUE, has, is } from './text/token';
+
+export interface Decision {
+  intent: Intent;
+  /** Too weak to act on. A request that would make a card is then asked about. */
+  isDoubtful: boolean;
+}
+
+/** The classifier only has to find the grammar's reading plausible. */
+const PLAUSIBLE = 0.2;
+/** Without the grammar behind it, a card needs this much. */
+const CONVINCING = 0.6;
+const LIKELY = 0.45;
+
+/** What a message must hold for the classifier alone to make a card of it. */
+const EVIDENCE: Partial<Record<Intent, (sentence: Sentence, parse: Parse) => boolean>> = {
+  send: (_, { slots }) =>
+    slots.amounts.length > 0 && slots.people.some(({ isAddressed }) => isAddressed),
+  topup: ({ tokens }, { slots }) =>
+    slots.people.length === 0 && has(tokens, 'load', 'wallet', 'put') && !has(tokens, 'phone'),
+  qrPay: ({ tokens }) => has(tokens, 'qr', 'scan'),
+  stockBuy: ({ tokens }, { slots }) =>
+    has(tokens, 'stock', 'buy', 'invest') || slots.amounts.length > 0,
+  stockSell: ({ tokens }) => has(tokens, 'sell', 'stock'),
+  shop: ({ tokens }) => has(tokens, 'product', 'buy', 'need', 'get'),
+  reply: ({ tokens }) => has(tokens, 'write', 'message', 'email'),
+};
+
+/** "50", "in pesos", "to Carlos instead": nothing but slots and the words that join them. */
+export function isFragment({ tokens, roles }: Sentence): boolean {
+  const isSlot = (at: number): boolean =>
+    !!roles[at] ||
+    is(tokens[at], 'currency', 'account', 'company', 'ordinal', 'all', 'repeat', 'rail');
+  const isJoint = (at: number): boolean =>
+    is(tokens[at], ...GLUE, 'correct', 'insteadOf', 'not', 'or', 'yes', 'title', 'kin', 'number') ||
+    /^(?:son|eran?|es|sao|its|is|was)$/.test(tokens[at]?.word ?? '');
+  const places = [...tokens.keys()];
+  return (
+    places.some(isSlot) &&
+    places.every((at) => isSlot(at) || isJoint(at)) &&
+    !has(tokens, 'thanks', 'retract')
+  );
+}
+
+/** Weighs the grammar's reading against the classifier's. A card needs both, or strong evidence. */
+export function decide(sentence: Sentence, parse: Parse): Decision {
+  if (has(sentence.tokens, 'scam') && !has(sentence.tokens, 'translate', 'write'))
+    return { intent: 'scam', isDoubtful: false };
+  if (parse.intent && parse.isTight) return { intent: parse.intent, isDoubtful: false };
+  if (parse.veto === 'retracted') return { intent: 'cancel', isDoubtful: false };
+  const odds = classify(sentence, parse);
+  const asked = parse.veto ? null : parse.intent;
+  if (asked && (odds.get(asked) ?? 0) >= PLAUSIBLE) return { intent: asked, isDoubtful: false };
+  const ranked = [...odds].sort(([, a], [, b]) => b - a);
+  // A vetoed verb rules out its own card, though not a draft or a purchase that it is part of.
+  const isRuledOut = (intent: Intent): boolean =>
+    parse.veto !== null &&
+    makesCard(intent) &&
+    (intent === parse.intent || !['shop', 'reply', 'qrPay'].includes(intent)) &&
+    !(parse.veto === 'stated' && ['shop', 'qrPay'].includes(intent));
+  const [intent, odd] = ranked.find(([each]) => !isRuledOut(each)) ?? ['none', 0];
+  if (!makesCard(intent)) return { intent, isDoubtful: odd < LIKELY };
+  const hasEvidence = EVIDENCE[intent]?.(sentence, parse) ?? true;
+  return { intent, isDoubtful: odd < CONVINCING || !hasEvidence };
+}

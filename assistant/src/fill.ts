@@ -1,0 +1,130 @@
+import { topupRailSchema } from '@ama/contract';
+import type { Parse } from './grammar/parse';
+import { BLANK_READING, type Doubt, type Intent, type Reading } from './reading';
+import type { Sentence } from './sentence';
+import { settleMoney } from './slots/money';
+import { draftQuery, periodIn, productQuery, searchQuery, translationQuery } from './slots/query';
+import { has, is, valueIn } from './text/token';
+
+const TAKES_MONEY: readonly Intent[] = [
+  'send',
+  'topup',
+  'qrPay',
+  'stockBuy',
+  'stockSell',
+  'receive',
+  'quote',
+];
+
+function topicOf({ tokens }: Sentence, intent: Intent): Reading['topic'] {
+  if (intent === 'actOnAlert') return has(tokens, 'buy', 'get') ? 'buy' : 'pay';
+  if (intent !== 'search') return null;
+  if (
+    has(tokens, 'travel') ||
+    (has(tokens, 'place') && has(tokens, 'unit') && !has(tokens, 'weather'))
+  )
+    return 'trip';
+  if (has(tokens, 'company') && has(tokens, 'price', 'stock', 'howMuch') && !has(tokens, 'product'))
+    return 'stockPrice';
+  return has(tokens, 'rate') || (has(tokens, 'currency') && has(tokens, 'price', 'howMuch'))
+    ? 'rate'
+    : null;
+}
+
+function channelOf({ tokens }: Sentence, intent: Intent): Reading['channel'] {
+  if (has(tokens, 'email') || valueIn(tokens, 'account')?.match(/.@/)) return 'email';
+  if (intent === 'book' || (intent === 'connections' && has(tokens, 'event'))) return 'calendar';
+  return has(tokens, 'message') ? 'messaging' : null;
+}
+
+function queryOf(sentence: Sentence, intent: Intent, personEnd: number): string | null {
+  if (intent === 'shop') return productQuery(sentence);
+  if (intent === 'search' || intent === 'book') return searchQuery(sentence);
+  if (intent === 'translate') return translationQuery(sentence);
+  return intent === 'reply' ? draftQuery(sentence, personEnd) : null;
+}
+
+/** What stands between a request for money and its card, most basic first. */
+function doubtOf(
+  sentence: Sentence,
+  { slots }: Parse,
+  reading: Reading,
+): Omit<Doubt, 'about'> | null {
+  const { tokens, roles } = sentence;
+  const { intent } = reading;
+  const isTrade = intent === 'stockBuy' || intent === 'stockSell';
+  const accounts = new Set(tokens.flatMap((token) => token.senses.get('account') || []));
+  if (intent === 'send' && slots.people.length > 1)
+    return { kind: 'whichPayee', options: slots.people.slice(0, 4).map(({ name }) => name) };
+  if (intent === 'send' && accounts.size > 1)
+    return { kind: 'whichPayee', options: [...accounts].slice(0, 4) };
+  if (isTrade && has(tokens, 'buy') && has(tokens, 'sell') && has(tokens, 'or'))
+    return { kind: 'whichIntent', options: ['stockBuy', 'stockSell'] };
+  if (isTrade && slots.companies.length > 1)
+    return { kind: 'whichStock', options: slots.companies.slice(0, 4).map(({ symbol }) => symbol) };
+  const { doubt } = settleMoney(sentence, slots.amounts);
+  if (doubt) return doubt;
+  if (has(tokens, 'hedge')) return { kind: 'whichIntent', options: [intent] };
+  // "Buy 10 Tesla" may count shares, and "all my balance" has to be looked up.
+  const [amount] = slots.amounts;
+  const mayCountShares =
+    isTrade &&
+    amount &&
+    !reading.currency &&
+    !reading.hasDollarSign &&
+    is(tokens[amount.to], 'company') &&
+    !roles[amount.to];
+  if (mayCountShares)
+    return { kind: 'whichAmount', options: reading.amount ? [reading.amount] : [] };
+  return intent === 'send' && (reading.isAll || reading.isRepeat)
+    ? { kind: 'whichAmount', options: [] }
+    : null;
+}
+
+/** Reads the slots that an intent takes. A request that leaves a doubt becomes `clarify`. */
+export function fill(sentence: Sentence, parse: Parse, intent: Intent): Reading {
+  const { tokens, language, people } = sentence;
+  const { slots } = parse;
+  const budget = sentence.amounts.filter(({ from }) => is(tokens[from - 1], 'budget'));
+  const { doubt: moneyDoubt, ...money } = settleMoney(
+    sentence,
+    intent === 'shop' ? budget : slots.amounts,
+  );
+  const addressee = people.find(({ from }) => from > (parse.verb?.at ?? -1)) ?? people[0];
+  const sole = slots.people.length === 1 ? slots.people[0] : undefined;
+  const person =
+    TAKES_MONEY.includes(intent) || intent === 'clarify'
+      ? sole
+      : intent === 'reply'
+        ? addressee
+        : (sole ?? people.find(({ isGuess }) => !isGuess));
+  const account = tokens.find((token) => is(token, 'account'));
+  const request = tokens.slice(slots.core.from, slots.core.to);
+  const ordinal = valueIn(tokens, 'ordinal');
+  const reading: Reading = {
+    ...BLANK_READING,
+    ...money,
+    intent,
+    language,
+    isAll: slots.amounts.length === 0 && has(request, 'all'),
+    isRepeat: slots.amounts.length === 0 && has(tokens, 'repeat'),
+    rail: topupRailSchema.safeParse(valueIn(tokens, 'rail')).data ?? null,
+    recipient: person?.name ?? null,
+    account: account ? account.senses.get('account') || account.text : null,
+    symbol: slots.companies.length === 1 ? (slots.companies[0]?.symbol ?? null) : null,
+    query: queryOf(
+      sentence,
+      intent,
+      person?.to ?? (account ? tokens.indexOf(account) : (parse.verb?.at ?? -1)) + 1,
+    ),
+    channel: channelOf(sentence, intent),
+    topic: topicOf(sentence, intent),
+    targetLanguage: valueIn(tokens.toReversed(), 'language'),
+    period: periodIn(tokens),
+    ordinal: ordinal ? Number(ordinal) : null,
+  };
+  if (intent === 'clarify')
+    return { ...reading, doubt: { kind: 'fragment', options: [], ...moneyDoubt, about: null } };
+  const doubt = TAKES_MONEY.includes(intent) ? doubtOf(sentence, parse, reading) : null;
+  return doubt ? { ...reading, intent: 'clarify', doubt: { ...doubt, about: intent } } : reading;
+}

@@ -1,0 +1,154 @@
+import type { Intent } from '../reading';
+import type { Sentence } from '../sentence';
+import { before, from, GLUE, has, is, type Token } from '../text/token';
+import type { Tag } from '../vocabulary/tags';
+import type { Slots } from './slots';
+import type { Verb } from './verbs';
+
+/** What a frame may ask about a verb and its slots. */
+interface Clause {
+  verb: (...tags: Tag[]) => boolean;
+  /** Whether the request, after its verb, holds such a word outside any name or amount. */
+  holds: (...tags: Tag[]) => boolean;
+  /** The same, for what stands where the verb's object would. */
+  object: (...tags: Tag[]) => boolean;
+  /** The same, anywhere in the message. */
+  mentions: (...tags: Tag[]) => boolean;
+  hasAmount: boolean;
+  hasPayee: boolean;
+  goesToOwnWallet: boolean;
+  namesStock: boolean;
+  isOwnCode: boolean;
+}
+
+/** "A mi cuenta" and "na carteira", but neither "from my account" nor "la cuenta de Ana". */
+function isOwnWallet({ tokens, roles }: Sentence, at: number): boolean {
+  if (
+    !is(tokens[at], 'wallet') ||
+    (is(tokens[at + 1], 'of') && roles[from(tokens, at + 2, 'my')] === 'person')
+  )
+    return false;
+  const lead = tokens[before(tokens, at, 'my', 'the', 'this')];
+  const isOwned = is(tokens[at - 1], 'my') || !is(tokens[at + 1], 'account', 'digits');
+  return isOwned && !is(lead, 'owns', 'with') && (!is(lead, 'of') || is(tokens[at], 'money'));
+}
+
+/** "Buy Apple" is a stock. "An Apple charger", "a Tesla" and "shoes on Amazon" are not. */
+function namesStock({ tokens, roles }: Sentence, slots: Slots, verbAt: number): boolean {
+  const [company] = slots.companies;
+  if (!company) return false;
+  if (has(tokens, 'stock')) return true;
+  const previous = tokens[company.from - 1];
+  const isOneItem = is(previous, 'a') && is(previous, 'number');
+  const isThing = (token: Token, at: number): boolean =>
+    at > verbAt &&
+    at <= company.to &&
+    !roles[at] &&
+    (token.senses.size === 0 || is(token, 'product', 'phone', 'bill'));
+  return !isOneItem && !tokens.some(isThing) && !has(tokens, 'product');
+}
+
+export function describeClause(sentence: Sentence, verb: Verb | null, slots: Slots): Clause {
+  const { tokens, roles } = sentence;
+  const start = verb ? verb.at + 1 : 0;
+  const free = (end: number): Token[] =>
+    tokens.slice(start, end).filter((_, at) => !roles[start + at]);
+  const inCore = free(slots.core.to);
+  const firstAmount = sentence.amounts.find((amount) => amount.from >= start)?.from ?? Infinity;
+  const asObject = free(Math.min(slots.core.to, firstAmount))
+    .filter((token) => !is(token, ...GLUE) || is(token, 'message'))
+    .slice(0, 2);
+  const code = tokens.findIndex((token) => is(token, 'qr'));
+  return {
+    verb: (...tags) => is(verb?.token, ...tags),
+    holds: (...tags) => has(inCore, ...tags),
+    object: (...tags) => has(asObject, ...tags),
+    mentions: (...tags) => tokens.some((token, at) => !roles[at] && is(token, ...tags)),
+    hasAmount: slots.amounts.length > 0,
+    hasPayee: slots.people.length > 0 || has(tokens, 'account'),
+    goesToOwnWallet: tokens.some(
+      (_, at) => at >= start && at < slots.core.to && isOwnWallet(sentence, at),
+    ),
+    namesStock: namesStock(sentence, slots, start - 1),
+    isOwnCode: is(tokens[code - 1], 'my'),
+  };
+}
+
+const isMoney = (c: Clause): boolean =>
+  c.hasAmount || c.holds('money', 'transfer', 'rail', 'currency', 'all', 'repeat', 'math');
+const moves = (c: Clause): boolean => c.verb('send', 'pay', 'give', 'put', 'load');
+
+/** The grammar: the first frame that fits a verb and its slots names the request. */
+const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
+  ['translate', (c) => c.verb('translate')],
+  [
+    'reply',
+    (c) =>
+      c.verb('send', 'give', 'make', 'write', 'put') &&
+      c.object('message', 'email') &&
+      !c.object('rail', 'transfer'),
+  ],
+  [
+    'receive',
+    (c) =>
+      c.verb('make', 'show', 'get', 'give', 'send', 'collect') &&
+      c.mentions('qr') &&
+      (c.isOwnCode || c.mentions('paidMe', 'collect')),
+  ],
+  [
+    'qrPay',
+    (c) =>
+      (c.verb('scan') && (c.mentions('qr', 'pay') || !c.holds('message', 'email', 'object'))) ||
+      (c.verb('pay') && c.mentions('qr', 'scan') && !c.isOwnCode),
+  ],
+  [
+    'stockSell',
+    (c) =>
+      (c.verb('sell') && (c.namesStock || c.holds('stock'))) ||
+      (c.verb('pay', 'give') && c.namesStock && c.holds('stock', 'my') && !c.hasPayee),
+  ],
+  [
+    'stockBuy',
+    (c) =>
+      c.verb('invest') ||
+      (c.verb('buy', 'get', 'put', 'give', 'load') &&
+        !c.hasPayee &&
+        (c.namesStock || c.object('stock'))) ||
+      (c.verb('send') && c.namesStock && c.holds('stock')),
+  ],
+  ['topup', (c) => c.verb('load') && !c.hasPayee && !c.holds('phone', 'object', 'product')],
+  [
+    'topup',
+    (c) =>
+      (c.verb('put', 'send', 'give') || (c.verb('pay') && c.hasAmount)) &&
+      !c.hasPayee &&
+      c.goesToOwnWallet,
+  ],
+  [
+    'topup',
+    (c) =>
+      c.verb('put') &&
+      !c.hasPayee &&
+      !c.holds('phone', 'pronoun') &&
+      (c.holds('money') || (c.hasAmount && c.holds('rail', 'bank'))),
+  ],
+  [
+    'send',
+    (c) => moves(c) && isMoney(c) && !c.holds('phone') && (c.hasPayee || c.verb('send', 'pay')),
+  ],
+  ['send', (c) => moves(c) && c.hasAmount && c.hasPayee],
+  ['send', (c) => c.verb('make', 'get') && c.object('transfer', 'rail')],
+  ['reply', (c) => c.verb('write') && c.hasPayee],
+  ['send', (c) => c.verb('send', 'pay') && c.hasPayee && !c.holds('object', 'product')],
+  ['shop', (c) => c.verb('buy') || (c.verb('get') && c.mentions('product'))],
+];
+
+/** A request with no verb: "2k a Lucía", "pix pro Carlos 35,90". */
+const VERBLESS_FRAMES: typeof FRAMES = [
+  ['send', (c) => c.hasPayee && (c.hasAmount || c.holds('transfer', 'rail'))],
+  ['stockBuy', (c) => c.hasAmount && c.namesStock && c.holds('in', 'of', 'to')],
+];
+
+export function matchFrame(clause: Clause, hasVerb: boolean): Intent | null {
+  return (hasVerb ? FRAMES : VERBLESS_FRAMES).find(([, fits]) => fits(clause))?.[0] ?? null;
+}

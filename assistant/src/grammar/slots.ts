@@ -1,0 +1,116 @@
+import { keyOf } from '../text/split';
+import type { Sentence } from '../sentence';
+import { isMarked, type AmountMention } from '../slots/amounts';
+import { choose } from '../slots/choose';
+import { ONE } from '../slots/digits';
+import type { PersonMention } from '../slots/people';
+import { before, covers, from, has, is, type Run } from '../text/token';
+import { moodOf } from './verbs';
+
+export interface CompanyMention extends Run {
+  symbol: string;
+}
+
+/** The mentions that belong to one verb. Several of a kind mean that we have to ask. */
+export interface Slots {
+  /** The request itself, without the reason that may follow it or the story before it. */
+  core: Run;
+  amounts: AmountMention[];
+  people: PersonMention[];
+  companies: CompanyMention[];
+}
+
+function opensReason({ tokens, roles }: Sentence, at: number): boolean {
+  const token = tokens[at];
+  if (roles[at]) return false;
+  if (is(token, 'because', 'that', 'saying', 'so', 'write'))
+    return !is(token, 'filler') && !roles[at + 1];
+  if (!is(token, 'for', 'of', 'to')) return false;
+  const next = from(tokens, at + 1, 'my', 'the', 'a', 'this', 'title', 'kin', 'filler');
+  const leadsOn =
+    roles.slice(at + 1, next + 1).some(Boolean) ||
+    is(
+      tokens[next],
+      'wallet',
+      'bank',
+      'rail',
+      'account',
+      'company',
+      'stock',
+      'money',
+      'transfer',
+      'qr',
+    );
+  return !leadsOn && (!is(token, 'to') || is(token, 'for') || moodOf(tokens[next]) !== undefined);
+}
+
+function findCore(sentence: Sentence, verbAt: number): Run {
+  const { tokens, roles } = sentence;
+  const start = tokens.slice(0, verbAt).findLastIndex((token) => is(token, 'stop', 'so')) + 1;
+  const firstSlot = tokens.findIndex(
+    (token, at) => at >= verbAt && (roles[at] || is(token, 'company')),
+  );
+  const end = tokens.findIndex(
+    (_, at) => firstSlot >= 0 && at > firstSlot && opensReason(sentence, at),
+  );
+  return { from: start, to: end < 0 ? tokens.length : end };
+}
+
+/** "300 pesos, no, 350" is still pesos, and "20 lucas, mejor 25" is still thousands. */
+function correctAmount(earlier: AmountMention, later: AmountMention): AmountMention {
+  const keepsScale = !isMarked(later) && later.values.every((value) => value < 1000n * ONE);
+  const scale = keepsScale ? earlier.scale : later.scale;
+  return {
+    ...later,
+    scale,
+    values: later.values.map((value) => (keepsScale && scale >= 1000n ? value * scale : value)),
+    currency: later.currency ?? earlier.currency,
+    hasDollarSign: later.hasDollarSign || earlier.hasDollarSign,
+  };
+}
+
+const distinct = <Item>(items: Item[], key: (item: Item) => string): Item[] => [
+  ...new Map(items.map((item) => [key(item), item])).values(),
+];
+
+export function findSlots(sentence: Sentence, verbAt: number): Slots {
+  const { tokens } = sentence;
+  const core = findCore(sentence, verbAt);
+  const isInCore = (run: Run): boolean => covers([core], run.from);
+  const rankAmount = (amount: AmountMention): number => {
+    const isAside =
+      !isMarked(amount) &&
+      is(tokens[amount.from - 1], 'the', 'in', 'this') &&
+      !is(tokens[amount.from - 1], 'to');
+    if (isInCore(amount)) return isAside ? 2 : amount.from < verbAt && core.to > verbAt + 1 ? 3 : 4;
+    return isMarked(amount) ? 3 : isAside ? -1 : 1;
+  };
+  // "Carlos covered my ride, pay him back" names the payee before the request.
+  const pointsBack =
+    has(tokens.slice(core.from, core.to), 'pronoun') ||
+    /(?:le|les|selos?)$/.test(tokens[verbAt]?.word ?? '');
+  const rankPerson = (person: PersonMention): number => {
+    if (person.isGuess) return isInCore(person) ? 1 : -1;
+    if (isInCore(person)) return person.from < verbAt && !person.isAddressed ? 2 : 3;
+    if (person.from < core.from) return pointsBack || person.isAddressed ? 2 : -1;
+    return person.isAddressed || is(tokens[before(tokens, person.from, 'my')], 'for') ? 2 : -1;
+  };
+  const named = tokens.flatMap((token, at) => {
+    const symbol = token.senses.get('company');
+    return symbol && !sentence.roles[at] ? [{ from: at, to: at + 1, symbol }] : [];
+  });
+  const amounts = choose(tokens, sentence.amounts, rankAmount, correctAmount);
+  const people = choose(tokens, sentence.people, rankPerson);
+  return {
+    core,
+    amounts:
+      people.length > 1
+        ? amounts
+        : distinct(amounts, ({ values, currency }) => `${values.join()} ${currency}`),
+    people: distinct(people, ({ name }) => keyOf(name)),
+    companies: distinct(
+      choose(tokens, named, (run) => (isInCore(run) ? 1 : 0)),
+      ({ symbol }) => symbol,
+    ),
+  };
+}

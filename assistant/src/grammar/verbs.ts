@@ -1,0 +1,166 @@
+import type { Sentence } from '../sentence';
+import { GLUE, has, is, REACH, type Token } from '../text/token';
+import { VERB_TAGS, type Mood } from '../vocabulary/tags';
+
+/** Why a verb is not the member asking for something now. */
+export type Veto = 'negated' | 'past' | 'unreal' | 'asked' | 'reported' | 'stated' | 'retracted';
+
+export interface Verb {
+  at: number;
+  token: Token;
+  veto: Veto | null;
+  /** Nothing but courtesies comes before it in its clause. */
+  opensClause: boolean;
+}
+
+export function moodOf(token: Token | undefined): Mood | undefined {
+  const moods = VERB_TAGS.map((tag) => token?.senses.get(tag));
+  return (['command', 'open', 'either', 'past', 'unreal'] as const).find((mood) =>
+    moods.includes(mood),
+  );
+}
+
+/** "My transfer" and "la compra" are things, and the "da" of "da conta" is no verb. */
+function isVerbAt({ tokens, roles }: Sentence, at: number): boolean {
+  const [previous, token] = [tokens[at - 1], tokens[at]];
+  if (!moodOf(token) || roles[at]) return false;
+  if (moodOf(token) === 'command') return true;
+  if (is(token, 'of', 'in')) return !previous && roles[at + 1] === 'amount';
+  const isInfinitive = /[aei]r(?:l[aeo]s?|me)?$/.test(token?.word ?? '') && !is(token, 'transfer');
+  const isThing =
+    is(previous, 'my', 'the', 'a', 'this') && !is(previous, 'filler') && !isInfinitive;
+  return !isThing;
+}
+
+/** "Mande" and "transferi" are past tenses unless nothing else can be meant. */
+function isPastTense({ tokens, writer }: Sentence, at: number): boolean {
+  const token = tokens[at] as Token;
+  const mood = moodOf(token);
+  const hasPastTime = tokens.some(
+    (each, index) => is(each, 'already') && !is(tokens[index - 1], 'of', 'for'),
+  );
+  if (mood !== 'either') return mood === 'past' || (token.word === 'put' && hasPastTime);
+  if (is(tokens[at - 1], 'that') || is(tokens[at - 2], 'that'))
+    return !has(tokens.slice(0, at), 'want');
+  const isVoseo = writer.country === 'AR' && token.word.endsWith('i');
+  return (
+    hasPastTime ||
+    is(tokens[at - 1], 'pronoun') ||
+    ((/[éóí]$/i.test(token.text) || token.word.endsWith('i')) && !isVoseo)
+  );
+}
+
+/** Reads back from the verb to the start of its clause, where negation and the like would stand. */
+function readLead(sentence: Sentence, at: number): Pick<Verb, 'veto' | 'opensClause'> {
+  const { tokens, roles } = sentence;
+  const refuse = (veto: Veto): Pick<Verb, 'veto' | 'opensClause'> => ({ veto, opensClause: false });
+  let [isWanted, isLinked] = [false, false];
+  for (let index = at - 1; index >= 0 && at - index <= 2 * REACH; index--) {
+    const token = tokens[index] as Token;
+    if (is(token, 'stop', 'so')) break;
+    if (is(token, 'not', 'insteadOf') || token.word === 'no') return refuse('negated');
+    if (is(token, 'want')) [isWanted, isLinked] = [true, false];
+    else if (is(token, 'will')) {
+      if (has(tokens, 'later')) return refuse('unreal');
+      [isWanted, isLinked] = [true, false];
+    } else if (is(token, 'filler', 'hello')) continue;
+    else if (is(token, 'question', 'howMuch')) return refuse('asked');
+    else if (is(token, 'unreal', 'if')) return refuse('unreal');
+    else if (is(token, 'report')) return refuse('reported');
+    else if (is(token, 'subject') && !isWanted) return refuse('stated');
+    else if (is(token, 'to', 'for', 'of', 'that', 'because')) isLinked = true;
+    else if (!is(token, 'pronoun', 'subject', 'thanks', 'yes', 'correct', 'already', 'later')) {
+      const person = sentence.people.find(({ to }) => to === index + 1);
+      const isSubject =
+        roles[index] === 'person' &&
+        !person?.isAddressed &&
+        !isWanted &&
+        !has(tokens.slice(0, index), ...VERB_TAGS);
+      return isLinked || isSubject
+        ? refuse('stated')
+        : { veto: null, opensClause: is(token, 'and') };
+    }
+  }
+  return { veto: null, opensClause: true };
+}
+
+/** Whether the verb is inside what somebody else said or sent. */
+function isReported({ tokens }: Sentence, at: number): boolean {
+  const earlier = tokens.slice(0, at);
+  const isIncoming = (token: Token, index: number): boolean =>
+    is(token, 'got') &&
+    has(tokens.slice(index + 1, index + 4), 'message', 'email', 'this', 'colon');
+  const source = earlier.findLastIndex(
+    (token, index) =>
+      is(token, 'report') ||
+      isIncoming(token, index) ||
+      (is(token, 'saying') && has(earlier, 'message', 'email')),
+  );
+  if (source < 0) return false;
+  const between = earlier.slice(source + 1);
+  // In "Ana said she is short, send her 20" the report has ended before the member's own request.
+  const boundary = between.findLastIndex((token) => is(token, 'stop', 'so'));
+  const hasEnded =
+    (boundary > 0 || (moodOf(tokens[at]) === 'command' && between.length > 1)) &&
+    between.some((token) => !is(token, ...GLUE));
+  return (
+    !hasEnded ||
+    has(between, 'colon') ||
+    has(earlier, 'message', 'email') ||
+    is(tokens[source], 'got')
+  );
+}
+
+function vetoFromAfar(sentence: Sentence, at: number): Veto | null {
+  const { tokens, roles } = sentence;
+  if (isReported(sentence, at)) return 'reported';
+  const later = tokens.slice(at + 1);
+  const retraction = tokens.findLastIndex((token) => is(token, 'retract'));
+  const isReplaced =
+    roles.slice(retraction).some(Boolean) || has(tokens.slice(retraction + 1), 'company');
+  if (retraction > at && !isReplaced) return 'retracted';
+  const last = tokens.findLast((token) => !is(token, 'stop', 'filler'));
+  if (is(last, 'not') && !is(tokens.at(-1), 'asks') && !roles[tokens.indexOf(last as Token) - 1])
+    return 'negated';
+  if (is(later[0], 'not') && !is(later[1], 'stop')) return 'negated';
+  const isConditional = (token: Token, index: number): boolean =>
+    is(token, 'if') &&
+    index < tokens.length - 1 &&
+    !is(tokens[index + 1], 'stop') &&
+    !is(token, 'number');
+  const isCommand = moodOf(tokens[at]) === 'command';
+  const hasCondition = tokens.some(
+    (token, index) =>
+      isConditional(token, index) &&
+      !(isCommand && index < at && at - index < 3) &&
+      token.word !== 'se',
+  );
+  if (
+    hasCondition &&
+    is(tokens[at], 'send', 'pay', 'give', 'put', 'load', 'sell', 'invest', 'make', 'buy')
+  )
+    return 'unreal';
+  return null;
+}
+
+/** No request has more verbs than this before the one that matters. */
+const MAX_VERBS = 8;
+
+/** The message's verbs in order, each with the reason why it is not a request, if there is one. */
+export function findVerbs(sentence: Sentence): Verb[] {
+  const places = [...sentence.tokens.keys()].filter((at) => isVerbAt(sentence, at));
+  return places.slice(0, MAX_VERBS).map((at) => {
+    const token = sentence.tokens[at] as Token;
+    const lead = readLead(sentence, at);
+    const mood = moodOf(token);
+    // Spanish cannot negate or subordinate "mándale", so what precedes it is another clause.
+    const near = mood === 'command' && lead.veto !== 'reported' ? null : lead.veto;
+    const tense = isPastTense(sentence, at) ? 'past' : mood === 'unreal' ? 'unreal' : null;
+    return {
+      at,
+      token,
+      opensClause: lead.opensClause,
+      veto: near ?? tense ?? vetoFromAfar(sentence, at),
+    };
+  });
+}

@@ -1,0 +1,63 @@
+import { fromMinor } from '@ama/contract';
+import type { Doubt, Reading } from '../reading';
+import type { Sentence } from '../sentence';
+import { has, is } from '../text/token';
+import { findLooseCurrency, type AmountMention } from './amounts';
+import { currenciesMeant } from './currency';
+import { ONE } from './digits';
+
+export type MoneySlots = Pick<Reading, 'amount' | 'currency' | 'hasDollarSign'> & {
+  doubt: Omit<Doubt, 'about'> | null;
+};
+
+const CENT = ONE / 100n;
+const MAX_VALUE = 10n ** 12n * ONE;
+
+const isPayable = (value: bigint): boolean =>
+  value > 0n && value < MAX_VALUE && value % CENT === 0n;
+
+/** In Bolivia a "luca" is one boliviano to some and a thousand to others. */
+function valuesOf({ values, isSlang, scale }: AmountMention, { writer }: Sentence): bigint[] {
+  const isUnsettled = isSlang && scale === 1000n && writer.country === 'BO';
+  return isUnsettled ? values.flatMap((value) => [value / scale, value]) : values;
+}
+
+function amountDoubt(sentence: Sentence, amounts: readonly AmountMention[]): MoneySlots['doubt'] {
+  // In "20 o 30 mil" the scale belongs to both.
+  const lastScale = amounts.at(-1)?.scale ?? 1n;
+  const values = amounts.flatMap((amount) =>
+    valuesOf(amount, sentence).map((value) =>
+      amount.scale === 1n && value < 1000n * ONE ? value * lastScale : value,
+    ),
+  );
+  const options = [
+    ...new Set(values.filter(isPayable).map((value) => fromMinor(value / CENT))),
+  ].slice(0, 4);
+  if (amounts.length > 1 || values.length > 1) return { kind: 'whichAmount', options };
+  if (has(sentence.tokens, 'math')) return { kind: 'whichAmount', options: [] };
+  return amounts.length === 1 && options.length === 0 ? { kind: 'badAmount', options } : null;
+}
+
+/** The amount and currency that the standing mentions come to, or the question that they raise. */
+export function settleMoney(sentence: Sentence, amounts: readonly AmountMention[]): MoneySlots {
+  const { tokens, roles, writer } = sentence;
+  const loose = findLooseCurrency(
+    tokens,
+    (at) => roles[at] !== undefined || is(tokens[at], 'filler', 'money'),
+  );
+  const written = amounts.findLast(({ currency }) => currency)?.currency;
+  const sense = (loose?.isCorrection ? loose.sense : written) ?? loose?.sense;
+  const currencies = sense ? currenciesMeant(sense, writer.country) : [];
+  const doubt = amountDoubt(sentence, amounts);
+  const [value] = amounts[0]?.values ?? [];
+  const isCurrencyOpen = sense !== undefined && currencies.length !== 1;
+  return {
+    amount: doubt || value === undefined ? null : fromMinor(value / CENT),
+    currency: isCurrencyOpen ? null : (currencies[0] ?? null),
+    hasDollarSign: !sense && amounts.some((amount) => amount.hasDollarSign),
+    doubt:
+      isCurrencyOpen && doubt?.kind !== 'badAmount' && !doubt
+        ? { kind: 'whichCurrency', options: [...currencies] }
+        : doubt,
+  };
+}

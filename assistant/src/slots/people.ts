@@ -1,0 +1,95 @@
+import { before, covers, GLUE, is, isUnknown, type Run, type Token } from '../text/token';
+
+export interface PersonMention extends Run {
+  /** As typed. */
+  name: string;
+  /** After "to", or straight after the verb. */
+  isAddressed: boolean;
+  /** An unknown word where a name would stand. Any surer mention beats it. */
+  isGuess: boolean;
+}
+
+const ADDRESSING = ['to', 'send', 'pay', 'give', 'write', 'put'] as const;
+const DESTINATIONS = [
+  'wallet',
+  'bank',
+  'rail',
+  'phone',
+  'label',
+  'email',
+  'message',
+  'qr',
+] as const;
+
+const isNamed = (token: Token | undefined): boolean => is(token, 'contact', 'name');
+
+function isAddressed(tokens: readonly Token[], at: number): boolean {
+  const leadAt = before(tokens, at, 'my', 'title', 'kin', 'the');
+  const between = tokens.slice(leadAt + 1, at);
+  return is(tokens[leadAt], ...ADDRESSING) || between.some((token) => is(token, 'to'));
+}
+
+/** "Pedro's party" and "la cena con Ana" name somebody who is not the payee. "La cuenta de Ana" does not. */
+function isBystander(tokens: readonly Token[], { from, to }: Run): boolean {
+  if (is(tokens[to], 'owns')) return !is(tokens[to + 1], ...DESTINATIONS, 'word');
+  const leadAt = before(tokens, from, 'my', 'title');
+  const lead = tokens[leadAt];
+  if (is(lead, 'to', ...ADDRESSING)) return false;
+  if (is(lead, 'of')) return !is(tokens[leadAt - 1], ...DESTINATIONS);
+  return is(lead, 'with') && !is(tokens[leadAt - 1], 'pay', 'transfer') && lead?.word !== 'x';
+}
+
+function startsPerson(tokens: readonly Token[], at: number): boolean {
+  const [previous, token] = [tokens[at - 1], tokens[at]];
+  if (is(token, 'contact')) return true;
+  if (is(token, 'name')) return !is(token, 'place') && !is(previous, 'in');
+  if (!is(token, 'kin') || isNamed(tokens[at + 1])) return false;
+  const isObject = is(previous, 'to') || (is(previous, ...ADDRESSING) && !is(token, 'filler'));
+  return isObject || is(previous, 'my') || (is(previous, 'the') && isAddressed(tokens, at));
+}
+
+function couldBePerson(tokens: readonly Token[], at: number): boolean {
+  const [previous, token, next] = [tokens[at - 1], tokens[at], tokens[at + 1]];
+  if (!isUnknown(token) || !/^\p{L}{2,}$/u.test(token?.word ?? '')) return false;
+  if (
+    is(previous, 'title', 'kin') ||
+    (is(previous, 'to') &&
+      !/[aei]r(?:l[aeo]s?)?$/.test(is(previous, 'for') ? (token?.word ?? '') : ''))
+  )
+    return true;
+  if (is(previous, 'the') && is(tokens[at - 2], 'to') && /^[oa]$/.test(previous?.word ?? ''))
+    return true;
+  return is(previous, 'send', 'pay', 'give', 'write') && (!next || !is(next, 'to', 'of'));
+}
+
+/** Everybody whom the message names: saved contacts, relatives, and names that we do not know. */
+export function findPeople(
+  text: string,
+  tokens: readonly Token[],
+  amounts: readonly Run[],
+): PersonMention[] {
+  const people: PersonMention[] = [];
+  let pending = amounts;
+  for (let from = 0; from < tokens.length; from++) {
+    while (pending[0] && pending[0].to <= from) pending = pending.slice(1);
+    const isSure = startsPerson(tokens, from);
+    if (covers(pending.slice(0, 1), from) || !(isSure || couldBePerson(tokens, from))) continue;
+    let to = from + 1;
+    const isSurname = (token: Token | undefined): boolean =>
+      is(token, 'name') &&
+      !is(token, ...GLUE) &&
+      !(is(token, 'contact') && is(tokens[from], 'contact'));
+    while (to - from < 4 && isSurname(tokens[to])) to++;
+    const run = { from, to };
+    // "La mamá de Carlos" is neither the member's mother nor Carlos.
+    const isSomeoneElses =
+      is(tokens[from], 'kin') &&
+      ((is(tokens[to], 'of') && isNamed(tokens[to + 1])) || is(tokens[from - 1], 'owns'));
+    if (!isSomeoneElses && !isBystander(tokens, run)) {
+      const name = text.slice(tokens[from]?.start, tokens[to - 1]?.end);
+      people.push({ ...run, name, isAddressed: isAddressed(tokens, from), isGuess: !isSure });
+    }
+    from = to - 1;
+  }
+  return people;
+}

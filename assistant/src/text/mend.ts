@@ -1,0 +1,60 @@
+import type { Language } from '@ama/contract';
+import { VERB_TAGS, type Tag } from '../vocabulary/tags';
+import { getLexicon, lookUp } from './lexicon';
+import { isOneSlipApart } from './spelling';
+import type { Token } from './token';
+
+const VALUED: readonly Tag[] = ['number', 'scale', 'currency', 'note', 'sum', 'company'];
+const MONEY_VERBS = VERB_TAGS.slice(0, VERB_TAGS.indexOf('write'));
+const MIN_NUMBER_TYPO_CHARS = 6;
+
+const isNumberWord = (word: string, language: Language): boolean =>
+  word.length > 1 && VALUED.slice(0, 4).some((tag) => lookUp(word, language)?.has(tag));
+
+/** "dosmil" and "cincuentamil" as their parts. */
+function unglue(word: string, language: Language): string[] | null {
+  if (isNumberWord(word, language)) return [word];
+  for (let cut = Math.min(word.length - 3, 14); cut >= 3; cut--) {
+    const rest = isNumberWord(word.slice(0, cut), language) && unglue(word.slice(cut), language);
+    if (rest) return [word.slice(0, cut), ...rest];
+  }
+  return null;
+}
+
+/** A typo that could be two figures, or a past tense as well as a request, is settled safely. */
+function bestOf(typed: string, candidates: string[], language: Language): string | undefined {
+  const own = candidates.filter((word) => getLexicon().entries[language].has(word));
+  const pool = own.length > 0 ? own : candidates;
+  const valueOf = (word: string): string =>
+    VALUED.map((tag) => lookUp(word, language)?.get(tag) ?? '').join('');
+  const valued = pool.filter(valueOf);
+  if (new Set(valued.map(valueOf)).size > 1) return undefined;
+  const [figure] = valued;
+  const isShortFigure =
+    figure && lookUp(figure, language)?.has('number') && typed.length < MIN_NUMBER_TYPO_CHARS;
+  if (isShortFigure && isOneSlipApart(typed, figure) && typed[0] === figure[0] && typed.length < 5)
+    return undefined;
+  const asks = (word: string): boolean =>
+    MONEY_VERBS.some((tag) => ['command', 'open'].includes(lookUp(word, language)?.get(tag) ?? ''));
+  return figure ?? pool.find(asks) ?? pool[0];
+}
+
+const looksLikeName = (token: Token, index: number): boolean =>
+  index > 0 && /^\p{Lu}\p{Ll}/u.test(token.text);
+
+/** Replaces each unknown word by the known one that it was meant to be, where there is one. */
+export function mend(tokens: Token[], language: Language, keep: ReadonlySet<string>): Token[] {
+  const { names, spell } = getLexicon();
+  return tokens.flatMap((token, index) => {
+    const { word } = token;
+    const isFine =
+      token.senses.size > 0 || keep.has(word) || names.has(word) || lookUp(word, language);
+    if (isFine || word.length > 30) return [token];
+    const parts = unglue(word, language);
+    if (parts) return parts.map((part) => ({ ...token, word: part }));
+    const meant = bestOf(word, spell(word), language);
+    const isAllowed =
+      meant && (!looksLikeName(token, index) || lookUp(meant, language)?.has('company'));
+    return [isAllowed ? { ...token, word: meant } : token];
+  });
+}

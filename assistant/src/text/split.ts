@@ -1,0 +1,60 @@
+import { foldText } from '@ama/contract';
+import type { Tag } from '../vocabulary/tags';
+import type { Senses, Token } from './token';
+
+/** The first pattern that matches wins. Words get their senses later, from the lexicon. */
+const SHAPES: readonly (readonly [RegExp, Tag[]])[] = [
+  [/https?:\/\/\S+|www\.\S+/, ['object']],
+  [/(?:usd?|u|r|mx|col|ar)\$(?:[sd](?!\p{L}))?|\$us(?!\p{L})/u, []],
+  [/\d{1,2}(?::\d{2}|h\d{2}|\/\d{1,4}(?:\/\d{2,4})?)|\d{4}-\d\d-\d\d/, ['when']],
+  [/\d{1,3}(?:st|nd|rd|th|ro|er|do|to|º|ª|°)(?!\p{L})/u, ['when']],
+  [/\d{7,}/, ['account']],
+  [
+    /[1-9]\d{0,2}(?:[ \u00a0\u202f]\d00)(?:[ \u00a0\u202f]000)?(?:[.,]\d\d)?(?![.,]?\d)/,
+    ['digits'],
+  ],
+  [/(?:(?<![\p{L}\d.,])[.,])?\d+(?:[.,'’´]\d+)*(?:k(?!\p{L}))?/u, ['digits']],
+  [/(?<!\b(?:what|it|that|let|how|where|who|there|mcdonald))['’]s(?!\p{L})/u, ['owns']],
+  [/\p{L}[\p{L}\p{M}]*(?:['’](?!s(?!\p{L}))\p{L}+)?/u, []],
+  [/[?¿]+/, ['stop', 'asks']],
+  [/:/, ['stop', 'colon']],
+  [/[,.;!¡\n…()—]+|(?<= )[-–](?= )/, ['stop']],
+  [/[$€£¥&+%*×#>→➡👉💸💰💵💲👍]/u, []],
+];
+const PATTERN = new RegExp(SHAPES.map(([shape]) => `(${shape.source})`).join('|'), 'giu');
+const SENSES: Senses[] = SHAPES.map(([, tags]) => new Map(tags.map((tag) => [tag, ''])));
+
+/** "What's" and its kind are one word; any other "'s" marks an owner. */
+const CONTRACTED = /^['’]s(?!\p{L})/iu;
+
+/** Cuts text into words, figures and marks. Anything else, such as most emoji, is dropped. */
+export function split(text: string): Token[] {
+  const tokens: Token[] = [];
+  for (const match of text.matchAll(PATTERN)) {
+    const shape = match.findIndex((group, index) => index > 0 && group !== undefined) - 1;
+    const [start, end] = [match.index, match.index + match[0].length];
+    const last = tokens.at(-1);
+    if (
+      last?.end === start - 1 &&
+      match[0].length === 1 &&
+      CONTRACTED.test(text.slice(last.end, end + 1))
+    ) {
+      tokens[tokens.length - 1] = {
+        ...last,
+        text: text.slice(last.start, end),
+        word: `${last.word}s`,
+        end,
+      };
+      continue;
+    }
+    const word = foldText(match[0]).replace(/(?<=\p{L})['’]/gu, '');
+    tokens.push({ text: match[0], word, start, end, senses: SENSES[shape] ?? new Map() });
+  }
+  return tokens;
+}
+
+/** How the lexicon spells a phrase. */
+export const keyOf = (phrase: string): string =>
+  split(phrase)
+    .map(({ word }) => word)
+    .join(' ');

@@ -1,0 +1,115 @@
+import { spotPayees, type Language } from '@ama/contract';
+import type { Writer } from '../reading';
+import { WORD_LIKE_SYMBOLS } from '../vocabulary/companies';
+import type { Tag } from '../vocabulary/tags';
+import { detectLanguage, getLexicon, lookUp } from './lexicon';
+import { mend } from './mend';
+import { keyOf, split } from './split';
+import { GLUE, is, type Senses, type Token } from './token';
+
+/** Three words or more between quotation marks. Fewer are a name or a title. */
+const QUOTED =
+  /["“«][^"“”«»\s]*(?:\s+[^"“”«»\s]+){2,200}\s*(?:["”»]|$)|(?<![\p{L}\d])['‘][^'‘’\s]+(?:\s+\S+?){2,80}?['’](?![\p{L}\d])/gu;
+const MAY_HOLD_ACCOUNT = /@|\d(?:[ .)-]{0,2}\d){5}/;
+
+const only = (tag: Tag, value = ''): Senses => new Map([[tag, value]]);
+const withSense = (token: Token, tag: Tag, value = ''): Token => ({
+  ...token,
+  senses: new Map([...token.senses, [tag, value]]),
+});
+
+function wholeToken(text: string, [start, end]: readonly [number, number], senses: Senses): Token {
+  return { text: text.slice(start, end), word: '', start, end, senses };
+}
+
+/** Quotations and accounts are single tokens, so that no word or figure in them is read. */
+function splitAroundWholes(text: string): Token[] {
+  const wholes: Token[] = [];
+  let rest = text.replace(QUOTED, (quoted: string, start: number) => {
+    wholes.push(wholeToken(text, [start, start + quoted.length], only('quote')));
+    return ' '.repeat(quoted.length);
+  });
+  for (const { typed, spans } of MAY_HOLD_ACCOUNT.test(rest) ? spotPayees(rest) : []) {
+    for (const [start, end] of spans) {
+      wholes.push(wholeToken(text, [start, end], only('account', typed)));
+      rest = rest.slice(0, start) + ' '.repeat(end - start) + rest.slice(end);
+    }
+  }
+  return [...split(rest), ...wholes].sort((a, b) => a.start - b.start);
+}
+
+/** Joins the longest known phrase at each place into one token, and gives every token its senses. */
+function joinPhrases(
+  text: string,
+  words: Token[],
+  language: Language,
+  contacts: Set<string>,
+): Token[] {
+  const { openings } = getLexicon();
+  const opens = (key: string): boolean =>
+    openings.has(key) || [...contacts].some((name) => name.startsWith(`${key} `));
+  const tokens: Token[] = [];
+  for (let at = 0; at < words.length; at++) {
+    const first = words[at] as Token;
+    let found = first;
+    for (
+      let last = at, key = first.word;
+      key && last < words.length;
+      key += ` ${words[++last]?.word}`
+    ) {
+      const senses = lookUp(key, language);
+      const end = words[last]?.end ?? first.end;
+      if (senses || contacts.has(key)) {
+        found = {
+          ...first,
+          text: text.slice(first.start, end),
+          word: key,
+          end,
+          senses: senses ?? new Map(),
+        };
+        at = last;
+      }
+      if (!opens(key)) break;
+    }
+    tokens.push(
+      contacts.has(found.word) && !is(found, 'digits') ? withSense(found, 'contact') : found,
+    );
+  }
+  return tokens;
+}
+
+function markNames(token: Token, index: number, tokens: Token[], nameWords: Set<string>): Token {
+  if (WORD_LIKE_SYMBOLS.has(token.text) && tokens.some(({ text }) => /\p{Ll}/u.test(text))) {
+    return { ...token, senses: only('company', token.text) };
+  }
+  const isPlain = token.senses.size === 0 || (token.senses.size === 1 && is(token, 'word'));
+  const isListed = getLexicon().names.has(token.word) || nameWords.has(token.word);
+  const isCapitalised =
+    index > 0 && /^\p{Lu}\p{Ll}+$/u.test(token.text) && !is(tokens[index - 1], 'stop');
+  const isAfterTo =
+    is(tokens[index - 1], 'to', 'send', 'pay') && !is(token, 'number', 'digits', ...GLUE);
+  const isName = isListed
+    ? token.senses.size === 0 || isCapitalised || isAfterTo
+    : isCapitalised && isPlain;
+  return isName ? withSense(token, 'name') : token;
+}
+
+export interface Tokenized {
+  tokens: Token[];
+  /** Null when the words show no language. */
+  language: Language | null;
+}
+
+export function tokenize(text: string, writer: Writer): Tokenized {
+  const contacts = new Set(writer.contacts.map(keyOf));
+  const nameWords = new Set([...contacts].flatMap((name) => name.split(' ')));
+  const words = splitAroundWholes(text);
+  const spoken = words.map(({ word }) => word).filter((word) => !nameWords.has(word));
+  const language = detectLanguage(spoken, writer.language);
+  const assumed = language ?? writer.language;
+  const joined = joinPhrases(text, mend(words, assumed, nameWords), assumed, contacts);
+  return {
+    tokens: joined.map((token, index) => markNames(token, index, joined, nameWords)),
+    language,
+  };
+}

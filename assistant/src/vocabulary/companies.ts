@@ -1,0 +1,40 @@
+import { STOCKS } from '@ama/contract';
+
+/** Nicknames and dictated spellings, beyond the names that the stock list gives. */
+const NICKNAMES: Record<string, string> = {
+  AAPL: 'appl, aple, apol, epol, manzanita, maçãzinha',
+  MSFT: 'micro soft, maicrosoft, microsof',
+  NVDA: 'nvidea, envidia, invidia, n vidia, en vidia, nividia',
+  AMZN: 'amazom',
+  GOOGL: 'gugel, gugol, guguel',
+  META: 'feisbuk, fb, instagram',
+  TSLA: 'teslas',
+  NFLX: 'netflis, neflix',
+  ABNB: 'air bnb',
+  SPOT: 'espotifai',
+  MELI: 'mercadolivre',
+  NU: 'nu bank, roxinho',
+  MA: 'master card',
+  BAC: 'bofa',
+  GS: 'goldman',
+  'BRK.B': 'brk, brkb',
+  KO: 'coca, coke',
+  MCD: 'mcdonald, mc donalds, macdonalds, méqui',
+  PG: 'procter, procter {and|y|e} gamble',
+  JNJ: 'johnson {and|y|e} johnson, j&j',
+  XOM: 'exxon mobil',
+  SPY: '{s and p|s y p|s e p|snp|syp} 500, spdr',
+  VOO: 'vanguard {s&p|sp} 500',
+};
+
+/** Symbols that are also everyday words. They count only in capitals. */
+export const WORD_LIKE_SYMBOLS = new Set(
+  'V F MA BA GS PG DIS PEP COST COIN HOOD SHOP SPOT BABA'.split(' '),
+);
+
+export const COMPANY_NAMES: Record<string, string> = Object.fromEntries(
+  STOCKS.map(({ symbol, name, aliases }) => [
+    symbol,
+    [WORD_LIKE_SYMBOLS.has(symbol) ? '' : symbol, name, ...aliases, NICKNAMES[symbol] ?? ''].join(),
+  ]),
+);

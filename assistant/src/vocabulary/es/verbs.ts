@@ -1,0 +1,76 @@
+import type { Verbs, Words } from '../tags';
+
+export const ES_VERBS: Verbs = {
+  send: `mandar enviar transferir/transfier trasferir/trasfier pasar girar remitir/remit remesar
+    yapear nequiar nequear zellear speiar transar despachar prestar devolver/devuelv regresar
+    reembolsar reintegrar adelantar donar`,
+  pay: 'pagar abonar liquidar saldar garpar',
+  give: `tirar aventar/avient soltar/suelt rolar mochar regalar lanzar zumbar largar alcanzar
+    habilitar facilitar disparar chutar rotar acercar bajar caer/caig entregar mover/muev aflojar
+    gatillar apoquinar colaborar cuadrar resolver/resuelv arrimar botar obsequiar alivianar`,
+  put: `meter depositar consignar echar agregar añadir sumar ingresar colocar acreditar inyectar
+    clavar zampar enchufar`,
+  load: 'recargar cargar fondear rellenar reponer/repong',
+  buy: 'comprar adquirir/adquier ordenar encargar mercar',
+  get: 'pedir/pid conseguir/consigu agarrar traer/traig pillar coger apartar surtir',
+  sell: 'vender rematar',
+  invest: 'invertir/inviert apostar/apuest',
+  make: 'realizar efectuar armar generar crear preparar iniciar tramitar',
+  write: `escribir responder contestar avisar redactar textear mensajear preguntar
+    whatsappear wasapear guasapear comentar informar notificar confirmar agradecer felicitar`,
+  scan: 'escanear scanear leer',
+  collect: 'cobrar recibir',
+  translate: 'traducir/traduzc',
+  search: `buscar investigar averiguar googlear guglear encontrar/encuentr planear planificar
+    recomendar/recomiend organizar cotizar sugerir/sugier`,
+  book: 'reservar agendar',
+  cancel: 'cancelar anular descartar borrar frenar revertir/reviert rechazar abortar',
+  show: 'mostrar/muestr enseñar checar chequear revisar consultar listar compartir verificar',
+};
+
+/** Forms that the regular endings do not give. */
+export const ES_IRREGULAR_VERBS: Words = {
+  send: {
+    command: `{hazle|hacele|hágale|házmele} llegar, {cáele|caéle|cáigale} con, {móchate|mochate} con,
+      {bájate|bajate|ponte|cáete} con, mandle, mndale, mdale, trasnfiere, transfierale`,
+    open: '{hacer|hacerle|haz|haces|hagas} llegar, transf, transfe',
+    past: 'transfirió, transfirieron',
+  },
+  give: {
+    command: 'dale, dele, dales, dáselo, dáselos, denle',
+    open: 'dar, darle, darles, {le|les} {das|des}',
+    past: 'di, dio, diste, dieron, dado',
+  },
+  put: {
+    command:
+      'ponle, ponele, ponme, poneme, póngale, póngame, ponlo, ponlos, {súbele|subile|súbeme}',
+    open: 'pon, poné, poner, ponerle, ponerme, pones, pongas, ponga, subir, subirle, sube, {éntrale|entrarle}',
+    past: 'puse, puso, pusiste, pusieron',
+  },
+  make: {
+    command: 'hazle, hacele, hazme, haceme, hágale, hágame, házmele, hágamele',
+    open: 'haz, has, hacé, hacer, hacerle, hacerme, haces, hagas, haga, hagamos',
+    past: 'hice, hizo, hiciste, hicieron, hecho',
+  },
+  write: {
+    command: `cuéntale, contale, dile, decile, dígale, diles, deciles, recuérdale, recordale, {pídele|pedile|pídale} perdón,
+      {hazle|hacele} saber`,
+    open: 'decirle, decirles, le {dices|digas|decís}, recordarle',
+  },
+  sell: {
+    open: `{deshazte|deshacete|deshacerme|desházte|salir|salirme|salte|salite|sácame|sacame} de,
+      {saca|sacar|sacá|retira|retirar} {mi plata|mi dinero|mi lana|todo} de`,
+  },
+  invest: { past: 'invirtió' },
+  load: {
+    open: '{meter|mete|meterle|métele|poner|ponle|ponerle|echar|échale|echarle|agregar|agrega} saldo',
+  },
+  get: { past: 'pidió, pidieron' },
+  translate: {
+    open: `cómo {se dice|se diría|digo|diría|se escribe|se pronuncia|decir|le digo|se le dice|dices|se pide|pido|pregunto},
+      qué {significa|quiere decir}, traducción, traductor`,
+  },
+  show: {
+    open: 'ver, dame, deme, dime, decime, dígame, saber, abre, abrí, abrir, ábreme, abrime, fíjate, sácame',
+  },
+};

@@ -1,0 +1,51 @@
+import type { Verbs, Words } from '../tags';
+
+export const PT_VERBS: Verbs = {
+  send: 'mandar enviar transferir/transfir passar repassar remeter pixar emprestar devolver reembolsar adiantar doar ressarcir',
+  pay: 'pagar quitar acertar',
+  give: 'soltar descolar liberar largar desenrolar agilizar despachar lançar mover entregar arrumar fortalecer presentear chutar',
+  put: 'colocar botar depositar adicionar jogar meter tacar inserir creditar acrescentar injetar enfiar socar',
+  load: 'recarregar carregar abastecer',
+  buy: 'comprar adquirir encomendar',
+  get: 'pedir/peç pegar arranjar providenciar trazer/trag',
+  sell: 'vender liquidar zerar desovar resgatar',
+  invest: 'investir/invist aplicar aportar apostar',
+  make: 'realizar efetuar gerar criar montar preparar emitir',
+  write:
+    'escrever responder avisar redigir/redij perguntar informar comunicar agradecer rascunhar confirmar',
+  scan: 'escanear/escanei scanear/scanei bipar',
+  collect: 'cobrar receber',
+  translate: 'traduzir',
+  search:
+    'procurar buscar pesquisar achar encontrar planejar recomendar indicar sugerir/sugir descobrir/descubr cotar organizar googlar caçar',
+  book: 'reservar agendar marcar',
+  cancel: 'cancelar anular descartar apagar estornar desfazer abortar recusar',
+  show: 'mostrar exibir consultar conferir/confir checar listar puxar abrir compartilhar verificar',
+};
+
+/** Forms that the regular endings do not give. */
+export const PT_IRREGULAR_VERBS: Words = {
+  send: { open: 'mandá, mnd, mnda, transf, pixa, manda ver' },
+  give: { open: 'dar, dá', past: 'dei' },
+  put: { open: 'põe, poe, ponha, subir, sobe', past: 'pus, pôs' },
+  make: {
+    open: 'faz, faça, fazer, faze, fz, faiz, fas',
+    past: 'fiz, fez, fizeram, feito',
+    unreal: 'fizer, fizesse, faria, farei, fazendo',
+  },
+  write: {
+    open: '{fala|fale|falar|diz|diga|dizer} {pro|pra|para|ao|à|com|p}, {dá|dar} um toque {|no|na|pro|pra}',
+  },
+  scan: { open: 'lê, ler, leia' },
+  sell: {
+    open: '{me livra|me livrar|se livra|livra|me desfazer|desfaz|sair|sai|me tira} {de|da|das|do|dos}, torra, torrar, passa pra frente',
+  },
+  invest: { open: '{entrar|entra} {na|no|em|com}' },
+  load: {
+    open: '{colocar|coloca|botar|bota|pôr|põe|adicionar|adiciona} {saldo|crédito}, {fazer|faz|faça} {|uma} recarga, recarga',
+  },
+  translate: {
+    open: `traduz, tradução, tradutor, como {|que|é que} {se diz|diz|fala|se fala|falo|eu falo|digo|eu digo|escreve|se escreve|escrevo|peço|eu peço}, {o que|oq|que} {significa|quer dizer}`,
+  },
+  show: { open: 'ver, vê, veja, olha, saber, me {diz|fala|dá}, cadê, kd' },
+};
