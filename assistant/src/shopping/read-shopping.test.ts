@@ -80,6 +80,8 @@ test.each([
   ['licuadoar', true],
   ['cartera negra', true],
   ['my wallet', false],
+  ['I bought coffee', false],
+  ['no quiero tenis negros', false],
   ['mi celular', false],
   ['Ana paid me back for the coffee yesterday', false],
 ])('"%s" mentions a product: %s', (text, expected) => {

@@ -88,6 +88,9 @@ function readLoneCount(wish: Wish, text: string): { wish: Wish; move: Move | nul
     : { wish: { ...wish, keywords: [], quantity: value }, move: null };
 }
 
+const isFullyRead = ({ keywords }: Wish): boolean =>
+  keywords.every((word) => Object.hasOwn(FEATURES, word));
+
 const saysSomething = (wish: Wish): boolean =>
   [wish.budget, wish.size, wish.colour, wish.quantity, ...wish.measures, ...wish.keywords].some(
     Boolean,
@@ -110,8 +113,7 @@ export function readShopping(
   const lone = readLoneCount(rest, start);
   const wish = lone?.wish ?? rest;
   const move = taken ?? lone?.move ?? null;
-  const isUnderstood = wish.keywords.every((word) => Object.hasOwn(FEATURES, word));
-  const isFollowUp = isUnderstood && (move !== null || saysSomething(wish));
+  const isFollowUp = isFullyRead(wish) && (move !== null || saysSomething(wish));
   return isFollowUp ? { wish, move, isFollowUp } : { wish: whole, move: null, isFollowUp };
 }
 
@@ -119,14 +121,14 @@ export function readShopping(
 const DOUBLE_MEANINGS =
   /^(wallets?|cart(?:ei|e)ras?|billeteras?|bolsas?|watch|phone|cel|celular|telefon[eo]|movil|cap|fan|pan|pilas?|football|memoria|mala|medias?|meia)$/;
 
-/** Whether a message with no verb, such as "tênis de corrida 42", is plainly about a product. */
+const NOT_A_REQUEST = /^(no|nao|what|how|que|o que|como)\b/;
+
+/** Whether a message, such as "tênis de corrida 42", describes a product and says nothing else. */
 export function mentionsProduct(text: string, language: Language = 'en'): boolean {
-  const named = findKind(new Phrase(text.slice(0, MAX_CHARS)).words, language);
-  if (!named) return false;
+  const { words, rest } = new Phrase(text.slice(0, MAX_CHARS));
+  const named = findKind(words, language);
+  if (!named || NOT_A_REQUEST.test(rest)) return false;
   const { wish } = readShopping(text, language);
   const hasDetail = [wish.budget, wish.size, wish.colour, ...wish.measures].some(Boolean);
-  const isDoubtful = !named.isExact || DOUBLE_MEANINGS.test(named.words.join(' '));
-  const strays = wish.keywords.filter((word) => !Object.hasOwn(FEATURES, word)).length;
-  if (isDoubtful) return strays === 0 && (hasDetail || !named.isExact);
-  return strays <= (hasDetail ? 3 : 1);
+  return isFullyRead(wish) && (hasDetail || !DOUBLE_MEANINGS.test(named.words.join(' ')));
 }

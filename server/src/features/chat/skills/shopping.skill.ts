@@ -36,17 +36,14 @@ function labelGiven({ text, memory, spokeLast }: Turn<Browsing>): Record<string,
 
 function claims(turn: Turn<Browsing>): boolean {
   const { reading, memory, spokeLast } = turn;
-  const isUnplaced = reading.intent === 'clarify' || (reading.intent === 'none' && !reading.isSure);
+  const isUnplaced = !reading.isSure || ['none', 'clarify', 'search'].includes(reading.intent);
   if (isUnplaced && mentionsProduct(turn.text, turn.language)) return true;
   if (!spokeLast || !memory) return false;
   const { isFollowUp, move } = read(turn);
   const isMove =
     move !== null &&
     !(move.type === 'add' && move.count > MOST_ADDED_BY_NUMBER && reading.intent === 'topup');
-  return (
-    labelGiven(turn) !== null ||
-    (isFollowUp && (isMove || ['none', 'clarify'].includes(reading.intent)))
-  );
+  return labelGiven(turn) !== null || (isFollowUp && (isMove || isUnplaced));
 }
 
 const ceilingFor = async (
