@@ -1,0 +1,29 @@
+import { formatPhone, maskAccount, RAILS, type Recipient } from '@ama/contract';
+import type { ReactElement } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
+import { Row } from '@/components/ui/Row';
+
+export const shownAccount = ({ accountRef }: Recipient): string =>
+  accountRef.startsWith('+') ? formatPhone(accountRef) : accountRef;
+
+function detailOf(recipient: Recipient): string {
+  const { rail, institution, accountRef } = recipient;
+  if (!rail) return shownAccount(recipient);
+  const account = /[+@]/.test(accountRef) ? shownAccount(recipient) : maskAccount(accountRef);
+  return `${institution ?? RAILS[rail].label} · ${account}`;
+}
+
+interface RecipientRowProps {
+  recipient: Recipient;
+  onPress: () => void;
+}
+
+export const RecipientRow = ({ recipient, onPress }: RecipientRowProps): ReactElement => (
+  <Row
+    leading={<Avatar name={recipient.name} />}
+    title={recipient.name}
+    detail={detailOf(recipient)}
+    value={recipient.currency}
+    onPress={onPress}
+  />
+);

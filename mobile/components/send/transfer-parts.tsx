@@ -1,0 +1,78 @@
+import { COUNTRIES, RAILS, type Currency, type QrPayTerms, type SendTerms } from '@ama/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { KindProps } from '@/components/cards/kinds/kind-view';
+import { Button } from '@/components/ui/Button';
+import { Figure } from '@/components/ui/Figure';
+import { ErrorNotice } from '@/components/ui/Notice';
+import { useEditCard } from '@/hooks/useCard';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsOffline } from '@/store/connection.store';
+import { closeCard } from '@/store/sheet.store';
+
+type TransferProps = KindProps<SendTerms | QrPayTerms>;
+
+/** The currencies that are also written with a dollar sign. */
+const PESOS: readonly Currency[] = ['MXN', 'COP', 'ARS'];
+
+export function TransferRows({ card, terms }: TransferProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { arrival, route, askedAs } = terms;
+  const rail = 'rail' in route ? RAILS[route.rail].label : '';
+  return (
+    <>
+      {!card.endedAt && (
+        <Figure label={t('send.arrives')} value={t(`send.arrivals.${arrival}`, { rail })} />
+      )}
+      {terms.kind === 'qrPay' && !!terms.reference && (
+        <Figure label={t('scan.reference')} value={terms.reference} />
+      )}
+      {askedAs && (
+        <Figure label={t('send.askedAs')} value={format.money(askedAs.amount, askedAs.currency)} />
+      )}
+    </>
+  );
+}
+
+/** One tap turns "$500" from dollars into the member's own pesos. */
+export function MeantPesos({ card }: TransferProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { currency } = COUNTRIES[useFormat().reader.country];
+  const edit = useEditCard(card.id);
+  const isOffline = useIsOffline();
+  const { payload } = card;
+  const mayBePesos = 'mayBePesos' in payload && payload.mayBePesos && payload.currency === 'USD';
+  if (!mayBePesos || !PESOS.includes(currency)) return null;
+  return (
+    <>
+      <Button
+        variant="tinted"
+        isSmall
+        icon="swap-horizontal-outline"
+        label={t('send.meantPesos')}
+        onPress={() => edit.mutate({ currency })}
+        isBusy={edit.isPending}
+        isDisabled={isOffline}
+      />
+      <ErrorNotice error={edit.error} />
+    </>
+  );
+}
+
+export function ReceiptButton({ card }: KindProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="tinted"
+      isSmall
+      icon="receipt-outline"
+      label={t('receipt.view')}
+      onPress={() => {
+        closeCard();
+        router.navigate(`/receipt/${card.id}`);
+      }}
+    />
+  );
+}
