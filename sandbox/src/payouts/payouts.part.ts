@@ -11,6 +11,7 @@ import {
 } from '@ama/contract';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
+import { html } from '../shell/html';
 import { control, type App, type Part, type Sandbox } from '../shell/part';
 import { servePartner } from '../shell/partner';
 import {
@@ -67,6 +68,9 @@ function serveControls(app: App, sandbox: Sandbox): void {
   control(app, '/payouts/holder', bankAccountSchema.extend({ holder: holderSchema }), (body) =>
     registerHolder(sandbox, body, body.holder),
   );
+  control(app, '/samples/charge', chargeSchema, ({ minutes, ...terms }) => ({
+    code: codeOf(openCharge(sandbox, { ...terms, ttlMs: minutes * MINUTE_MS })),
+  }));
 }
 
 export const payoutsPart: Part = {
@@ -77,16 +81,5 @@ export const payoutsPart: Part = {
     serveControls(app, sandbox);
   },
   tick: settleDuePayouts,
-  panel: payoutsPanel,
-};
-
-export const samplesPart: Part = {
-  id: 'samples',
-  title: 'Codes and accounts to pay',
-  routes(app, sandbox) {
-    control(app, '/samples/charge', chargeSchema, ({ minutes, ...terms }) => ({
-      code: codeOf(openCharge(sandbox, { ...terms, ttlMs: minutes * MINUTE_MS })),
-    }));
-  },
-  panel: samplesPanel,
+  panel: async (sandbox) => html`${payoutsPanel(sandbox)}${await samplesPanel(sandbox)}`,
 };

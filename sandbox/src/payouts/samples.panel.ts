@@ -38,7 +38,8 @@ export async function samplesPanel(sandbox: Sandbox): Promise<Html> {
     name,
     html`<code>${RAILS[rail].label} ${account}</code>`,
   ]);
-  return html`<p class="quiet">
+  return html`<h3 id="samples">Codes and accounts to pay</h3>
+    <p class="quiet">
       Scan or paste a code, or write "send $5 to" and an account in the chat. Any other well-formed
       account works too.
     </p>

@@ -8,6 +8,9 @@ export function qrRoutes(app: Api, deps: Deps): void {
   app.post('/qr/pictures', { config: MEMBER, schema }, async (request) => {
     const file = request.isMultipart() && (await request.file());
     if (!file) throw new Refusal('image_unreadable');
-    return readPicture(deps, request.session.userId, await file.toBuffer());
+    const upload = await file.toBuffer();
+    // `toBuffer` can miss a cut that falls on the end of a chunk.
+    if (file.file.truncated) throw new Refusal('image_too_large');
+    return readPicture(deps, request.session.userId, upload);
   });
 }

@@ -41,8 +41,9 @@ describe('to a member', () => {
     const card = await payer.prepare({ kind: 'send', recipientId: id, amount: '30' });
     expect(card.terms).toMatchObject({ feeUsd: '0.00', receiveAmount: '30.00', arrival: 'now' });
 
-    expect((await payer.approve(card)).card.status).toBe('completed');
+    await payer.approve(card);
     await world.idle();
+    expect((await payer.card(card.id)).status).toBe('completed');
     expect([await payer.balance(), await payee.balance()]).toEqual(['70.000000', '130.000000']);
     expect((await announcementsTo(payee))[0]).toContain(`${payer.user.name} enviou US$30,00`);
   });
