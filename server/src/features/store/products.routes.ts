@@ -54,7 +54,9 @@ export function productRoutes(app: Api, platform: Platform): void {
   app.put(`${PRODUCTS}/:id/photo`, byId, async (request, reply) => {
     const upload = await request.file();
     if (!upload) throw new Refusal('image_unreadable');
-    await setProductPhoto(platform, request.operator, request.params.id, await upload.toBuffer());
+    const photo = await upload.toBuffer();
+    if (upload.file.truncated) throw new Refusal('image_too_large');
+    await setProductPhoto(platform, request.operator, request.params.id, photo);
     return reply.status(204).send();
   });
 }

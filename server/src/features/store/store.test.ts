@@ -1,4 +1,12 @@
-import type { CommunityPost, Page, Problem, Store, StoreOrder, StoreProduct } from '@ama/contract';
+import {
+  LIMITS,
+  type CommunityPost,
+  type Page,
+  type Problem,
+  type Store,
+  type StoreOrder,
+  type StoreProduct,
+} from '@ama/contract';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import type { TestMember } from '../../../test/client';
@@ -215,6 +223,7 @@ describe('a store operator', () => {
     expect(
       await upload(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')),
     ).toBe('image_unreadable');
+    expect(await upload(Buffer.alloc(LIMITS.imageBytes + 1))).toBe('image_too_large');
     expect(await upload(await sharp({ create }).png().toBuffer())).toBe('ok');
 
     expect(await keeper.outcome('GET', `/products/${id}/photo`)).toBe('ok');
