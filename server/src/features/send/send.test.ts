@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@ama/contract';
+import { fromMinor, MINUTE_MS, PAYOUT_RAILS, SECOND_MS } from '@ama/contract';
 import fc from 'fast-check';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { findPayment } from '../../../../sandbox/src/payouts/bank';
@@ -6,10 +6,11 @@ import { call } from '../../../test/client';
 import { announcementsTo, payCard } from '../../../test/paying';
 import { contactNamed } from '../../../test/payments';
 import { startWorld, type World } from '../../../test/world';
+import { createLogger } from '../../platform/logger';
 
 let world: World;
 beforeAll(async () => {
-  world = await startWorld({ env: { BREB_MAX_COP: '4000000' } });
+  world = await startWorld({ env: { BREB_MAX_COP: '4000000' }, log: createLogger('silent') });
 });
 afterEach(() => {
   Object.assign(world.network, { toProviders: fetch, toServer: fetch });
@@ -25,7 +26,7 @@ async function prepareSend(member, name, amount, currency = 'USD') {
 
 async function setRate(currency, rate) {
   await world.control('/rates/set', { currency, rate });
-  await world.advance(3 * SECOND_MS);
+  await world.sandbox.clock.advance(3 * SECOND_MS);
 }
 
 async function paidAna(amount = '50') {
@@ -41,9 +42,8 @@ describe('to a member', () => {
     const card = await payer.prepare({ kind: 'send', recipientId: id, amount: '30' });
     expect(card.terms).toMatchObject({ feeUsd: '0.00', receiveAmount: '30.00', arrival: 'now' });
 
-    await payer.approve(card);
+    expect((await payer.approve(card)).card.status).toBe('completed');
     await world.idle();
-    expect((await payer.card(card.id)).status).toBe('completed');
     expect([await payer.balance(), await payee.balance()]).toEqual(['70.000000', '130.000000']);
     expect((await announcementsTo(payee))[0]).toContain(`${payer.user.name} enviou US$30,00`);
   });
@@ -79,34 +79,37 @@ describe('to a bank', () => {
     expect(Date.parse(expiresAt) - world.deps.clock.now().getTime()).toBe(MINUTE_MS);
   });
 
-  it('delivers exactly what the card showed, on every rail and whatever the rate does', async () => {
-    const member = await world.member({ balanceUsd: '5000' });
-    const contacts = (await member.ok('GET', '/recipients')).filter(({ rail }) => rail);
-    const rates = fc.integer({ min: 20_000, max: 40_000_000 }).map((n) => (n / 10_000).toFixed(4));
-    const sends = fc.record({
-      contact: fc.constantFrom(...contacts),
-      amount: fc.integer({ min: 100, max: 4000 }).map((cents) => (cents / 100).toFixed(2)),
-      isLocal: fc.boolean(),
-      rates: fc.tuple(rates, rates),
-    });
-    const railsUsed = new Set();
-    const arrivesAsShown = async ({ contact, amount, isLocal, rates: [before, after] }) => {
-      const { currency, name, accountRef, rail } = contact;
+  it.each(PAYOUT_RAILS)(
+    'delivers by %s exactly what the card showed, at any rate',
+    async (rail) => {
+      const member = await world.member({ balanceUsd: '2000' });
+      const contacts = await member.ok('GET', '/recipients');
+      const { currency, name, accountRef: account } = contacts.find((each) => each.rail === rail);
       const moveRate = (rate) => currency === 'USD' || setRate(currency, rate);
-      await moveRate(before);
-      const shown = await prepareSend(member, name, amount, isLocal ? currency : 'USD');
-      await moveRate(after);
-      const { railRef } = await payCard(world, member, shown);
-      expect(findPayment(world.sandbox, railRef)).toMatchObject({
-        ...{ account: accountRef, currency, rail },
-        amount: isLocal ? amount : shown.terms.receiveAmount,
-      });
-      expect(shown.terms.receiveAmount).toBe(findPayment(world.sandbox, railRef).amount);
-      railsUsed.add(rail);
-    };
-    await fc.assert(fc.asyncProperty(sends, arrivesAsShown), { seed: 20270106, numRuns: 30 });
-    expect(railsUsed.size).toBe(7);
-  });
+      const rates = fc
+        .integer({ min: 20_000, max: 40_000_000 })
+        .map((n) => (n / 10_000).toFixed(4));
+      const amounts = fc.bigInt(100n, 4000n).map(fromMinor);
+
+      const arrivesAsShown = async (amount, askedIn, rateBefore, rateAfter) => {
+        await moveRate(rateBefore);
+        const card = await prepareSend(member, name, amount, askedIn);
+        const shown = card.terms.receiveAmount;
+        await moveRate(rateAfter);
+        const { railRef } = await payCard(world, member, card);
+        expect(findPayment(world.sandbox, railRef)).toMatchObject({
+          account,
+          currency,
+          amount: shown,
+        });
+        if (askedIn === currency) expect(shown).toBe(amount);
+      };
+      await fc.assert(
+        fc.asyncProperty(amounts, fc.constantFrom('USD', currency), rates, rates, arrivesAsShown),
+        { seed: 20270106 + PAYOUT_RAILS.indexOf(rail), numRuns: 5 },
+      );
+    },
+  );
 
   it.each([
     ['0.99', 'below_rail_minimum', 'COL$1.00'],
