@@ -519,6 +519,7 @@ CREATE UNIQUE INDEX "one_card_a_request" ON "cards" USING btree ("user_id","requ
 CREATE UNIQUE INDEX "one_card_a_decision" ON "cards" USING btree ("user_id","decision_id") WHERE "cards"."decision_id" is not null;--> statement-breakpoint
 CREATE INDEX "cards_user_id_changed_at_index" ON "cards" USING btree ("user_id","changed_at");--> statement-breakpoint
 CREATE INDEX "cards_due_at_index" ON "cards" USING btree ("due_at") WHERE "cards"."due_at" is not null;--> statement-breakpoint
+CREATE INDEX "cards_user_id_index" ON "cards" USING btree ("user_id") WHERE "cards"."status" = 'executing';--> statement-breakpoint
 CREATE INDEX "cards_approved_at_index" ON "cards" USING btree ("approved_at") WHERE "cards"."status" = 'executing';--> statement-breakpoint
 CREATE INDEX "addresses_user_id_rank_index" ON "addresses" USING btree ("user_id","rank");--> statement-breakpoint
 CREATE INDEX "alerts_user_id_seq_index" ON "alerts" USING btree ("user_id","seq");--> statement-breakpoint
