@@ -1,19 +1,27 @@
 import { LOCAL_MODEL_URL } from '@ama/assistant';
 import { readConfig, type Env } from '../server/src/config';
+import { demoSignIns } from '../server/src/features/operators/demo-operators';
 import { startServer, type RunningServer } from '../server/src/main';
 import { freePort } from './ports';
 
 export interface Launched {
-  addresses: Record<string, string>;
+  /** What to print: addresses, and the demo operators' sign-ins. */
+  lines: [string, string][];
   stop(): Promise<void>;
 }
 
 const DEFAULT_PORT = 4100;
 
-async function launchLive(env: Env): Promise<Launched> {
+async function launchServerAlone(env: Env): Promise<Launched> {
   const config = readConfig(env);
   const { stop } = await startServer(config);
-  return { addresses: { App: config.PUBLIC_URL }, stop };
+  return {
+    lines: [
+      ['App', config.PUBLIC_URL],
+      ['Console', config.CONSOLE_URL ?? `${config.PUBLIC_URL}/console`],
+    ],
+    stop,
+  };
 }
 
 async function launchWithSandbox(env: Env, sandboxHostname: string): Promise<Launched> {
@@ -35,9 +43,20 @@ async function launchWithSandbox(env: Env, sandboxHostname: string): Promise<Lau
   const config = readConfig({ ...defaults, ...sandbox.serverEnv, ...env, PORT: `${port}` });
   server = await startServer(config, { clock: sandbox.clock });
   sandbox.keepTicking();
+  const signIns = demoSignIns(server.deps).map(
+    ({ role, email, password, code }): [string, string] => [
+      '',
+      `${role}: ${email}, password ${password}, code ${code}`,
+    ],
+  );
 
   return {
-    addresses: { App: appUrl, Console: `${appUrl}/console`, Sandbox: sandbox.url },
+    lines: [
+      ['App', appUrl],
+      ['Console', `${appUrl}/console`],
+      ...signIns,
+      ['Sandbox', sandbox.url],
+    ],
     async stop() {
       await server.stop();
       await sandbox.stop();
@@ -53,13 +72,14 @@ export function fail(error: unknown): never {
 /** Starts the product in the mode that `env` names, and drains it when the process is told to end. */
 export async function launch(env: Env, sandboxHostname = 'localhost'): Promise<void> {
   const isLive = env.APP_MODE === 'live';
-  const starting = isLive ? launchLive(env) : launchWithSandbox(env, sandboxHostname);
-  const { addresses, stop } = await starting.catch(fail);
+  const hasProviders = isLive || env.SANDBOX_URL;
+  const starting = hasProviders ? launchServerAlone(env) : launchWithSandbox(env, sandboxHostname);
+  const { lines, stop } = await starting.catch(fail);
 
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => (stopping ??= stop().then(() => process.exit(0), fail)));
   }
   console.log(`\nAi Money Assistant is running${isLive ? '' : ' with play money'}.`);
-  for (const [name, url] of Object.entries(addresses)) console.log(`  ${name.padEnd(8)} ${url}`);
+  for (const [name, text] of lines) console.log(`  ${name.padEnd(8)} ${text}`);
 }

@@ -94,10 +94,10 @@ create trigger revise_wallet after update of revoked_at on device_keys
 create function approve_card(approval jsonb, legs jsonb, lines jsonb) returns boolean
 language plpgsql as $$
 declare
-  payer uuid := approval->>'userId';
-  payee uuid := approval->>'payeeId';
+  payer_id uuid := approval->>'userId';
+  payee_id uuid := approval->>'payeeId';
 begin
-  perform from wallets where user_id in (payer, payee) order by user_id for no key update;
+  perform from wallets where user_id in (payer_id, payee_id) order by user_id for no key update;
 
   update cards set
     revision = revision + 1,
@@ -113,13 +113,13 @@ begin
     ended_at = (approval->>'endedAt')::timestamptz
   where id = (approval->>'id')::uuid
     and revision = (approval->>'revision')::int - 1
-    and (select revision from wallets where user_id = payer) = (approval->>'walletRevision')::int
-    and not exists (select from users where id = payee and deleted_at is not null);
+    and (select revision from wallets where user_id = payer_id) = (approval->>'walletRevision')::int
+    and not exists (select from users where id = payee_id and deleted_at is not null);
   if not found then
     return false;
   end if;
 
-  update wallets set revision = revision + 1 where user_id = payer;
+  update wallets set revision = revision + 1 where user_id = payer_id;
   perform ledger_post(legs);
   perform record_transactions(lines);
   return true;

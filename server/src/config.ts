@@ -46,7 +46,13 @@ export type Config = z.infer<typeof configSchema>;
 export type Env = Record<string, string | undefined>;
 
 /** Optional with play money. The embedded database, for one, never calls fsync. */
-const NEEDED_WHEN_LIVE = ['DATABASE_URL', 'METRICS_TOKEN', 'CONSOLE_URL'];
+const NEEDED_WHEN_LIVE = [
+  'DATABASE_URL',
+  'METRICS_TOKEN',
+  'CONSOLE_URL',
+  'PIX_TLS_CERT',
+  'PIX_TLS_KEY',
+];
 
 /** Reads the settings, or throws one error that names everything missing or wrong. */
 export function readConfig(env: Env): Config {

@@ -10,7 +10,6 @@ import { complianceFeature } from './features/compliance/compliance.feature';
 import { connectionsFeature } from './features/connections/connections.feature';
 import { demoFeature } from './features/demo/demo.feature';
 import { devicesFeature } from './features/devices/devices.feature';
-import { helpFeature } from './features/help/help.feature';
 import { identityFeature } from './features/identity/identity.feature';
 import { interestFeature } from './features/interest/interest.feature';
 import { operatorsFeature } from './features/operators/operators.feature';
@@ -21,6 +20,7 @@ import { receiptsFeature } from './features/receipts/receipts.feature';
 import { recipientsFeature } from './features/recipients/recipients.feature';
 import { sendFeature } from './features/send/send.feature';
 import { shoppingFeature } from './features/shopping/shopping.feature';
+import { showcaseFeature } from './features/showcase/showcase.feature';
 import { stocksFeature } from './features/stocks/stocks.feature';
 import { storeFeature } from './features/store/store.feature';
 import { topupsFeature } from './features/topups/topups.feature';
@@ -50,8 +50,8 @@ export const FEATURES: Feature[] = [
   connectionsFeature,
   alertsFeature,
   outboundFeature,
-  helpFeature,
   complianceFeature,
   auditFeature,
   operatorsFeature,
+  showcaseFeature,
 ];

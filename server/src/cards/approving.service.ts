@@ -125,7 +125,8 @@ function advance(
     ...{ decisionId, proof: { keyId, signature, webauthn }, approvedAt: now, changedAt: now },
   };
   if (isFlagged) return { ...approved, status: 'executing', stage: 'underReview' };
-  if (module.execute) return { ...approved, status: 'executing', stage: 'sending', dueAt: now };
+  const needsProvider = module.execute && card.payee.type !== 'member';
+  if (needsProvider) return { ...approved, status: 'executing', stage: 'sending', dueAt: now };
   return { ...approved, status: 'completed', endedAt: now };
 }
 

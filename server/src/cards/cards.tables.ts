@@ -63,6 +63,9 @@ export const cards = pgTable(
       .on(card.dueAt)
       .where(sql`${card.dueAt} is not null`),
     index()
+      .on(card.userId)
+      .where(sql`${card.status} = 'executing'`),
+    index()
       .on(card.approvedAt)
       .where(sql`${card.status} = 'executing'`),
   ],

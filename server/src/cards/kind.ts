@@ -103,8 +103,8 @@ export interface CardKindModule<
   ): Promise<{ stage: CardStage; until: Date } | null>;
   /**
    * Asks the provider, under a key that is the same each time (the card's id). It is called again
-   * until it answers `completed` or `failed`; throwing means "unknown". A kind without it
-   * completes inside the ledger, in the approving transaction.
+   * until it answers `completed` or `failed`; throwing means "unknown". A kind without it, and
+   * a payment to a member, completes inside the ledger, in the approving transaction.
    */
   execute?(deps: Deps, card: KindCard<Request, OwnTerms, Notes>): Promise<Outcome<Notes>>;
   /** Undoes `onApproved`, in the transaction that fails the card. */
