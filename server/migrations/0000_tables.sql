@@ -101,6 +101,31 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"user_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"id" uuid NOT NULL,
+	"request_id" text,
+	"role" text NOT NULL,
+	"text" text NOT NULL,
+	"is_markdown" boolean NOT NULL,
+	"card_id" uuid,
+	"chips" jsonb NOT NULL,
+	"steps" jsonb NOT NULL,
+	"attachment" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chat_messages_user_id_seq_pk" PRIMARY KEY("user_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"last_seq" integer NOT NULL,
+	"state" jsonb NOT NULL,
+	"sent_count" integer NOT NULL,
+	"minute_ends_at" timestamp (3) with time zone NOT NULL,
+	"state_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "community_opt_outs" (
 	"user_id" uuid PRIMARY KEY NOT NULL
 );
@@ -532,6 +557,7 @@ CREATE INDEX "challenges_expires_at_index" ON "challenges" USING btree ("expires
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_message_a_request" ON "chat_messages" USING btree ("user_id","request_id","role");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_case_a_matter" ON "cases" USING btree ("kind","ref_id") WHERE "cases"."decided_at" is null;--> statement-breakpoint
 CREATE INDEX "cases_kind_seq_index" ON "cases" USING btree ("kind","seq");--> statement-breakpoint
 CREATE INDEX "chat_rooms_inviter_index" ON "chat_rooms" USING btree ("inviter");--> statement-breakpoint
