@@ -11,6 +11,8 @@ export type VariantOption = z.infer<typeof variantOptionSchema>;
 export const offerVariantSchema = z.object({
   id: shopRefSchema,
   options: z.array(variantOptionSchema),
+  /** A path on our own server. */
+  picture: z.string().nullable(),
   price: decimalSchema,
   /** At the rate of the search. The order card has the figure that counts. */
   priceUsd: decimalSchema,
@@ -23,8 +25,6 @@ export const offerSchema = z.object({
   seller: z.string(),
   productId: shopRefSchema,
   title: z.string(),
-  /** A path on our own server. */
-  picture: z.string().nullable(),
   currency: currencySchema,
   /** Cheapest first. */
   variants: z.tuple([offerVariantSchema], offerVariantSchema),

@@ -64,7 +64,10 @@ export const ucpErrorSchema = z.object({
 });
 export type UcpError = z.infer<typeof ucpErrorSchema>;
 
+const mediaSchema = z.array(z.object({ type: z.string(), url: optionalUrlSchema })).default([]);
+
 const variantSchema = z.object({
+  media: mediaSchema,
   id: idSchema,
   price: z.object({ amount: minorSchema, currency: z.string() }),
   availability: z.object({ available: z.boolean().optional() }).optional(),
@@ -78,7 +81,7 @@ export const ucpProductSchema = z.object({
   title: textSchema,
   description: z.object({ plain: textSchema.optional() }),
   url: optionalUrlSchema,
-  media: z.array(z.object({ type: z.string(), url: optionalUrlSchema })).default([]),
+  media: mediaSchema,
   variants: z.array(variantSchema),
   metadata: z
     .object({ delivery_days: z.object({ min: daysSchema, max: daysSchema }) })

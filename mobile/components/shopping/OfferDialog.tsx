@@ -14,7 +14,7 @@ import { Choices } from './Choices';
 import { OfferPrice } from './OfferPrice';
 import { ProductPicture } from './ProductPicture';
 import { QuantityStepper } from './QuantityStepper';
-import { pickedVariant, pickOption, startingPicks } from './variant-choice';
+import { agrees, pickedVariant, pickOption, startingPicks } from './variant-choice';
 
 interface OfferDialogProps {
   offer: Offer;
@@ -29,6 +29,7 @@ export function OfferDialog({ offer, askedQuantity, onClose }: OfferDialogProps)
   const [picked, setPicked] = useState(() => startingPicks(offer.variants));
   const [quantity, setQuantity] = useState(askedQuantity);
   const variant = pickedVariant(offer.variants, picked);
+  const pictured = offer.variants.find((each) => agrees(each, picked)) ?? offer.variants[0];
   const choices = optionChoices(offer.variants);
   const missing = choices.find(({ name }) => !picked[name]);
 
@@ -51,7 +52,7 @@ export function OfferDialog({ offer, askedQuantity, onClose }: OfferDialogProps)
   return (
     <Dialog title={offer.title} onClose={onClose}>
       <View className="flex-row items-center gap-3">
-        <ProductPicture path={offer.picture} size={72} />
+        <ProductPicture path={pictured.picture} size={72} />
         <View className="flex-1">
           <OfferPrice offer={offer} variant={variant} />
           <Text variant="detail" tone="muted">

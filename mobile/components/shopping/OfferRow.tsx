@@ -25,29 +25,26 @@ export function OfferRow({ offer, position, onPress }: OfferRowProps): ReactElem
       role="button"
       testID="offer"
       onPress={onPress}
-      className="flex-row items-center gap-3 p-3 active:bg-bubble"
+      className="flex-row items-center gap-3 px-3 py-2.5 active:bg-bubble"
     >
       <View>
-        <ProductPicture path={offer.picture} size={76} />
+        <ProductPicture path={offer.variants[0].picture} size={68} />
         <View className="absolute -left-1 -top-1 min-h-5 min-w-5 items-center justify-center rounded-full bg-accent">
           <Text variant="caption" tone="on-accent">
             {position}
           </Text>
         </View>
       </View>
-      <View className="flex-1 gap-0.5">
+      <View className="flex-1">
         <Text variant="label" numberOfLines={3}>
           {offer.title}
         </Text>
         <OfferPrice offer={offer} />
         <Text variant="detail" tone="muted">
-          {offer.seller}
-        </Text>
-        <Text variant="detail" tone={link ? 'link' : 'muted'}>
-          {link ? t('shopping.onOwnSite') : delivery}
+          {offer.seller} · {link ? t('shopping.onOwnSite') : delivery}
         </Text>
       </View>
-      <Icon name={link ? 'open-outline' : 'chevron-forward'} size={18} color="muted" />
+      {link !== null && <Icon name="open-outline" size={18} color="muted" />}
     </Pressable>
   );
 }

@@ -2,6 +2,7 @@ import { pickedVariant, pickOption, startingPicks } from './variant-choice';
 
 const variant = (colour: string, size: string) => ({
   id: `${colour}-${size}`,
+  picture: null,
   price: '10.00',
   priceUsd: '2.00',
   options: [

@@ -3,7 +3,7 @@ import { optionChoices, type OfferVariant } from '@ama/contract';
 /** The chosen label of each option, by the option's name. */
 export type Picked = Record<string, string>;
 
-const agrees = ({ options }: OfferVariant, picked: Picked): boolean =>
+export const agrees = ({ options }: OfferVariant, picked: Picked): boolean =>
   options.every(({ name, label }) => (picked[name] ?? label) === label);
 
 /** An option with a single value needs no tap. */

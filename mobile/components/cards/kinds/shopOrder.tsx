@@ -2,6 +2,7 @@ import type { ShopOrderTerms } from '@ama/contract';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PurchaseChange } from '@/components/shopping/PurchaseChange';
 import { PurchaseEditor } from '@/components/shopping/PurchaseEditor';
 import { PurchaseDelivery, PurchaseFigures } from '@/components/shopping/PurchaseFigures';
@@ -12,14 +13,16 @@ import type { KindProps, KindView } from './kind-view';
 
 function Rows({ card, terms }: KindProps<ShopOrderTerms>): ReactElement {
   return (
-    <>
+    <View className="gap-3 pb-2">
       {card.status === 'awaitingApproval' && <PurchaseChange terms={terms} />}
       <PurchaseItem terms={terms} />
       <PurchaseDelivery terms={terms} />
       <Divider />
-      <PurchaseFigures terms={terms} />
+      <View className="gap-1">
+        <PurchaseFigures terms={terms} />
+      </View>
       <Divider />
-    </>
+    </View>
   );
 }
 

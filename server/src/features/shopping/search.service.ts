@@ -54,13 +54,15 @@ function toOffer(
     )
     .toSorted((a, b) => a.price.amount - b.price.amount)
     .slice(0, MAX_VARIANTS)
-    .map(({ id, options, price: { amount } }) => {
+    .map(({ id, options, media, price: { amount } }) => {
       const price = fromMinor(BigInt(amount));
       const { amountUsd } = priceFigures(
         { amount: price, currency },
         { currency, rate, feeBps: 0 },
       );
-      return { id, options, price, priceUsd: amountUsd };
+      const image = [...media, ...product.media].find(({ type }) => type === 'image');
+      const picture = picturePath(platform, shop, image?.url);
+      return { id, options, picture, price, priceUsd: amountUsd };
     });
   if (!first) return null;
   const page = product.url && belongsTo(shop, product.url) ? product.url : shop.url;
@@ -72,7 +74,6 @@ function toOffer(
       title: product.title,
       currency,
     },
-    picture: picturePath(platform, shop, product.media.find(({ type }) => type === 'image')?.url),
     variants: [first, ...others],
     deliveryDays: product.metadata?.delivery_days ?? null,
     link: isPayable ? null : page,
