@@ -35,10 +35,16 @@ it('has every key that the source names', () => {
     ...CARD_KINDS.map((kind) => `card.kinds.${kind}`),
     ...CARD_STAGES.map((stage) => `card.stages.${stage}`),
   ];
-  const frameTypes = ['card.approve', 'card.decline', 'card.updated', 'topup.updated'];
+  const lookalikes = [
+    'card.approve',
+    'card.decline',
+    'card.updated',
+    'topup.updated',
+    'activity.csv',
+  ];
 
   expect(named.length).toBeGreaterThan(100);
   expect(
-    [...named, ...built].filter((key) => !englishKeys.includes(key) && !frameTypes.includes(key)),
+    [...named, ...built].filter((key) => !englishKeys.includes(key) && !lookalikes.includes(key)),
   ).toEqual([]);
 });

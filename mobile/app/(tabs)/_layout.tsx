@@ -50,7 +50,7 @@ export default function TabsLayout(): ReactElement {
                 variant="caption"
                 tone={focused ? 'link' : 'muted'}
                 allowFontScaling={false}
-                className="w-20 text-center tracking-tight"
+                className="-mx-[5px] self-stretch text-center tracking-tighter"
               >
                 {t(title)}
               </Text>

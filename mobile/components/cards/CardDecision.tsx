@@ -1,9 +1,11 @@
-import type { Card, Terms } from '@ama/contract';
+import { isPriced, type Card, type Terms } from '@ama/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import type { CardState } from '@/hooks/useCardState';
+import { useFormat } from '@/hooks/useFormat';
 import { useSigner } from '@/hooks/useSigner';
 import { approveCard } from '@/lib/approval';
 import { declineCard } from '@/lib/declines';
@@ -14,16 +16,28 @@ import { Countdowns } from './Countdowns';
 import { viewOf } from './kinds';
 import { labelOf } from './labels';
 
+interface CardDecisionProps {
+  card: Card;
+  state: CardState;
+  /** The top of the card may be scrolled away, so say again whom it pays. */
+  isTall?: boolean;
+}
+
 /** The foot of an open card: what stands in its way, both countdowns, and two equal buttons. */
-export function CardDecision({ card, state }: { card: Card; state: CardState }): ReactElement {
+export function CardDecision({ card, state, isTall }: CardDecisionProps): ReactElement {
   const { t } = useTranslation();
   const { sign } = useSigner();
-  const { title, onApproved } = viewOf(card);
+  const format = useFormat();
+  const { onApproved } = viewOf(card);
   const { isBusy, canApprove, attempt } = state;
-  const reason = ({ counterparty }: Terms): string => `${t(title)}: ${counterparty.name}`;
+  const summaryOf = (terms: Terms): string =>
+    [
+      `${t(labelOf(card, 'counterparty'))} ${terms.counterparty.name}`,
+      ...(isPriced(terms) ? [format.usd(terms.totalUsd)] : []),
+    ].join(' · ');
 
   async function approve(): Promise<void> {
-    if (await approveCard(card, (terms) => sign(terms, reason(terms)))) onApproved?.(card);
+    if (await approveCard(card, (terms) => sign(terms, summaryOf(terms)))) onApproved?.(card);
   }
 
   function decline(): void {
@@ -37,6 +51,7 @@ export function CardDecision({ card, state }: { card: Card; state: CardState }):
         <CardBlock card={card} code={card.blockedBy} isBusy={isBusy} />
       )}
       <AttemptNotice card={card} attempt={attempt} />
+      {isTall && card.terms && <Text variant="strong">{summaryOf(card.terms)}</Text>}
       <Countdowns card={card} />
       <View className="flex-row gap-2">
         <View className="flex-1">

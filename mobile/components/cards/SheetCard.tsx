@@ -25,7 +25,7 @@ export function SheetCard({ card, onClose }: { card: Card; onClose: () => void }
       {state.isOpen ? (
         <CardDecision card={card} state={state} />
       ) : (
-        <Button variant="tinted" label={t('ui.done')} onPress={onClose} />
+        <Button label={t('ui.done')} onPress={onClose} />
       )}
     </View>
   );

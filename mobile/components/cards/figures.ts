@@ -1,4 +1,4 @@
-import type { PricedTerms } from '@ama/contract';
+import type { Figures } from '@ama/contract';
 import type { Formatter } from '@/lib/formatter';
 
 export type FigureName = 'receives' | 'amount' | 'rate' | 'fee' | 'total';
@@ -6,7 +6,7 @@ export type FigureName = 'receives' | 'amount' | 'rate' | 'fee' | 'total';
 const RATE_PLACES = 4;
 
 /** Each figure of the terms as the card writes it. */
-export const figuresOf = (terms: PricedTerms, format: Formatter): Record<FigureName, string> => ({
+export const figuresOf = (terms: Figures, format: Formatter): Record<FigureName, string> => ({
   receives: format.money(terms.receiveAmount, terms.receiveCurrency),
   amount: format.usd(terms.amountUsd),
   rate: `US$1 = ${format.decimal(terms.fxRate, 2, RATE_PLACES)} ${terms.receiveCurrency}`,

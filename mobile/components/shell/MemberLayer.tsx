@@ -8,14 +8,26 @@ const loadSheet = (): Promise<typeof import('@/components/cards/CardSheet')> =>
   import('@/components/cards/CardSheet');
 const CardSheet = lazy(loadSheet);
 
+/** A browser fetches these ahead, so that cards, tabs and history still open when the network goes. */
+const fetchAhead = (): void =>
+  void Promise.allSettled([
+    loadSheet(),
+    import('@/app/(tabs)/index'),
+    import('@/app/(tabs)/invest'),
+    import('@/app/(tabs)/buy'),
+    import('@/app/(tabs)/community'),
+    import('@/app/(tabs)/activity'),
+    import('@/app/(tabs)/profile'),
+    import('@/app/receipt/[id]'),
+  ]);
+
 /** What runs beside every screen once a member is in: the socket, and the card's sheet. */
 export function MemberLayer(): ReactElement {
   const cardId = useSheetStore((state) => state.cardId);
   const pathname = usePathname();
   useConnection();
   useEffect(closeCard, [pathname]);
-  // Fetched ahead, so that a card still opens when the network goes.
-  useEffect(() => void loadSheet().catch(() => undefined), []);
+  useEffect(fetchAhead, []);
 
   return <Suspense>{cardId !== null && <CardSheet key={cardId} cardId={cardId} />}</Suspense>;
 }
