@@ -25,7 +25,7 @@ function readPixMobile(text: string): string | null {
 
 function numericPixKeys(typed: string, text: string): (string | null)[] {
   if (/\bcpf\b/i.test(typed)) return [readCpf(text)];
-  if (/\b(cel|tel|fone)/i.test(typed)) return [readPixMobile(text)];
+  if (/\b(cel|celular|tel|telefone|fone)\b/i.test(typed)) return [readPixMobile(text)];
   if (/^\d{11}$/.test(text)) return [readCpf(text), readPixMobile(text)];
   return [GROUPED_AS_CPF.test(text) ? readCpf(text) : readPixMobile(text)];
 }
@@ -45,7 +45,7 @@ export const readExactPixKey = (written: string): string | null =>
 export function readBrebKey(typed: string): string | null {
   const text = bareValue(typed);
   if (text.startsWith('@')) return /^@[a-z0-9]{1,19}$/i.test(text) ? text.toLowerCase() : null;
-  const digits = withoutSeparators(text);
+  const digits = withoutSeparators(text).replace(/[,'’](?=\d{3})/g, '');
   const isNumber = /^\d{6,10}$/.test(digits) && /[1-9]/.test(digits);
   return readEmail(text) ?? (isNumber ? digits : nationalMobile(text, 'CO'));
 }

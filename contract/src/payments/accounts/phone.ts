@@ -15,17 +15,20 @@ const REPAIRS: readonly (readonly [RegExp, string])[] = [
 /** A Latin American number with its calling code and no plus sign, as WhatsApp writes it. */
 const WITHOUT_PLUS = /^5\d{11,12}$/;
 
+/** The metadata cannot tell these from Chile's mobiles, which all start with 9. */
+const CHILEAN_LANDLINE = /^\+56[^9]/;
+
 function validMobile(text: string, country?: CountryCode): string | null {
   const written: string | undefined = parsePhoneNumberFromString(text, country)?.number;
   if (!written) return null;
   const repaired = REPAIRS.reduce((phone, [old, fix]) => phone.replace(old, fix), written);
   const phone = parsePhoneNumberFromString(repaired);
-  return phone?.isValid() ? phone.number : null;
+  return phone?.isValid() && !CHILEAN_LANDLINE.test(repaired) ? phone.number : null;
 }
 
 /** A mobile number in E.164, or null. A typed calling code beats `country`. */
 export function normalizePhone(typed: string, country?: string): string | null {
-  const text = bareValue(typed).replace(/[ ()./-]/g, '');
+  const text = bareValue(typed).replace(/[ ()./-]|@(c\.us|s\.whatsapp\.net)$/g, '');
   if (!/^\+?\d{6,17}$/.test(text)) return null;
   const home = country && isSupportedCountry(country) ? country : undefined;
   const abroad = WITHOUT_PLUS.test(text) ? `+${text}` : text.replace(/^00/, '+');

@@ -5,8 +5,13 @@ const LABEL_WORDS = [
   'clabe|interbancaria|spei|cuenta|cta|cbu|cvu|cpf|cnpj|pix|chave|aleat[oó]ria|llave|bre-?b',
   'tel|tel[eé]fono|telefone|fone|cel|celular|m[oó]vil|phone|mobile|whatsapp|e-?mail|correo',
   'c\\.?[ic]|c[eé]dula|rif|nit|routing|aba|account|acct|key|number|n[uú]mero|nro|no',
+  'mi|es|minha|meu|é|my|is',
 ].join('|');
-const LEADING_LABELS = new RegExp(`^(?:(?:${LABEL_WORDS})\\.?[\\s:#/]+|mailto:)+`, 'i');
+/** Any few words before a colon, then the usual words even without one. */
+const LEADING_LABELS = new RegExp(
+  `^(?:[\\p{L} ()./-]{3,40}: ?)?(?:(?:${LABEL_WORDS})\\.?[ :#/]+)*`,
+  'iu',
+);
 const WRAPPING = /^[\s"'“”‘’«»<]+|[\s"'“”‘’«»>.,;]+$/g;
 
 /** Plain digits, spaces and hyphens in place of their look-alikes. */

@@ -24,17 +24,20 @@ export function crc16(text: string): string {
 
 /** Reads fields up to `lastTag` or the end. A repeated tag has two readings, so it has none. */
 function walk(text: string, lastTag?: string): EmvCode | null {
-  const characters = [...text];
   const fields: Fields = new Map();
   let at = 0;
-  while (at < characters.length && !(lastTag && fields.has(lastTag))) {
-    const [, tag, length] = /^(\d\d)(\d\d)$/.exec(characters.slice(at, at + 4).join('')) ?? [];
-    const end = at + 4 + Number(length);
-    if (!tag || fields.has(tag) || end > characters.length) return null;
-    fields.set(tag, characters.slice(at + 4, end).join(''));
-    at = end;
+  while (at < text.length && !(lastTag && fields.has(lastTag))) {
+    const [, tag, digits] = /^(\d\d)(\d\d)$/.exec(text.slice(at, at + 4)) ?? [];
+    if (!tag || fields.has(tag)) return null;
+    const length = Number(digits);
+    // A character takes at most two of a string's code units.
+    const characters = [...text.slice(at + 4, at + 4 + 2 * length)].slice(0, length);
+    if (characters.length < length) return null;
+    const value = characters.join('');
+    fields.set(tag, value);
+    at += 4 + value.length;
   }
-  return { fields, payload: characters.slice(0, at).join('') };
+  return { fields, payload: text.slice(0, at) };
 }
 
 /** The fields nested in a value; none if it is opaque or absent. */
@@ -66,8 +69,9 @@ function codesIn(text: string): EmvCode[] {
 /** The distinct whole codes in a text. What pasting does to one is undone; the CRC proves it. */
 export function findEmvCodes(text: string): EmvCode[] {
   const visible = text.replace(INVISIBLE, '').replace(/\u00a0/g, ' ');
-  const repairs = [visible.replace(/[\r\n]+/g, ''), visible.replace(/\s*[\r\n]\s*/g, ' ')];
-  const codes = [text, ...repairs, visible.replace(/\s*[\r\n]\s*/g, '')].flatMap(codesIn);
+  const lines = visible.split(/[\r\n]+/);
+  const trimmed = lines.map((line) => line.trim());
+  const codes = [text, lines.join(''), trimmed.join(' '), trimmed.join('')].flatMap(codesIn);
   return [...new Map(codes.map((code) => [code.payload, code])).values()];
 }
 
