@@ -5,8 +5,6 @@ import { fill } from './fill';
 import { parse } from './grammar/parse';
 import { BLANK_READING, makesCard, type Intent, type Reading, type Writer } from './reading';
 import { analyse, type Sentence } from './sentence';
-import { isMarked } from './slots/amounts';
-import { settleMoney, type MoneySlots } from './slots/money';
 import { quotedIn } from './slots/query';
 
 /** Builds the lexicon and trains the classifier, which the first message would otherwise wait for. */
@@ -47,13 +45,17 @@ export function readRequest(text: string, writer: Writer): Reading {
     quotedIn(sentence) !== null || parsed.veto === 'reported' || intent === 'scam';
   const canBorrow = ['scam', 'actOnAlert', 'none'].includes(intent);
   const isSure = !isDoubtful || parsed.veto !== null;
-  return { ...reading, ...(isOthersWords && canBorrow && borrowedFrom(sentence)), isSure };
+  const borrowed = isOthersWords && canBorrow ? borrowedFrom(sentence) : {};
+  // "Pay this: …" is the member's own request, and its card says whose details it uses.
+  const isPayment = intent === 'actOnAlert' && reading.topic === 'pay' && borrowed.isBorrowed;
+  return { ...reading, ...borrowed, isSure, ...(isPayment && { intent: 'send' }) };
 }
 
-/** The one sum that somebody else's text states with its currency, such as a bill's total. */
-export function moneyStatedIn(text: string, writer: Writer): MoneySlots {
-  const sentence = analyse(text.slice(0, LIMITS.messageChars).replace(/["“”«»'‘’]/g, ' '), writer);
-  const marked = sentence.amounts.filter(isMarked);
-  const distinct = new Map(marked.map((amount) => [amount.values.join(), amount]));
-  return settleMoney(sentence, [...distinct.values()]);
+/** Takes a second reader's intent. It makes a card only where the first reader leant the same way. */
+export function readAs(intent: Intent, text: string, writer: Writer, first: Reading): Reading {
+  const sentence = analyse(text, writer);
+  const parsed = parse(sentence);
+  if (makesCard(intent) && (parsed.veto || quotedIn(sentence) !== null)) return first;
+  const reading = fill(sentence, parsed, intent);
+  return makesCard(intent) && first.doubt?.about !== intent ? askWhether(reading, intent) : reading;
 }

@@ -62,7 +62,8 @@ export const ANSWER_INTENTS = [
   'none',
 ] as const;
 
-export type Intent = (typeof CARD_INTENTS)[number] | (typeof ANSWER_INTENTS)[number];
+export const INTENTS = [...CARD_INTENTS, ...ANSWER_INTENTS] as const;
+export type Intent = (typeof INTENTS)[number];
 
 export const makesCard = (intent: Intent): boolean => CARD_INTENTS.some((each) => each === intent);
 

@@ -6,7 +6,7 @@ import { findLooseCurrency, type AmountMention } from './amounts';
 import { currenciesMeant } from './currency';
 import { ONE } from './digits';
 
-export type MoneySlots = Pick<Reading, 'amount' | 'currency' | 'hasDollarSign'> & {
+type MoneySlots = Pick<Reading, 'amount' | 'currency' | 'hasDollarSign'> & {
   doubt: Omit<Doubt, 'about'> | null;
 };
 

@@ -3,16 +3,21 @@ import type { Attachment, Card, CardRequest, Language, Origin } from '@ama/contr
 import type { Deps } from '../../cards';
 import type { Member } from '../../platform/members';
 import type { Phrase } from '../../platform/phrase';
+import type { Payee } from '../recipients/recipients.service';
 
 /** One message from a member, as a skill sees it. */
 export interface Turn<Memory = unknown> {
   member: Member;
+  /** The member's saved recipients. */
+  contacts: Payee[];
   text: string;
   /**
    * The whole request so far. After a card or a question, a follow-up such as "50", "in pesos" or
    * "to Carlos instead" arrives already merged into the earlier reading, under the same intent.
    */
   reading: Reading;
+  /** `reading` continues an earlier request. */
+  isFollowUp: boolean;
   /** The language of the reply. */
   language: Language;
   /** What this skill last remembered for this member. It outlives other skills' turns and restarts. */

@@ -1,0 +1,156 @@
+import { MINUTE_MS, type ChatMessage } from '@ama/contract';
+import { and, asc, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { addMs } from '../../platform/clock';
+import { only, type Db } from '../../platform/db';
+import { users, type Member } from '../../platform/members.tables';
+import { memo } from '../../platform/memo';
+import {
+  chatMessages,
+  conversations,
+  type ConversationRow,
+  type ConversationState,
+  type MessageRow,
+} from './chat.tables';
+
+const { placeholder } = sql;
+
+export type NewMessage = Omit<ChatMessage, 'seq' | 'userId' | 'createdAt'>;
+
+const view = (row: MessageRow): ChatMessage => ({ ...row, createdAt: row.createdAt.toISOString() });
+
+export interface Thread {
+  member: Member;
+  conversation: ConversationRow | null;
+  /** The member has used this request id before. */
+  isRepeat: boolean;
+}
+
+const threadStatement = memo((db: Db) =>
+  db
+    .select({
+      member: users,
+      conversation: conversations,
+      isRepeat: sql<boolean>`exists (select from ${chatMessages}
+        where ${chatMessages.userId} = ${users.id} and ${chatMessages.requestId} = ${placeholder('requestId')})`,
+    })
+    .from(users)
+    .leftJoin(conversations, eq(conversations.userId, users.id))
+    .where(eq(users.id, placeholder('userId')))
+    .prepare('chat_thread'),
+);
+
+export const findThread = async (
+  db: Db,
+  userId: string,
+  requestId: string | null,
+): Promise<Thread | undefined> => (await threadStatement(db).execute({ userId, requestId }))[0];
+
+/** One statement counts the message, keeps the state, and stores the messages under their `seq`. */
+const appendStatement = memo((db: Db) => {
+  const [userId, now] = [
+    sql`${placeholder('userId')}::uuid`,
+    sql`${placeholder('now')}::timestamptz`,
+  ];
+  const size = sql`${placeholder('size')}::int`;
+  const isNewMinute = sql`${conversations.minuteEndsAt} <= ${now}`;
+  const isNewer = sql`excluded.sent_count > 0 and excluded.state_at >= ${conversations.stateAt}`;
+  const head = db.$with('head').as(
+    db
+      .insert(conversations)
+      .values({
+        userId,
+        lastSeq: size,
+        state: sql`${placeholder('state')}::text::jsonb`,
+        sentCount: sql`${placeholder('sentCount')}::int`,
+        minuteEndsAt: sql`${placeholder('minuteEndsAt')}::timestamptz`,
+        stateAt: sql`${placeholder('stateAt')}::timestamptz`,
+      })
+      .onConflictDoUpdate({
+        target: conversations.userId,
+        set: {
+          lastSeq: sql`${conversations.lastSeq} + excluded.last_seq`,
+          state: sql`case when ${isNewer} then excluded.state else ${conversations.state} end`,
+          stateAt: sql`case when ${isNewer} then excluded.state_at else ${conversations.stateAt} end`,
+          sentCount: sql`excluded.sent_count + case when ${isNewMinute} then 0 else ${conversations.sentCount} end`,
+          minuteEndsAt: sql`case when ${isNewMinute} then excluded.minute_ends_at else ${conversations.minuteEndsAt} end`,
+        },
+      })
+      .returning({ lastSeq: conversations.lastSeq }),
+  );
+  return db
+    .with(head)
+    .insert(chatMessages)
+    .select(
+      sql`select ${userId}, head.last_seq - ${size} + m.place, m.id, m."requestId", m.role, m.text,
+          m."isMarkdown", m."cardId", m.chips, m.steps, m.attachment, ${now}
+        from head, jsonb_to_recordset(${placeholder('messages')}::text::jsonb) as m(place int, id uuid,
+          "requestId" text, role text, text text, "isMarkdown" boolean, "cardId" uuid, chips jsonb,
+          steps jsonb, attachment jsonb)`,
+    )
+    .returning({ seq: chatMessages.seq })
+    .prepare('append_messages');
+});
+
+/** `turn` is the state that a member's own message leaves behind; an announcement has none. */
+export async function appendMessages(
+  db: Db,
+  {
+    userId,
+    now,
+    turn,
+  }: { userId: string; now: Date; turn?: { state: ConversationState; beganAt: Date } },
+  messages: NewMessage[],
+): Promise<ChatMessage[]> {
+  const rows = await appendStatement(db).execute({
+    ...{ userId, now: now.toISOString(), size: messages.length, sentCount: turn ? 1 : 0 },
+    state: JSON.stringify(turn?.state ?? {}),
+    stateAt: (turn?.beganAt ?? new Date(0)).toISOString(),
+    minuteEndsAt: addMs(now, turn ? MINUTE_MS : 0).toISOString(),
+    messages: JSON.stringify(messages.map((message, index) => ({ ...message, place: index + 1 }))),
+  });
+  const { seq } = only(rows);
+  return messages.map((message, index) => ({
+    ...message,
+    userId,
+    seq: seq + index,
+    createdAt: now.toISOString(),
+  }));
+}
+
+/** A member's message and its reply, in that order. */
+export async function findExchange(
+  db: Db,
+  userId: string,
+  requestId: string,
+): Promise<ChatMessage[]> {
+  const matches = and(eq(chatMessages.userId, userId), eq(chatMessages.requestId, requestId));
+  return (await db.select().from(chatMessages).where(matches).orderBy(asc(chatMessages.seq))).map(
+    view,
+  );
+}
+
+/** Newest first. */
+export async function findMessages(
+  db: Db,
+  userId: string,
+  { before, after, limit }: { before?: number; after?: number; limit: number },
+): Promise<ChatMessage[]> {
+  const rows = await db
+    .select()
+    .from(chatMessages)
+    .where(
+      and(
+        eq(chatMessages.userId, userId),
+        before === undefined ? undefined : lt(chatMessages.seq, sql`${before}::bigint`),
+        after === undefined ? undefined : gt(chatMessages.seq, after),
+      ),
+    )
+    .orderBy(desc(chatMessages.seq))
+    .limit(limit);
+  return rows.map(view);
+}
+
+export async function deleteThread(db: Db, userId: string): Promise<void> {
+  await db.delete(conversations).where(eq(conversations.userId, userId));
+  await db.delete(chatMessages).where(eq(chatMessages.userId, userId));
+}
