@@ -80,14 +80,13 @@ describe('drafting', () => {
     [
       'the member’s, if the model adds a figure',
       'Please send the $900 invoice.',
-      'Asking for the invoice',
+      'About the invoice',
     ],
   ])('words a described e-mail with %s', async (_, body, text) => {
     const { member } = await linked('email');
     model.fill.mockResolvedValueOnce({ subject: 'Invoice', body });
     expect(
-      (await member.say('write an email to bea@example.com asking for the invoice')).card.terms
-        .text,
+      (await member.say('write an email to bea@example.com about the invoice')).card.terms.text,
     ).toBe(text);
   });
 

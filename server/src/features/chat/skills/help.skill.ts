@@ -1,4 +1,4 @@
-import type { Language } from '@ama/contract';
+import { foldText, type Language } from '@ama/contract';
 import type { Deps } from '../../../cards';
 import { answerFromSources, translate, webSearchOf } from '../../help/help.service';
 import { needsModel } from '../../help/help.phrases';
@@ -6,6 +6,10 @@ import { LANGUAGE_NAMES } from '../../help/prompts';
 import type { Answer, Skill, Turn } from '../skill';
 
 const USUAL_TARGET: Record<Language, Language> = { en: 'es', es: 'en', pt: 'en' };
+
+/** Someone who asks for these wants what the web says today, and not an itinerary. */
+const FARES =
+  /\b(?:flights?|tickets?|vuelos?|pasajes?|voos?|passage(?:m|ns)|hote(?:l|ls|les|is))\b/;
 
 const translating: Skill = {
   name: 'translate',
@@ -32,7 +36,7 @@ const translating: Skill = {
 
 async function search(deps: Deps, turn: Turn, query: string): Promise<Answer> {
   const { reading, language } = turn;
-  const isTrip = reading.topic === 'trip';
+  const isTrip = reading.topic === 'trip' && !FARES.test(foldText(query));
   const engine = webSearchOf(deps);
   if (engine)
     turn.step({ en: 'Searching the web', es: 'Buscando en la web', pt: 'Pesquisando na web' });

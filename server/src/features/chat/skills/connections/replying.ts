@@ -26,6 +26,9 @@ interface Pending {
 const SUBJECT_CHARS = 60;
 const MAX_CHOICES = 4;
 const ANSWERING = /\b(?:repl(?:y|ies)|answer|respond\w*|contest\w+|back)\b/;
+/** "To the last message" says what to answer, and not what to say. */
+const POINTING =
+  /^(?:(?:to|the|my|that|this|last|latest|al?|el|ese|este|o|ess[ae]|ultim[oa]) )*(?:message|e-?mail|mensaje|correo|mensagem|it|that|this)\W*$/;
 /** "About the lease" and "pidiendo la factura" describe a mail. Anything else is its words. */
 const DESCRIBING = /^(?:about|to|for|regarding|sobre|acerca|para|pra|\w{2,}(?:ing|ndo(?:les?)?))\b/;
 
@@ -70,6 +73,7 @@ async function draft(
     const memory = { itemIds: isAddress ? [] : [to.id], words, isAnswer };
     return {
       asks: 'query',
+      settled: { intent: 'reply' },
       memory,
       phrase: {
         en: 'What should it say?',
@@ -153,18 +157,16 @@ const askWhich = (senders: ItemRow[], pending: Omit<Pending, 'itemIds'>): Answer
 const chosenId = ({ spokeLast, memory, text }: Turn<Pending>): string | undefined =>
   spokeLast && memory && memory.itemIds.length > 1 ? memory.itemIds[Number(text) - 1] : undefined;
 
-const isAwaitedWords = ({ spokeLast, memory, reading }: Turn<Pending>): boolean =>
-  spokeLast && memory?.itemIds.length === 1 && reading.intent !== 'cancel';
-
 export const replying: Skill<Pending> = {
   name: 'reply',
   intents: ['reply'],
-  claims: (turn) => chosenId(turn) !== undefined || isAwaitedWords(turn),
+  claims: (turn) => chosenId(turn) !== undefined,
   async answer(deps, turn) {
     const { member, reading, memory } = turn;
-    const itemId = isAwaitedWords(turn) ? memory?.itemIds[0] : chosenId(turn);
+    const isAwaitedWords = turn.isFollowUp && !turn.openCard && memory?.itemIds.length === 1;
+    const itemId = isAwaitedWords ? memory.itemIds[0] : chosenId(turn);
     if (memory && itemId) {
-      const words = isAwaitedWords(turn) ? turn.text : memory.words;
+      const words = isAwaitedWords ? turn.text : memory.words;
       return draft(deps, turn, await getItem(deps.db, member.id, itemId), { ...memory, words });
     }
 
@@ -177,7 +179,10 @@ export const replying: Skill<Pending> = {
     );
     if (channels.length === 0) return draftUnlinked(deps, turn);
 
-    const pending = { words: reading.query, isAnswer: ANSWERING.test(foldText(turn.text)) };
+    const pending = {
+      words: POINTING.test(foldText(reading.query ?? '')) ? null : reading.query,
+      isAnswer: ANSWERING.test(foldText(turn.text)),
+    };
     const name = address ?? reading.recipient;
     const senders =
       name || pending.isAnswer ? await findCorrespondents(deps, member.id, channels, name) : [];
