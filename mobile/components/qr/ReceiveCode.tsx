@@ -49,7 +49,7 @@ export function ReceiveCode({ me }: { me: User }): ReactElement {
 
   return (
     <>
-      <Panel className="items-center gap-1">
+      <Panel className="items-center">
         <QrCode ref={drawing} value={code} label={t('receive.codeLabel')} />
         <Text variant="heading" className="text-center">
           {me.name}

@@ -1,6 +1,7 @@
 import type { SendQuote } from '@ama/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { figuresOf } from '@/components/cards/figures';
 import { Headline } from '@/components/cards/Headline';
 import { Figure } from '@/components/ui/Figure';
@@ -14,17 +15,19 @@ export function LiveQuote({ quote }: { quote: SendQuote }): ReactElement {
   const figures = figuresOf(quote, useFormat());
   const left = useCountdown(quote.expiresAt);
   return (
-    <Panel testID="live-quote" className="gap-1">
-      <Headline label={t(`send.receives.${quote.arrival}`)} value={figures.receives} />
-      <Figure label={t('card.labels.amount')} value={figures.amount} />
-      {quote.receiveCurrency !== 'USD' && (
-        <Figure label={t('card.labels.rate')} value={figures.rate} />
-      )}
-      <Figure label={t('card.labels.fee')} value={figures.fee} />
-      <Figure isStrong label={t('card.labels.total')} value={figures.total} />
-      <Text variant="detail" tone="muted" isTabular>
-        {left.seconds > 0 ? t('send.quoteLeft', { time: left.text }) : t('send.quoteRenewing')}
-      </Text>
+    <Panel testID="live-quote">
+      <View className="gap-1">
+        <Headline label={t(`send.receives.${quote.arrival}`)} value={figures.receives} />
+        <Figure label={t('card.labels.amount')} value={figures.amount} />
+        {quote.receiveCurrency !== 'USD' && (
+          <Figure label={t('card.labels.rate')} value={figures.rate} />
+        )}
+        <Figure label={t('card.labels.fee')} value={figures.fee} />
+        <Figure isStrong label={t('card.labels.total')} value={figures.total} />
+        <Text variant="detail" tone="muted" isTabular>
+          {left.seconds > 0 ? t('send.quoteLeft', { time: left.text }) : t('send.quoteRenewing')}
+        </Text>
+      </View>
     </Panel>
   );
 }

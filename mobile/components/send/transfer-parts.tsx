@@ -1,5 +1,5 @@
 import { COUNTRIES, RAILS, type Currency, type QrPayTerms, type SendTerms } from '@ama/contract';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KindProps } from '@/components/cards/kinds/kind-view';
@@ -63,16 +63,16 @@ export function MeantPesos({ card }: TransferProps): ReactElement | null {
 
 export function ReceiptButton({ card }: KindProps): ReactElement {
   const { t } = useTranslation();
+  const href = `/receipt/${card.id}`;
+  // The sheet closes itself on navigation. Closing it first would send a paid form home instead.
+  const isUnderSheet = usePathname() === href;
   return (
     <Button
       variant="tinted"
       isSmall
       icon="receipt-outline"
       label={t('receipt.view')}
-      onPress={() => {
-        closeCard();
-        router.navigate(`/receipt/${card.id}`);
-      }}
+      onPress={() => (isUnderSheet ? closeCard() : router.push(href))}
     />
   );
 }
