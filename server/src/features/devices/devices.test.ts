@@ -174,7 +174,12 @@ describe('revoking a device', () => {
     const ownId = await ownIdOf(owner);
     expect(await revoke(owner, face, ownId)).toBe('last_device');
     const { second, key, deviceId } = await addPhone(owner, face);
-    const answers = await Promise.all([revoke(owner, face, deviceId), revoke(second, key, ownId)]);
+    const first = await owner.sign(face, { purpose: 'revokeDevice', deviceId });
+    const other = await second.sign(key, { purpose: 'revokeDevice', deviceId: ownId });
+    const answers = await Promise.all([
+      owner.outcome('POST', `/devices/${deviceId}/revoke`, first),
+      second.outcome('POST', `/devices/${ownId}/revoke`, other),
+    ]);
     expect(answers.filter((answer) => answer === 'ok')).toHaveLength(1);
   });
 

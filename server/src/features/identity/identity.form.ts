@@ -1,4 +1,5 @@
 import { identityDetailsSchema, isAdult, Refusal } from '@ama/contract';
+import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { readImage } from '../../platform/images';
 import type { Platform } from '../../platform/platform';
@@ -25,13 +26,20 @@ const toPlainJpeg = (upload: Buffer): Promise<Buffer> =>
       .toBuffer(),
   );
 
+async function readWhole(part: MultipartFile): Promise<Buffer> {
+  const upload = await part.toBuffer();
+  // A file that is only just over the limit can be cut short without an error.
+  if (part.file.truncated) throw new Refusal('image_too_large');
+  return upload;
+}
+
 async function readParts(request: FastifyRequest): Promise<Parts> {
   const fields = new Map<string, unknown>();
   const photos = new Map<string, Buffer>();
   try {
     for await (const part of request.parts({ limits: { fieldSize: MOST_FIELD_BYTES } })) {
       if (part.type === 'field') fields.set(part.fieldname, part.value);
-      else photos.set(part.fieldname, await toPlainJpeg(await part.toBuffer()));
+      else photos.set(part.fieldname, await toPlainJpeg(await readWhole(part)));
     }
   } catch (thrown) {
     // The parser reports a broken form with a bare error, which would pass for a fault of ours.
