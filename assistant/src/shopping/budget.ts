@@ -1,4 +1,4 @@
-import { fromMinor, toMinor, type Currency } from '@ama/contract';
+import { fromMinor, smaller, toMinor, type Currency } from '@ama/contract';
 import { findValue, type Synonyms } from './attributes';
 import type { Phrase } from './phrase';
 
@@ -9,6 +9,8 @@ export interface Budget {
   /** Otherwise it covers the whole quantity. */
   isEach: boolean;
 }
+
+const LARGEST_BUDGET = 1_000_000_000;
 
 const CURRENCY_WORDS: Synonyms = {
   USD: 'us ?\\$|u\\$s?|usd|dollars?|dolar(?:es)?|dlls?|bucks',
@@ -45,19 +47,20 @@ const SPOKEN = [
   ...Object.values(SMALL_NUMBERS),
   'hundred|thousand|mil',
 ].join('|');
-const DIGITS = '\\d{1,7}(?:[.,]\\d{3})*(?:[.,]\\d{1,2})?';
+const DIGITS = '\\d{1,7}(?:[.,]\\d{3}){0,2}(?:[.,]\\d{1,2})?';
 const AMOUNT = `(?<amount>${DIGITS}(?: ?(?:k|mil)\\b)?|(?:${SPOKEN})(?: (?:y |e |and )?(?:${SPOKEN}))*)`;
 const SIGN = 'us ?\\$|u\\$s?|r ?\\$|mx ?\\$|\\$|usd|brl|mxn';
 const UNIT = `${Object.values(CURRENCY_WORDS).join('|')}|\\$`;
-const CEILING = [
-  'up ?to|under|below|less than|(?:no|not) more than|(?:not|nothing) over|at most|within|around',
+export const CEILING = [
+  'up ?to|under|below|less than|(?:no|not) more than|(?:not|nothing) over|at most|within|around|about',
+  'por uno?s|cerca de|alrededor de|em torno de',
   'budget(?: of| is)?|cheaper than|spend|max(?:imum|imo)?(?: of| de)?|tope(?: de)?|limite(?: de)?',
   'h?asta|ate|menos de|no mas de|(?:no|sin|nao|sem) pas+\\w+ d(?:e|os)(?: los)?|a?bai?[jx]o de',
-  'menor(?:es)? a|(?:presupuesto|orcamento)(?: es| e)?(?: de)?|gastar|faixa d(?:e|os)',
+  'menor(?:es)? a|(?:presupuesto|orcamento)(?: es| e)?(?: de)?|gastar|traigo|tengo|tenho|i have|faixa d(?:e|os)',
 ].join('|');
 
 const PATTERNS = [
-  `(?:between|entre) (?:${SIGN})? ?${DIGITS}(?: (?:${UNIT}))? (?:and|y|e) (?<sign>${SIGN})? ?${AMOUNT}(?: ?(?<unit>${UNIT}))?`,
+  `(?:between|entre|from|de) (?:${SIGN})? ?${DIGITS}(?: (?:${UNIT}))? (?:and|to|y|e|a) (?<sign>${SIGN})? ?${AMOUNT}(?: ?(?<unit>${UNIT}))?`,
   `(?:${CEILING})(?: a| an| uns| unos| los| one)? ?(?<sign>${SIGN})? ?${AMOUNT}(?: ?(?<unit>${UNIT}))?`,
   `(?<sign>${SIGN}) ?${AMOUNT}(?: ?(?<unit>${UNIT}))?`,
   // A "pila" is also a battery, and a "peso" a weight.
@@ -71,7 +74,7 @@ function spokenToMinor(words: string[]): bigint {
     if (word === 'thousand' || word === 'mil') return (sum || 1) * 1000;
     return sum + Number(findValue(NUMBER_WORDS, word) ?? findValue(SMALL_NUMBERS, word) ?? 0);
   }, 0);
-  return BigInt(whole) * 100n;
+  return BigInt(Math.min(whole, LARGEST_BUDGET)) * 100n;
 }
 
 /** No price has three decimals, so a mark before three digits groups thousands. */
@@ -79,7 +82,7 @@ function toMinorUnits(typed: string): bigint {
   const digits = /^[\d.,]+/.exec(typed)?.[0];
   if (!digits) return spokenToMinor(typed.split(' '));
   const plain = digits.replace(/[.,](?=\d{3})/g, '').replace(',', '.');
-  return toMinor(plain.slice(0, 15)) * (digits === typed ? 1n : 1000n);
+  return toMinor(plain) * (digits === typed ? 1n : 1000n);
 }
 
 export function takeBudget(phrase: Phrase): Budget | null {
@@ -92,7 +95,7 @@ export function takeBudget(phrase: Phrase): Budget | null {
       'or less|o menos|ou menos|tops|max|(?:no |como )?maximo|in total|en total|no total',
     );
     return {
-      amount: fromMinor(toMinorUnits(amount)),
+      amount: fromMinor(smaller(toMinorUnits(amount), BigInt(LARGEST_BUDGET) * 100n)),
       currency: named ?? (marks.includes('$') ? '$' : null),
       isEach: phrase.take('each|apiece|cada(?: un[oa]| uma?)?|c u') !== null,
     };

@@ -1,5 +1,5 @@
 export type { Budget } from './budget';
 export { colourOf, fitTitle, shopQueries, sizeLabelOf, sizeOf, type Fit } from './fit';
-export { nameOfKind } from './product-kind';
-export { mentionsProduct, readShopping, type Move, type ShoppingReading } from './read-shopping';
+export { mentionsProduct } from './mentions';
+export { readShopping, type Move, type ShoppingReading } from './read-shopping';
 export { refineWish, type Wish } from './wish';

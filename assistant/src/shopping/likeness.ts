@@ -16,10 +16,11 @@ export const soundOf = (word: string): string =>
 
 /** One slip of the finger in a word, or two in a long one. Short words are too easily confused. */
 export function isSlipOf(typed: string, meant: string): boolean {
+  if (typed[0] !== meant[0]) return false;
   const length = Math.max(typed.length, meant.length);
   const allowed = length >= 9 ? 2 : 1;
   if (length < 5 || Math.abs(typed.length - meant.length) > allowed) return false;
-  return typed[0] === meant[0] && distance(typed, meant).steps <= allowed;
+  return distance(typed, meant).steps <= allowed;
 }
 
 export const isLike = (typed: string, meant: string): boolean =>

@@ -1,4 +1,5 @@
 import { findValue, type Synonyms } from './attributes';
+import { SMALL_NUMBERS } from './budget';
 import type { Phrase } from './phrase';
 
 /** Keyed by the unit that they are compared in, with how many of it they hold. */
@@ -18,13 +19,22 @@ const UNITS: Synonyms = {
 
 const MEASURE = `(?<value>\\d{1,6}(?:[.,]\\d+)?) ?(?<unit>${Object.values(UNITS).join('|')})`;
 
+const SPOKEN_MEASURE = `(?<value>a|one|un|um|medio|meio|${Object.values(SMALL_NUMBERS).join('|')}) (?<unit>kilos?|quilos?|litros?|lit(?:er|re)s?)`;
+
+function toValue(typed: string): number {
+  if (/^\d/.test(typed)) return Number(typed.replace(/[.,](?=000)/, '').replace(',', '.'));
+  return /^med?io$/.test(typed) ? 0.5 : Number(findValue(SMALL_NUMBERS, typed) ?? 1);
+}
+
 /** Weights, volumes and capacities in one unit each, so that "1 kg" equals "1000g". */
 export function takeMeasures(phrase: Phrase): string[] {
   const sun = phrase.take('(?:spf|fps|factor|fator) ?(?<value>\\d{1,3})');
   const measures = sun ? [`${sun.value} spf`] : [];
-  for (let found = phrase.take(MEASURE); found; found = phrase.take(MEASURE)) {
+  const next = (): ReturnType<Phrase['take']> =>
+    phrase.take(MEASURE) ?? phrase.take(SPOKEN_MEASURE);
+  for (let found = next(); found; found = next()) {
     const [unit, times] = findValue(UNITS, found.unit ?? '')?.split(' ') ?? [];
-    const value = Number(found.value?.replace(/[.,](?=000)/, '').replace(',', '.'));
+    const value = toValue(found.value ?? '');
     measures.push(`${Math.round(value * Number(times))} ${unit}`);
   }
   return measures;

@@ -17,6 +17,8 @@ export interface NamedKind {
   isExact: boolean;
 }
 
+type Match = NamedKind & { score: number };
+
 const LINKS = new Set(['de', 'para', 'da', 'do']);
 /** What follows one of these describes the product: "celular con cargador" is a phone. */
 const WITH = new Set(['with', 'without', 'con', 'com', 'sin', 'sem']);
@@ -53,10 +55,11 @@ function locate(heard: Heard[], { spelling, sound }: Name['words'][number]): num
   );
 }
 
-function match(heard: Heard[], name: Name): (NamedKind & { score: number }) | null {
+function match(heard: Heard[], name: Name): Match | null {
+  if (name.words.some((word) => locate(heard, word) < 0)) return null;
   const places = name.words.map((word) => locate(heard, word));
   const found = places.flatMap((place) => heard[place] ?? []);
-  if (new Set(found).size < name.words.length) return null;
+  if (new Set(found).size < found.length) return null;
   const start = Math.min(...places);
   const isExact = found.every(({ sound }, index) => sound === name.words[index]?.sound);
   const isAfterWith = heard.slice(0, start).some(({ word }) => WITH.has(word));
@@ -69,13 +72,23 @@ function match(heard: Heard[], name: Name): (NamedKind & { score: number }) | nu
   return { kind: name.kind, words: found.map(({ word }) => word), isExact, score };
 }
 
+const isQualifier = ({ kind }: Match): boolean => VOCABULARY[kind]?.isQualifier ?? false;
+
+/** In "apple watch charger" the charger is what is wanted, though its name is the shorter. */
+const isHeadBeside = (other: Match, qualifier: Match): boolean =>
+  other.isExact &&
+  other.score > 0 &&
+  !isQualifier(other) &&
+  !other.words.some((word) => qualifier.words.includes(word));
+
 /** The product that the words name, in any order and any of our languages. Longer names win. */
 export function findKind(words: string[], language: Language): NamedKind | null {
   const heard = words.map((word) => ({ word, sound: soundOf(word), isKnown: isKnown(word) }));
-  const [best] = NAMES.flatMap((name) => match(heard, name) ?? []).sort(
-    (a, b) => b.score - a.score,
-  );
-  if (!best) return null;
+  const found = NAMES.flatMap((name) => match(heard, name) ?? []).sort((a, b) => b.score - a.score);
+  const [longest] = found;
+  if (!longest) return null;
+  const best =
+    (isQualifier(longest) && found.find((other) => isHeadBeside(other, longest))) || longest;
   const isLaptop = language !== 'en' && best.words.join() === 'notebook';
   return isLaptop ? { ...best, kind: 'laptop' } : best;
 }

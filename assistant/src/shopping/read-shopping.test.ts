@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { mentionsProduct, readShopping } from './read-shopping';
+import { mentionsProduct } from './mentions';
+import { readShopping } from './read-shopping';
 
 const budget = (amount, currency, isEach = false) => ({ amount, currency, isEach });
 
@@ -26,6 +27,12 @@ describe('a request', () => {
     ['pede 3 pacotes de café', { kind: 'coffee', quantity: 3 }],
     ['4 pilas AA', { kind: 'batteries', quantity: 4, budget: null }],
     ["I'm looking for men's t-shirts", { kind: 'tshirt', size: null }],
+    ['un kilo de arroz, traigo 50', { measures: ['1000 g'], budget: budget('50.00', null) }],
+    ['buy an apple watch charger', { kind: 'charger' }],
+    ['preciso de uma bota 42', { kind: 'boots', size: '42' }],
+    ['tênis de 200 a 300 reais', { budget: budget('300.00', 'BRL'), keywords: [] }],
+    ['camiseta por uns 40', { budget: budget('40.00', null), size: null }],
+    ['tênis até 9999999.999.999,99k', { budget: budget('1000000000.00', null) }],
     ['lençol de casal', { kind: 'bedSheets', size: 'double' }],
     ['um violino', { kind: null, keywords: ['violino'] }],
   ])('%s', (text, wish) => {
@@ -79,6 +86,13 @@ test.each([
   ['audifonos bluetooth', true],
   ['licuadoar', true],
   ['cartera negra', true],
+  ['maleta para mi viaje de julio', true],
+  ['dos kilos de arroz', true],
+  ['uma bota 39', true],
+  ['bota 50 reais na conta', false],
+  ['celular de Ana', false],
+  ['manda 20 pro café', false],
+  ['celular por menos de 1,5 mil', true],
   ['my wallet', false],
   ['I bought coffee', false],
   ['no quiero tenis negros', false],

@@ -1,11 +1,10 @@
 import type { Language } from '@ama/contract';
 import { FEATURES, type Synonyms } from './attributes';
 import { Phrase } from './phrase';
-import { findKind } from './product-kind';
 import { COUNT, takeWish, toCount, type Wish } from './wish';
 
 /** Only the start of a very long message is read as a shopping request. */
-const MAX_CHARS = 400;
+export const MAX_CHARS = 400;
 
 /** What a message asks of the products or the order that are already on screen. */
 export type Move =
@@ -45,8 +44,7 @@ const PLAIN_MOVES: Synonyms = {
   this: '(?:that|this) one$|(?:take|buy|want|order) (?:it|that|this|them)$|(?:es[ea]|est[ea]|ess[ea])s?(?: mesm[oa]| mism[oa])?$|(?:me )?l[oa]s? (?:llevo|quiero)$',
 };
 
-const ADD =
-  'add|agreg\\w+|anade\\w*|suma\\w*|adicion\\w+|acrescent\\w+|coloca|bota|poe|pon(?:le|me)?';
+const ADD = 'add|agreg\\w+|anade\\w*|suma\\w*|adicion\\w+|acrescent\\w+|coloca|poe|pon(?:le|me)?';
 const REMOVE = 'remove|take off|quita\\w*|tira\\w*';
 const HOW_MANY = `(?:${COUNT}|one|un[oa]?|uma?)`;
 
@@ -57,7 +55,7 @@ function takeAddition(phrase: Phrase): Move | null {
     phrase.take(
       `(?:(?:${ADD}) )?${HOW_MANY} (?:pairs? |par(?:es)? )?(?:more|mas|a mais)(?! barat| econ)`,
     ) ??
-    phrase.take(`(?:(?:${ADD}) )?(?:mais|otr[oa]s|another) ${HOW_MANY}`) ??
+    phrase.take(`(?:(?:${ADD}|bota) )?(?:mais|otr[oa]s|another) ${HOW_MANY}`) ??
     phrase.take(`(?:${ADD}) (?:${HOW_MANY}|another|otr[oa]|outr[oa])`);
   return extra && { type: 'add', count: toCount(extra.count ?? '1') };
 }
@@ -115,20 +113,4 @@ export function readShopping(
   const move = taken ?? lone?.move ?? null;
   const isFollowUp = isFullyRead(wish) && (move !== null || saysSomething(wish));
   return isFollowUp ? { wish, move, isFollowUp } : { wish: whole, move: null, isFollowUp };
-}
-
-/** Kinds whose names people also use for their money, or as everyday verbs. */
-const DOUBLE_MEANINGS =
-  /^(wallets?|cart(?:ei|e)ras?|billeteras?|bolsas?|watch|phone|cel|celular|telefon[eo]|movil|cap|fan|pan|pilas?|football|memoria|mala|medias?|meia)$/;
-
-const NOT_A_REQUEST = /^(no|nao|what|how|que|o que|como)\b/;
-
-/** Whether a message, such as "tênis de corrida 42", describes a product and says nothing else. */
-export function mentionsProduct(text: string, language: Language = 'en'): boolean {
-  const { words, rest } = new Phrase(text.slice(0, MAX_CHARS));
-  const named = findKind(words, language);
-  if (!named || NOT_A_REQUEST.test(rest)) return false;
-  const { wish } = readShopping(text, language);
-  const hasDetail = [wish.budget, wish.size, wish.colour, ...wish.measures].some(Boolean);
-  return isFullyRead(wish) && (hasDetail || !DOUBLE_MEANINGS.test(named.words.join(' ')));
 }

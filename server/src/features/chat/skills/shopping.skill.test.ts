@@ -42,6 +42,8 @@ describe('a search', () => {
     ],
     ['BR', 'necesito una licuadora', 'Liquidificador Lar 550 W'],
     ['MX', 'quero comprar uma frigideira', 'Sartén Hogar antiadherente 20 cm'],
+    ['BR', 'caderno pra escola até 20 conto', 'Caderno Traço pautado 96 folhas'],
+    ['BR', 'preciso de uma bota 40 até 150 reais', 'Bota Obra de trabalho'],
     ['BR', 'compra um travesero', 'Travesseiro Nuvem de fibra'],
     ['BR', 'quero comprar uma air fryer de 4 litros', 'Fritadeira air fryer Lar 4 L'],
   ])('in %s, "%s" leads with %s', async (country, text, title) => {
@@ -144,6 +146,15 @@ describe('a conversation', () => {
     const reply = await talk(member, 'até 30 reais', 'preto', 'esse');
     expect(reply.card.terms.receiveAmount).toBe('44.80');
     expect(reply.message.text).toContain('passa do seu orçamento');
+  });
+
+  test('keeps "cheaper" through a change of colour, and takes a new size on a card', async () => {
+    const member = await memberIn('BR');
+    expect(
+      titlesIn(await talk(member, 'tênis de corrida 42', 'mais barato', 'preto')),
+    ).toHaveLength(2);
+    const { card } = await talk(member, 'o primeiro', 'tamanho 43');
+    expect(card.terms.item.variantId).toBe('aurora-runningShoes-1.black.43');
   });
 
   test('leaves other requests to their own skills', async () => {

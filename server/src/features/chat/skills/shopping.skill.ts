@@ -34,17 +34,31 @@ function labelGiven({ text, memory, spokeLast }: Turn<Browsing>): Record<string,
   return null;
 }
 
-function claims(turn: Turn<Browsing>): boolean {
-  const { reading, memory, spokeLast } = turn;
-  const isUnplaced = !reading.isSure || ['none', 'clarify', 'search'].includes(reading.intent);
-  if (isUnplaced && mentionsProduct(turn.text, turn.language)) return true;
-  if (!spokeLast || !memory) return false;
-  const { isFollowUp, move } = read(turn);
-  const isMove =
-    move !== null &&
-    !(move.type === 'add' && move.count > MOST_ADDED_BY_NUMBER && reading.intent === 'topup');
-  return labelGiven(turn) !== null || (isFollowUp && (isMove || isUnplaced));
+const isUnplaced = ({ reading }: Turn): boolean =>
+  !reading.isSure || ['none', 'clarify', 'search'].includes(reading.intent);
+
+/** "Mochila pra faculdade até 200" has the shape of a payment, but it opens with a product. */
+function isBareRequest(turn: Turn): boolean {
+  const { reading, contacts, text, language } = turn;
+  const hasPayee =
+    reading.account !== null || contacts.some(({ name }) => name === reading.recipient);
+  const isLookalike = ['send', 'topup'].includes(reading.intent) && !hasPayee;
+  return (isUnplaced(turn) || isLookalike) && mentionsProduct(text, language);
 }
+
+function isFollowUpOfOurs(turn: Turn<Browsing>): boolean {
+  const { isFollowUp, move, wish } = read(turn);
+  if (!isFollowUp) return false;
+  // Once another skill has spoken, "the second one" may be about what it said.
+  if (!turn.spokeLast)
+    return isUnplaced(turn) && (move?.type === 'add' || move?.type === 'cheaper');
+  if (move?.type === 'add')
+    return move.count <= MOST_ADDED_BY_NUMBER || turn.reading.intent !== 'topup';
+  return isUnplaced(turn) || [move, wish.size, wish.colour].some(Boolean);
+}
+
+const claims = (turn: Turn<Browsing>): boolean =>
+  isBareRequest(turn) || labelGiven(turn) !== null || (!!turn.memory && isFollowUpOfOurs(turn));
 
 const ceilingFor = async (
   { deps, turn }: Errand,
@@ -86,7 +100,8 @@ async function shop(errand: Errand): Promise<Reply> {
   const ceiling = said.wish.budget
     ? await ceilingFor(errand, refineWish(before.wish, said.wish))
     : before.ceiling;
-  return followUp(errand, { ...before, ceiling }, said, card);
+  const cheaperThan = said.wish.budget ? null : before.cheaperThan;
+  return followUp(errand, { ...before, ceiling, cheaperThan }, said, card);
 }
 
 const shoppingSkill: Skill<Browsing> = {

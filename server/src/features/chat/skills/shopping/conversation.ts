@@ -9,6 +9,8 @@ import type { Answer, Turn } from '../../skill';
 export interface Browsing {
   wish: Wish;
   ceiling: Ceiling | null;
+  /** The price that "cheaper" last ruled out. */
+  cheaperThan: string | null;
   shown: Offer[];
   /** The products already shown for this wish, which "more options" leaves out. */
   seenKeys: string[];
@@ -28,7 +30,7 @@ export interface Errand {
 export type Reply = Answer<Browsing>;
 
 export const startBrowsing = (wish: Wish, ceiling: Ceiling | null = null): Browsing => ({
-  ...{ wish, ceiling, shown: [], seenKeys: [] },
+  ...{ wish, ceiling, cheaperThan: null, shown: [], seenKeys: [] },
   ...{ chosen: null, picks: {}, earlierCardId: null },
 });
 

@@ -1,10 +1,9 @@
 import { colourOf, refineWish, sizeOf, type Move, type ShoppingReading } from '@ama/assistant';
-import { toMinor, type Offer, type ShippingOption, type ShopOrderRequest } from '@ama/contract';
+import { type Offer, type ShippingOption, type ShopOrderRequest } from '@ama/contract';
 import { cheapestShipping } from '../../../shopping/checkout.service';
 import type { OpenOrderCard } from '../../../shopping/orders.service';
-import { lowestPrice } from '../../../shopping/search.service';
 import { keyOf, type Browsing, type Errand, type Reply } from './conversation';
-import { cheapestOf, showProducts } from './listing';
+import { byPrice, showProducts } from './listing';
 import { offerCard, pursueOffer } from './ordering';
 import { SAY } from './phrases';
 
@@ -51,14 +50,14 @@ export function withCard(browsing: Browsing, { terms: { shopId, item } }: OpenOr
 function pointedAt({ shown, chosen }: Browsing, move: Move): Offer | undefined {
   if (move.type === 'number') return shown[move.value - 1];
   if (move.type === 'pick') return shown.at(move.position > 0 ? move.position - 1 : move.position);
-  if (move.type === 'cheapest') return cheapestOf(shown);
+  if (move.type === 'cheapest') return byPrice(shown)[0];
   return chosen ?? (shown.length === 1 ? shown[0] : undefined);
 }
 
 /** Cheaper than the picked product, or else than the dearest on the list. */
-function priceToBeat({ chosen, shown }: Browsing, card: OpenOrderCard | null): bigint | undefined {
-  if (card) return toMinor(card.terms.item.unitPrice);
-  return (chosen ? [chosen] : shown).map(lowestPrice).toSorted((a, b) => Number(b - a))[0];
+function priceToBeat({ chosen, shown }: Browsing, card: OpenOrderCard | null): string | null {
+  if (card) return card.terms.item.unitPrice;
+  return (chosen ?? byPrice(shown).at(-1))?.variants[0].price ?? null;
 }
 
 function pick(errand: Errand, browsing: Browsing, move: Move): Promise<Reply> | Reply {
@@ -87,7 +86,7 @@ export function followUp(
   const browsing = { ...before, wish };
   switch (move?.type) {
     case 'cheaper':
-      return showProducts(errand, browsing, { cheaperThan: priceToBeat(browsing, card) });
+      return showProducts(errand, { ...browsing, cheaperThan: priceToBeat(browsing, card) });
     case 'more':
       return showProducts(errand, browsing, { leavesOutSeen: true });
     case 'fastShipping':

@@ -1,5 +1,5 @@
 import { sizeLabelOf } from '@ama/assistant';
-import { fromMinor, type Offer } from '@ama/contract';
+import { fromMinor, toMinor, type Offer } from '@ama/contract';
 import {
   findListings,
   inSize,
@@ -24,16 +24,11 @@ import {
 const OFFERS_SHOWN = 3;
 const MAX_SIZES_NAMED = 12;
 
-export interface Narrowing {
-  cheaperThan?: bigint;
-  leavesOutSeen?: boolean;
-}
-
 const otherReadingChips = ({ ceiling }: Browsing): Choice[] =>
   ceiling?.otherReading ? [otherReadingChip(ceiling.otherReading)] : [];
 
-export const cheapestOf = (offers: Offer[]): Offer | undefined =>
-  offers.toSorted((a, b) => Number(lowestPrice(a) - lowestPrice(b)))[0];
+export const byPrice = (offers: Offer[]): Offer[] =>
+  offers.toSorted((a, b) => Number(lowestPrice(a) - lowestPrice(b)));
 
 /** Says which condition ruled everything out, and what would do instead. */
 async function explainNothing(
@@ -47,7 +42,7 @@ async function explainNothing(
     ? await findListings(deps, turn.member.country, wish)
     : found;
   const silence = found.silent.length > 0 && noAnswerFrom(found.silent);
-  const cheapest = cheapestOf(inSize(listings, wish).map(({ offer }) => offer));
+  const [cheapest] = byPrice(inSize(listings, wish).map(({ offer }) => offer));
   if (cheapest && ceiling) {
     const count = wish.budget?.isEach ? 1 : (wish.quantity ?? 1);
     const enough = {
@@ -72,25 +67,32 @@ async function explainNothing(
 export async function showProducts(
   errand: Errand,
   browsing: Browsing,
-  { cheaperThan, leavesOutSeen }: Narrowing = {},
+  { leavesOutSeen = false } = {},
 ): Promise<Reply> {
   const { deps, turn, openCard } = errand;
-  const { ceiling } = browsing;
-  const wish = { ...browsing.wish, wantsCheapest: browsing.wish.wantsCheapest || !!cheaperThan };
+  const { wish, ceiling, cheaperThan } = browsing;
   turn.step(SAY.searching);
   const found = await findListings(deps, turn.member.country, wish, maxMinorOf(browsing));
   const { offers, relaxed } = shortlist(found.listings, wish, maxMinorOf(browsing));
   const seenKeys = leavesOutSeen ? browsing.seenKeys : [];
   const fitting = offers.filter(
     (offer) =>
-      !seenKeys.includes(keyOf(offer)) && (!cheaperThan || lowestPrice(offer) < cheaperThan),
+      !seenKeys.includes(keyOf(offer)) &&
+      (!cheaperThan || lowestPrice(offer) < toMinor(cheaperThan)),
   );
   if (fitting.length === 0 && offers.length > 0)
-    return { phrase: cheaperThan ? SAY.nothingCheaper : SAY.nothingMore };
+    return { phrase: leavesOutSeen ? SAY.nothingMore : SAY.nothingCheaper };
 
   const shown = fitting.slice(0, OFFERS_SHOWN);
   const memory: Browsing = {
-    ...{ ceiling, shown, chosen: null, picks: {}, earlierCardId: openCard?.id ?? null },
+    ...{
+      ceiling,
+      cheaperThan,
+      shown,
+      chosen: null,
+      picks: {},
+      earlierCardId: openCard?.id ?? null,
+    },
     wish: relaxed === 'colour' && shown.length > 0 ? { ...wish, colour: null } : wish,
     seenKeys: [...seenKeys, ...shown.map(keyOf)],
   };
