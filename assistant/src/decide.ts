@@ -1,5 +1,6 @@
 import { classify } from './classifier/classify';
-import type { Parse } from './grammar/parse';
+import { UNSETTLING, type Parse } from './grammar/parse';
+import { moodOf } from './grammar/verbs';
 import { makesCard, type Intent } from './reading';
 import type { Sentence } from './sentence';
 import { GLUE, has, is } from './text/token';
@@ -16,18 +17,30 @@ const PLAUSIBLE = 0.2;
 const CONVINCING = 0.6;
 const LIKELY = 0.45;
 
+const MOVES_MONEY: readonly Intent[] = ['send', 'topup', 'qrPay', 'stockBuy', 'stockSell'];
+
 /** What a message must hold for the classifier alone to make a card of it. */
 const EVIDENCE: Partial<Record<Intent, (sentence: Sentence, parse: Parse) => boolean>> = {
-  send: (_, { slots }) =>
-    slots.amounts.length > 0 && slots.people.some(({ isAddressed }) => isAddressed),
+  send: ({ tokens }, { slots }) =>
+    slots.amounts.length > 0 &&
+    slots.people.some(({ isAddressed }) => isAddressed) &&
+    !has(tokens, 'subject', 'not'),
   topup: ({ tokens }, { slots }) =>
-    slots.people.length === 0 && has(tokens, 'load', 'wallet', 'put') && !has(tokens, 'phone'),
+    slots.people.length === 0 &&
+    has(tokens, 'load', 'wallet', 'put', 'bank') &&
+    !has(tokens, 'phone', 'object'),
   qrPay: ({ tokens }) => has(tokens, 'qr', 'scan'),
   stockBuy: ({ tokens }, { slots }) =>
-    has(tokens, 'stock', 'buy', 'invest') || slots.amounts.length > 0,
-  stockSell: ({ tokens }) => has(tokens, 'sell', 'stock'),
-  shop: ({ tokens }) => has(tokens, 'product', 'buy', 'need', 'get'),
-  reply: ({ tokens }) => has(tokens, 'write', 'message', 'email'),
+    has(tokens, 'want', 'buy', 'invest', 'get') ||
+    (has(tokens, 'a') && has(tokens, 'stock')) ||
+    (slots.amounts.length > 0 && !has(tokens, 'copula')),
+  stockSell: ({ tokens }) =>
+    has(tokens, 'sell', 'withdraw') || (has(tokens, 'stock') && !has(tokens, 'show', 'copula')),
+  shop: ({ tokens }) =>
+    has(tokens, 'product', 'buy', 'need', 'get') ||
+    (has(tokens, 'want') && has(tokens, 'label', 'budget')),
+  reply: ({ tokens }) =>
+    has(tokens, 'message', 'email') || (has(tokens, 'write') && !has(tokens, 'object')),
 };
 
 /** "50", "in pesos", "to Carlos instead": nothing but slots and the words that join them. */
@@ -36,8 +49,19 @@ export function isFragment({ tokens, roles }: Sentence): boolean {
     !!roles[at] ||
     is(tokens[at], 'currency', 'account', 'company', 'ordinal', 'all', 'repeat', 'rail');
   const isJoint = (at: number): boolean =>
-    is(tokens[at], ...GLUE, 'correct', 'insteadOf', 'not', 'or', 'yes', 'title', 'kin', 'number') ||
-    /^(?:son|eran?|es|sao|its|is|was)$/.test(tokens[at]?.word ?? '');
+    is(
+      tokens[at],
+      ...GLUE,
+      'correct',
+      'insteadOf',
+      'not',
+      'or',
+      'yes',
+      'title',
+      'kin',
+      'number',
+      'copula',
+    );
   const places = [...tokens.keys()];
   return (
     places.some(isSlot) &&
@@ -54,7 +78,9 @@ export function decide(sentence: Sentence, parse: Parse): Decision {
   if (parse.veto === 'retracted') return { intent: 'cancel', isDoubtful: false };
   const odds = classify(sentence, parse);
   const asked = parse.veto ? null : parse.intent;
-  if (asked && (odds.get(asked) ?? 0) >= PLAUSIBLE) return { intent: asked, isDoubtful: false };
+  const isUnsettled = has(sentence.tokens, ...UNSETTLING);
+  if (asked && (odds.get(asked) ?? 0) >= (isUnsettled ? CONVINCING : PLAUSIBLE))
+    return { intent: asked, isDoubtful: false };
   const ranked = [...odds].sort(([, a], [, b]) => b - a);
   // A vetoed verb rules out its own card, though not a draft or a purchase that it is part of.
   const isRuledOut = (intent: Intent): boolean =>
@@ -64,6 +90,14 @@ export function decide(sentence: Sentence, parse: Parse): Decision {
     !(parse.veto === 'stated' && ['shop', 'qrPay'].includes(intent));
   const [intent, odd] = ranked.find(([each]) => !isRuledOut(each)) ?? ['none', 0];
   if (!makesCard(intent)) return { intent, isDoubtful: odd < LIKELY };
-  const hasEvidence = EVIDENCE[intent]?.(sentence, parse) ?? true;
+  const tellsOfThePast = sentence.tokens.some(
+    (token) => moodOf(token) === 'past' && token.senses.size === 1,
+  );
+  const isStory =
+    MOVES_MONEY.includes(intent) &&
+    (isUnsettled ||
+      has(sentence.tokens, 'price', 'unreal', 'history') ||
+      (tellsOfThePast && intent !== 'qrPay'));
+  const hasEvidence = !isStory && (EVIDENCE[intent]?.(sentence, parse) ?? true);
   return { intent, isDoubtful: odd < CONVINCING || !hasEvidence };
 }

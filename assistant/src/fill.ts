@@ -109,7 +109,11 @@ export function fill(sentence: Sentence, parse: Parse, intent: Intent): Reading 
     isAll: slots.amounts.length === 0 && has(request, 'all'),
     isRepeat: slots.amounts.length === 0 && has(tokens, 'repeat'),
     rail: topupRailSchema.safeParse(valueIn(tokens, 'rail')).data ?? null,
-    recipient: person?.name ?? null,
+    recipient:
+      person?.name ??
+      (intent === 'reply'
+        ? (tokens.find((token) => is(token, 'contact', 'name'))?.text ?? null)
+        : null),
     account: account ? account.senses.get('account') || account.text : null,
     symbol: slots.companies.length === 1 ? (slots.companies[0]?.symbol ?? null) : null,
     query: queryOf(
@@ -121,10 +125,19 @@ export function fill(sentence: Sentence, parse: Parse, intent: Intent): Reading 
     topic: topicOf(sentence, intent),
     targetLanguage: valueIn(tokens.toReversed(), 'language'),
     period: periodIn(tokens),
+    isCorrection: has(tokens, 'correct', 'insteadOf'),
     ordinal: ordinal ? Number(ordinal) : null,
   };
   if (intent === 'clarify')
     return { ...reading, doubt: { kind: 'fragment', options: [], ...moneyDoubt, about: null } };
   const doubt = TAKES_MONEY.includes(intent) ? doubtOf(sentence, parse, reading) : null;
-  return doubt ? { ...reading, intent: 'clarify', doubt: { ...doubt, about: intent } } : reading;
+  if (!doubt) return reading;
+  // Only one doubt is asked about. An amount in a currency that is also in doubt is asked for anew.
+  const isCurrencyLost = doubt.kind !== 'whichCurrency' && moneyDoubt?.kind === 'whichCurrency';
+  return {
+    ...reading,
+    ...(isCurrencyLost && { amount: null }),
+    intent: 'clarify',
+    doubt: { ...doubt, about: intent },
+  };
 }

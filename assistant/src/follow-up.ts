@@ -83,7 +83,7 @@ export function continueRequest(
     intent === 'send' &&
     !reply.amount &&
     !!reply.recipient &&
-    asks === 'recipient';
+    (asks === 'recipient' || reply.isCorrection);
   const isAmountOnly =
     reply.intent === 'send' &&
     intent === 'send' &&

@@ -123,6 +123,8 @@ export interface Reading {
   period: Period | null;
   /** "The second one" is 2 and "the last one" is −1. */
   ordinal: number | null;
+  /** "Instead", "mejor": it changes something said before. */
+  isCorrection: boolean;
   /** The payee or amount was inside someone else's quoted words. */
   isBorrowed: boolean;
 }
@@ -155,5 +157,6 @@ export const BLANK_READING: Reading = {
   targetLanguage: null,
   period: null,
   ordinal: null,
+  isCorrection: false,
   isBorrowed: false,
 };

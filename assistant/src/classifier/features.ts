@@ -1,7 +1,7 @@
 import type { Parse } from '../grammar/parse';
 import { moodOf } from '../grammar/verbs';
 import type { Sentence } from '../sentence';
-import { is, type Token } from '../text/token';
+import { has, is, type Token } from '../text/token';
 import { VERB_TAGS, type Tag } from '../vocabulary/tags';
 
 /** Kinds of word that stand for one another, so that what is learnt of one holds for all. */
@@ -33,7 +33,7 @@ export function featuresOf({ tokens, roles }: Sentence, parse: Parse): string[] 
   let count = 0;
   tokens.forEach((token, at) => {
     const role = roles[at];
-    const isMark = is(token, 'stop') && !is(token, 'asks');
+    const isMark = is(token, 'stop');
     if (
       (role && role === roles[at - 1]) ||
       isMark ||
@@ -56,6 +56,8 @@ export function featuresOf({ tokens, roles }: Sentence, parse: Parse): string[] 
   });
   for (const last of lastTags) features.add(`q ${last} $`);
   const { intent, veto, slots } = parse;
+  // Most people leave question marks out, so one counts only where it turns a statement into a question.
+  if (has(tokens, 'asks') && veto) features.add(`asks ${veto}`);
   const frame = `f ${intent} ${veto ? 'vetoed' : 'asked'}`;
   const filled = `${slots.amounts.length > 0} ${slots.people.length > 0}`;
   return [

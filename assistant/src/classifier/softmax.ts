@@ -6,7 +6,7 @@ export interface Example<Label> {
 /** Gives each label's probability. */
 export type Classifier<Label> = (features: readonly string[]) => Map<Label, number>;
 
-const EPOCHS = 8;
+const EPOCHS = 10;
 const LEARNING_RATE = 0.22;
 /** Each pass hides this share of the features, so that no single word carries a label alone. */
 const DROPOUT = 0.3;
@@ -21,10 +21,12 @@ function seededRandom(): () => number {
 function probabilities(rows: readonly Float32Array[], size: number, weight: number): Float32Array {
   const scores = new Float32Array(size);
   for (const row of rows) for (let label = 0; label < size; label++) scores[label]! += row[label]!;
-  const top = Math.max(...scores);
-  const odds = scores.map((score) => Math.exp((score - top) * weight));
-  const total = odds.reduce((sum, each) => sum + each, 0);
-  return odds.map((each) => each / total);
+  let [top, total] = [-Infinity, 0];
+  for (let label = 0; label < size; label++) top = Math.max(top, scores[label]!);
+  for (let label = 0; label < size; label++)
+    total += scores[label] = Math.exp((scores[label]! - top) * weight);
+  for (let label = 0; label < size; label++) scores[label]! /= total;
+  return scores;
 }
 
 /** Multinomial logistic regression by stochastic gradient descent. */

@@ -1,6 +1,6 @@
 import type { Intent } from '../reading';
 import type { Sentence } from '../sentence';
-import { before, from, GLUE, has, is, type Token } from '../text/token';
+import { before, from, GLUE, has, is, isUnknown, type Token } from '../text/token';
 import type { Tag } from '../vocabulary/tags';
 import type { Slots } from './slots';
 import type { Verb } from './verbs';
@@ -14,6 +14,7 @@ interface Clause {
   object: (...tags: Tag[]) => boolean;
   /** The same, anywhere in the message. */
   mentions: (...tags: Tag[]) => boolean;
+  hasUnknownWord: boolean;
   hasAmount: boolean;
   hasPayee: boolean;
   goesToOwnWallet: boolean;
@@ -64,6 +65,7 @@ export function describeClause(sentence: Sentence, verb: Verb | null, slots: Slo
     holds: (...tags) => has(inCore, ...tags),
     object: (...tags) => has(asObject, ...tags),
     mentions: (...tags) => tokens.some((token, at) => !roles[at] && is(token, ...tags)),
+    hasUnknownWord: inCore.some(isUnknown),
     hasAmount: slots.amounts.length > 0,
     hasPayee: slots.people.length > 0 || has(tokens, 'account'),
     goesToOwnWallet: tokens.some(
@@ -93,6 +95,7 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
     (c) =>
       c.verb('make', 'show', 'get', 'give', 'send', 'collect') &&
       c.mentions('qr') &&
+      !c.mentions('load', 'put') &&
       (c.isOwnCode || c.mentions('paidMe', 'collect')),
   ],
   [
@@ -105,6 +108,7 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
     'stockSell',
     (c) =>
       (c.verb('sell') && (c.namesStock || c.holds('stock'))) ||
+      (c.verb('withdraw') && c.namesStock) ||
       (c.verb('pay', 'give') && c.namesStock && c.holds('stock', 'my') && !c.hasPayee),
   ],
   [
@@ -122,6 +126,7 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
     (c) =>
       (c.verb('put', 'send', 'give') || (c.verb('pay') && c.hasAmount)) &&
       !c.hasPayee &&
+      !c.holds('phone', 'object') &&
       c.goesToOwnWallet,
   ],
   [
@@ -137,9 +142,25 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
     (c) => moves(c) && isMoney(c) && !c.holds('phone') && (c.hasPayee || c.verb('send', 'pay')),
   ],
   ['send', (c) => moves(c) && c.hasAmount && c.hasPayee],
+  [
+    'topup',
+    (c) =>
+      c.verb('make') &&
+      !c.hasPayee &&
+      c.object('transfer', 'rail') &&
+      (c.object('put') || c.goesToOwnWallet),
+  ],
+  ['send', (c) => c.verb('get') && c.object('money') && c.holds('to') && c.hasPayee],
+  ['reply', (c) => c.verb('send') && c.holds('message', 'email')],
   ['send', (c) => c.verb('make', 'get') && c.object('transfer', 'rail')],
   ['reply', (c) => c.verb('write') && c.hasPayee],
-  ['send', (c) => c.verb('send', 'pay') && c.hasPayee && !c.holds('object', 'product')],
+  [
+    'send',
+    (c) =>
+      c.hasPayee &&
+      (c.verb('pay') || (c.verb('send') && !c.hasUnknownWord && !c.holds('word'))) &&
+      !c.holds('object', 'product', 'message', 'email'),
+  ],
   ['shop', (c) => c.verb('buy') || (c.verb('get') && c.mentions('product'))],
 ];
 

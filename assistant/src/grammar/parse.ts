@@ -39,7 +39,8 @@ const EXPECTED_BY: Partial<Record<Intent, readonly Tag[]>> = {
   stockBuy: [...EXPECTED, 'company', 'stock', 'all'],
   stockSell: [...EXPECTED, 'company', 'stock', 'all'],
 };
-const UNSETTLING: readonly Tag[] = [
+/** Words that suggest a question or a complaint, whatever frame fits. */
+export const UNSETTLING: readonly Tag[] = [
   'howMuch',
   'question',
   'trouble',
@@ -92,12 +93,18 @@ function parseWithoutVerb(sentence: Sentence, verbs: Verb[]): Parse {
     ({ at, token }) => at < slots.core.to && !is(token, 'transfer', 'filler', 'bill'),
   );
   const intent = tells || hasVerb ? null : matchFrame(describeClause(sentence, null, slots), false);
+  const tight = intent !== null && isTight(sentence, intent, null, slots);
+  // Among words that we cannot account for, a name with no "to" before it may be their subject.
+  const isStory =
+    intent === 'send' &&
+    !tight &&
+    (!slots.people.every(({ isAddressed }) => isAddressed) || has(request, 'pronoun', 'copula'));
   return {
-    intent,
+    intent: isStory ? null : intent,
     verb: null,
     veto: null,
     slots,
-    isTight: intent === 'send' && isTight(sentence, intent, null, slots),
+    isTight: intent === 'send' && tight,
   };
 }
 

@@ -23,6 +23,7 @@ export interface Slots {
 function opensReason({ tokens, roles }: Sentence, at: number): boolean {
   const token = tokens[at];
   if (roles[at]) return false;
+  if (is(token, 'message', 'email') && !is(tokens[at - 1], 'and')) return false;
   if (is(token, 'because', 'that', 'saying', 'so', 'write'))
     return !is(token, 'filler') && !roles[at + 1];
   if (!is(token, 'for', 'of', 'to')) return false;

@@ -20,16 +20,18 @@ export function moodOf(token: Token | undefined): Mood | undefined {
   );
 }
 
-/** "My transfer" and "la compra" are things, and the "da" of "da conta" is no verb. */
+const isInfinitive = (token: Token | undefined): boolean =>
+  /[aei]r(?:l[aeo]s?|me)?$/.test(token?.word ?? '') && !is(token, 'transfer', 'label');
+
+/** "My transfer", "a good buy" and "la compra" are things, and the "da" of "da conta" is no verb. */
 function isVerbAt({ tokens, roles }: Sentence, at: number): boolean {
   const [previous, token] = [tokens[at - 1], tokens[at]];
   if (!moodOf(token) || roles[at]) return false;
   if (moodOf(token) === 'command') return true;
   if (is(token, 'of', 'in')) return !previous && roles[at + 1] === 'amount';
-  const isInfinitive = /[aei]r(?:l[aeo]s?|me)?$/.test(token?.word ?? '') && !is(token, 'transfer');
-  const isThing =
-    is(previous, 'my', 'the', 'a', 'this') && !is(previous, 'filler') && !isInfinitive;
-  return !isThing;
+  const article = is(previous, 'word') && previous?.senses.size === 1 ? tokens[at - 2] : previous;
+  const isThing = is(article, 'my', 'the', 'a', 'this') && !is(article, 'filler', 'to');
+  return !is(tokens[at + 1], 'copula') && (!isThing || isInfinitive(token));
 }
 
 /** "Mande" and "transferi" are past tenses unless nothing else can be meant. */
@@ -50,6 +52,21 @@ function isPastTense({ tokens, writer }: Sentence, at: number): boolean {
   );
 }
 
+const NEARBY_TOKENS = 3;
+
+/** "Ni de broma le pases" and "Ana can send": a word or two stand between the verb and what governs it. */
+function vetoNearby({ tokens, roles }: Sentence, index: number): Veto | null {
+  const start = Math.max(
+    0,
+    index - NEARBY_TOKENS,
+    tokens.slice(0, index).findLastIndex((token) => is(token, 'stop', 'so')) + 1,
+  );
+  const near = tokens.slice(start, index);
+  if (has(near, 'not')) return 'negated';
+  if (has(near, 'question', 'howMuch', 'unreal') || is(tokens[index], 'copula')) return 'unreal';
+  return roles[index - 1] === 'person' && !roles[index] ? 'stated' : null;
+}
+
 /** Reads back from the verb to the start of its clause, where negation and the like would stand. */
 function readLead(sentence: Sentence, at: number): Pick<Verb, 'veto' | 'opensClause'> {
   const { tokens, roles } = sentence;
@@ -63,7 +80,8 @@ function readLead(sentence: Sentence, at: number): Pick<Verb, 'veto' | 'opensCla
     else if (is(token, 'will')) {
       if (has(tokens, 'later')) return refuse('unreal');
       [isWanted, isLinked] = [true, false];
-    } else if (is(token, 'filler', 'hello')) continue;
+    } else if (is(token, 'thanks') && isLinked) return refuse('past');
+    else if (is(token, 'filler', 'hello')) continue;
     else if (is(token, 'question', 'howMuch')) return refuse('asked');
     else if (is(token, 'unreal', 'if')) return refuse('unreal');
     else if (is(token, 'report')) return refuse('reported');
@@ -76,9 +94,11 @@ function readLead(sentence: Sentence, at: number): Pick<Verb, 'veto' | 'opensCla
         !person?.isAddressed &&
         !isWanted &&
         !has(tokens.slice(0, index), ...VERB_TAGS);
-      return isLinked || isSubject
-        ? refuse('stated')
-        : { veto: null, opensClause: is(token, 'and') };
+      if (is(token, 'and')) return isLinked ? refuse('stated') : { veto: null, opensClause: true };
+      // In "odio pagar" the infinitive belongs to the word before it.
+      const isGoverned = !isWanted && sentence.language !== 'en' && isInfinitive(tokens[at]);
+      if (isLinked || isSubject || isGoverned) return refuse('stated');
+      return { veto: isWanted ? null : vetoNearby(sentence, index), opensClause: false };
     }
   }
   return { veto: null, opensClause: true };
@@ -120,8 +140,7 @@ function vetoFromAfar(sentence: Sentence, at: number): Veto | null {
     roles.slice(retraction).some(Boolean) || has(tokens.slice(retraction + 1), 'company');
   if (retraction > at && !isReplaced) return 'retracted';
   const last = tokens.findLast((token) => !is(token, 'stop', 'filler'));
-  if (is(last, 'not') && !is(tokens.at(-1), 'asks') && !roles[tokens.indexOf(last as Token) - 1])
-    return 'negated';
+  if (is(last, 'not') && !is(tokens.at(-1), 'asks')) return 'negated';
   if (is(later[0], 'not') && !is(later[1], 'stop')) return 'negated';
   const isConditional = (token: Token, index: number): boolean =>
     is(token, 'if') &&

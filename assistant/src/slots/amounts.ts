@@ -180,12 +180,7 @@ export function findLooseCurrency(
     const lead = tokens[index - 1];
     const isAlone =
       before(tokens, index, 'stop', 'filler') < 0 && !tokens[from(tokens, index + 1, ...GLUE)];
-    return (
-      !is(lead, 'insteadOf') &&
-      (isAlone ||
-        is(lead, 'in', 'correct', 'stop') ||
-        /^(?:son|eran|sao|era|its)$/.test(lead?.word ?? ''))
-    );
+    return !is(lead, 'insteadOf') && (isAlone || is(lead, 'in', 'correct', 'stop', 'copula'));
   });
   const sense = currencyAt(tokens, at);
   const lead = tokens[before(tokens, at, 'in', 'stop')];

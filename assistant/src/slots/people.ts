@@ -43,7 +43,14 @@ function startsPerson(tokens: readonly Token[], at: number): boolean {
   const [previous, token] = [tokens[at - 1], tokens[at]];
   if (is(token, 'contact')) return true;
   if (is(token, 'name')) return !is(token, 'place') && !is(previous, 'in');
-  if (!is(token, 'kin') || isNamed(tokens[at + 1])) return false;
+  if (!is(token, 'kin')) return false;
+  // "My aunt Rosa" and "Rosa, my aunt" are Rosa, while "Aunt Rosa" is a name in itself.
+  if (isNamed(tokens[at + 1]))
+    return !is(previous, 'my') && !is(token, 'filler') && !is(tokens[at + 1], 'contact');
+  const isBesideName = (comma: number, name: number): boolean =>
+    tokens[comma]?.text === ',' && isNamed(tokens[name]);
+  if (isBesideName(at + 1, at + 2) || (is(previous, 'my') && isBesideName(at - 2, at - 3)))
+    return false;
   const isObject = is(previous, 'to') || (is(previous, ...ADDRESSING) && !is(token, 'filler'));
   return isObject || is(previous, 'my') || (is(previous, 'the') && isAddressed(tokens, at));
 }
@@ -59,7 +66,7 @@ function couldBePerson(tokens: readonly Token[], at: number): boolean {
     return true;
   if (is(previous, 'the') && is(tokens[at - 2], 'to') && /^[oa]$/.test(previous?.word ?? ''))
     return true;
-  return is(previous, 'send', 'pay', 'give', 'write') && (!next || !is(next, 'to', 'of'));
+  return is(previous, 'send', 'pay', 'give', 'write') && !is(next, 'to', 'of', 'money', 'transfer');
 }
 
 /** Everybody whom the message names: saved contacts, relatives, and names that we do not know. */
@@ -80,6 +87,9 @@ export function findPeople(
       !is(token, ...GLUE) &&
       !(is(token, 'contact') && is(tokens[from], 'contact'));
     while (to - from < 4 && isSurname(tokens[to])) to++;
+    const isGivenName = is(tokens[from], 'name') && !is(tokens[from], 'contact') && to === from + 1;
+    if (isGivenName && isUnknown(tokens[to]) && (!tokens[to + 1] || is(tokens[to + 1], 'stop')))
+      to++;
     const run = { from, to };
     // "La mamá de Carlos" is neither the member's mother nor Carlos.
     const isSomeoneElses =

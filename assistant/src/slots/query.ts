@@ -62,32 +62,20 @@ export function productQuery({ tokens, roles }: Sentence): string | null {
   );
 }
 
+const BEFORE_DRAFT: readonly Tag[] = [...GLUE, 'message', 'email', 'ordinal', 'label'];
+
 /** What a draft should say: the words after "that", "saying" or the person's name. */
 export function draftQuery(sentence: Sentence, afterPerson: number): string | null {
-  const { tokens } = sentence;
-  const start = from(
-    tokens,
-    afterPerson,
-    'a',
-    'the',
-    'this',
-    'message',
-    'email',
-    'with',
-    'stop',
-    'saying',
-    'that',
-    'owns',
-  );
-  const isArticleKept =
-    start > afterPerson &&
-    is(tokens[start - 1], 'a', 'the', 'this') &&
-    !is(tokens[start - 1], 'that');
-  const rest = tokens.slice(isArticleKept ? start - 1 : start);
-  return (
-    quotedIn(sentence) ??
-    textOf(sentence, /^know$/.test(rest[0]?.word ?? '') ? trim(rest.slice(1), ['that'], []) : rest)
-  );
+  const rest = sentence.tokens.slice(afterPerson);
+  const lead = rest.slice(0, from(rest, 0, ...BEFORE_DRAFT) + 1);
+  const isOpener = (token: Token): boolean =>
+    is(token, 'that', 'colon') ||
+    /^(?:know|saying|diciendo|dizendo|falando|que diga)/.test(token.word);
+  const opener = lead.findIndex(isOpener);
+  const start =
+    opener >= 0 ? opener + 1 : lead.findLastIndex((token) => is(token, 'message', 'email')) + 1;
+  const words = rest.slice(start);
+  return quotedIn(sentence) ?? textOf(sentence, trim(words, ['stop', 'that'], []));
 }
 
 /** The text to translate, without the verb or the language that is asked for. */

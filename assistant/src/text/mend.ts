@@ -1,12 +1,11 @@
 import type { Language } from '@ama/contract';
 import { VERB_TAGS, type Tag } from '../vocabulary/tags';
 import { getLexicon, lookUp } from './lexicon';
-import { isOneSlipApart } from './spelling';
 import type { Token } from './token';
 
 const VALUED: readonly Tag[] = ['number', 'scale', 'currency', 'note', 'sum', 'company'];
 const MONEY_VERBS = VERB_TAGS.slice(0, VERB_TAGS.indexOf('write'));
-const MIN_NUMBER_TYPO_CHARS = 6;
+const MIN_NUMBER_TYPO_CHARS = 4;
 
 const isNumberWord = (word: string, language: Language): boolean =>
   word.length > 1 && VALUED.slice(0, 4).some((tag) => lookUp(word, language)?.has(tag));
@@ -30,17 +29,25 @@ function bestOf(typed: string, candidates: string[], language: Language): string
   const valued = pool.filter(valueOf);
   if (new Set(valued.map(valueOf)).size > 1) return undefined;
   const [figure] = valued;
-  const isShortFigure =
-    figure && lookUp(figure, language)?.has('number') && typed.length < MIN_NUMBER_TYPO_CHARS;
-  if (isShortFigure && isOneSlipApart(typed, figure) && typed[0] === figure[0] && typed.length < 5)
-    return undefined;
+  const isNumber =
+    figure && (['number', 'scale'] as const).some((tag) => lookUp(figure, language)?.has(tag));
+  if (isNumber && (own.length === 0 || typed.length < MIN_NUMBER_TYPO_CHARS)) return undefined;
   const asks = (word: string): boolean =>
     MONEY_VERBS.some((tag) => ['command', 'open'].includes(lookUp(word, language)?.get(tag) ?? ''));
   return figure ?? pool.find(asks) ?? pool[0];
 }
 
-const looksLikeName = (token: Token, index: number): boolean =>
-  index > 0 && /^\p{Lu}\p{Ll}/u.test(token.text);
+const AFTER_TO: readonly Tag[] = [...VALUED, ...MONEY_VERBS, 'wallet', 'language', 'place', 'kin'];
+
+/** A word in a name's place is left alone, unless it is close to something else that stands there. */
+function mayMend(tokens: Token[], index: number, meant: string, language: Language): boolean {
+  const senses = lookUp(meant, language);
+  if (index > 0 && /^\p{Lu}\p{Ll}/u.test(tokens[index]?.text ?? ''))
+    return !!senses?.has('company');
+  const lead = lookUp(tokens[index - 1]?.word ?? '', language);
+  const isOwnWord = getLexicon().entries[language].has(meant) || !!senses?.has('company');
+  return !lead?.has('to') || (isOwnWord && AFTER_TO.some((tag) => senses?.has(tag)));
+}
 
 /** Replaces each unknown word by the known one that it was meant to be, where there is one. */
 export function mend(tokens: Token[], language: Language, keep: ReadonlySet<string>): Token[] {
@@ -53,8 +60,6 @@ export function mend(tokens: Token[], language: Language, keep: ReadonlySet<stri
     const parts = unglue(word, language);
     if (parts) return parts.map((part) => ({ ...token, word: part }));
     const meant = bestOf(word, spell(word), language);
-    const isAllowed =
-      meant && (!looksLikeName(token, index) || lookUp(meant, language)?.has('company'));
-    return [isAllowed ? { ...token, word: meant } : token];
+    return [meant && mayMend(tokens, index, meant, language) ? { ...token, word: meant } : token];
   });
 }

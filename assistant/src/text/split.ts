@@ -55,6 +55,8 @@ export function split(text: string): Token[] {
 
 /** How the lexicon spells a phrase. */
 export const keyOf = (phrase: string): string =>
-  split(phrase)
-    .map(({ word }) => word)
-    .join(' ');
+  /^[a-z]+( [a-z]+)*$/i.test(phrase)
+    ? phrase.toLowerCase()
+    : split(phrase)
+        .map(({ word }) => word)
+        .join(' ');

@@ -14,8 +14,10 @@ export interface Token {
   senses: Senses;
 }
 
-export const is = (token: Token | undefined, ...tags: readonly Tag[]): boolean =>
-  token !== undefined && tags.some((tag) => token.senses.has(tag));
+export function is(token: Token | undefined, ...tags: readonly Tag[]): boolean {
+  if (token) for (const tag of tags) if (token.senses.has(tag)) return true;
+  return false;
+}
 
 export const isUnknown = (token: Token | undefined): boolean => token?.senses.size === 0;
 

@@ -85,7 +85,10 @@ function markNames(token: Token, index: number, tokens: Token[], nameWords: Set<
   const isPlain = token.senses.size === 0 || (token.senses.size === 1 && is(token, 'word'));
   const isListed = getLexicon().names.has(token.word) || nameWords.has(token.word);
   const isCapitalised =
-    index > 0 && /^\p{Lu}\p{Ll}+$/u.test(token.text) && !is(tokens[index - 1], 'stop');
+    index > 0 &&
+    /^\p{Lu}\p{Ll}+$/u.test(token.text) &&
+    (!is(tokens[index - 1], 'stop') ||
+      (tokens[index - 1]?.text === ',' && is(tokens[index - 2], 'kin')));
   const isAfterTo =
     is(tokens[index - 1], 'to', 'send', 'pay') && !is(token, 'number', 'digits', ...GLUE);
   const isName = isListed

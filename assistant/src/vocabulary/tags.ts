@@ -11,6 +11,8 @@ export const VERB_TAGS = [
   /** Buys only when what follows can be bought: "get", "pide", "pega". */
   'get',
   'sell',
+  /** Sells only when a stock is named: "saca", "tira". */
+  'withdraw',
   'invest',
   'make',
   'write',
@@ -41,7 +43,7 @@ export type Tag =
   | 'digits' | 'account' | 'when' | 'quote' | 'stop' | 'colon' | 'asks' | 'owns' | 'contact'
   // Words that hold a sentence together
   | 'filler' | 'want' | 'will' | 'pronoun' | 'subject' | 'my' | 'the' | 'a' | 'this'
-  | 'to' | 'for' | 'of' | 'with' | 'in' | 'and' | 'or' | 'so' | 'that' | 'because'
+  | 'to' | 'for' | 'of' | 'with' | 'in' | 'and' | 'or' | 'so' | 'that' | 'because' | 'copula'
   // Words that make a sentence something other than a request
   | 'not' | 'if' | 'question' | 'howMuch' | 'report' | 'got' | 'already' | 'unreal' | 'later'
   | 'hedge' | 'retract' | 'scam' | 'trouble'

@@ -5,7 +5,7 @@ export const EN_GRAMMAR: Words = {
     yo, ay, ayo, aye, um, uh, umm, uhh, er, hmm, oh, ah, well, like, ok, okay, k, alright, aight, right, sure, yeah, listen, look, just, simply, go ahead {|and}, go, also, too, again, back, over, up, out, off, then,
     now, right {now|away|quick}, rn, asap, real {quick|fast}, quick, quickly, immediately, straight away, today, tonight, urgently, for me, for us, about, around, roughly, exactly, another, an extra, worth, in total, total,
     bro, bruh, dude, man, fam, mate, buddy, bud, homie, boss, chief, bestie, girl, dawg, my {guy|man|dude}, assistant, lol, lmao, haha, fr, tho, ya, period, comma, full stop, question mark, exclamation {point|mark}, real talk, no cap, cheers`,
-  want: `{|i|we} {want|wanna|need|needa|gotta|wish|have to|hafta|must|would like|like to}, id {like|love}, i would love, {i|ive|i have} got to, {im|i am} {looking|ready|hoping} to, {i|im} {tryna|finna}, tryna, {can|could|would|will} {you|u|ya}, {can|could|may} {i|we},
+  want: `{i am|im} needing, {|i|we} {want|wanna|need|needa|gotta|wish|have to|hafta|must|would like|like to}, id {like|love}, i would love, {i|ive|i have} got to, {im|i am} {looking|ready|hoping} to, {i|im} {tryna|finna}, tryna, {can|could|would|will} {you|u|ya}, {can|could|may} {i|we},
     help me, help, lets, let us, let me, lemme, time to, {dont|do not} forget, remember, {make|be} sure, do me a {favor|favour|solid} {|and}, be a {dear|pal} and, {are|would} you {|be} able, would you be so kind as, i was {hoping|wondering if} you could, you can`,
   will: '{im|i am} {going to|gonna|about to}, gonna, imma, ima, ill, i will, i plan to',
   pronoun: 'me, you, u, him, her, them, em, it, us, myself',
@@ -23,6 +23,7 @@ export const EN_GRAMMAR: Words = {
   or: 'or, either, between, or was it, or maybe',
   so: 'so, but, anyway, then',
   that: 'that',
+  copula: 'is, are, was, were, its, has, isnt, wasnt',
   because: 'because, cause, cuz, coz, bc, since, so {she|he|they|that}, what i owe, i owe',
   not: 'not, dont, do not, never, didnt, did not, wont, will not, cant, cannot, can not, couldnt, shouldnt, wouldnt, havent, hasnt, doesnt, aint, no need, no way, without, hold off {|on}, refuse, avoid, quit, no longer',
   if: 'if, when, once, whenever, unless, until, suppose, supposing, assuming, imagine, what if, lets say, say i, hypothetically, in case, for example, before, after i, as soon as',
@@ -31,7 +32,7 @@ export const EN_GRAMMAR: Words = {
   report: `says, said, told me, tells me, telling me, {asked|asks|asking|wants|want|begging|begged|needs} {me|us} to, is asking, keeps asking, texted, messaged, emailed, wrote, called, claims, claiming, reads, forwarded, fwd, fw`,
   got: '{|i|just} got, received, {sent|forwarded} me',
   already: 'already, yesterday, last night, earlier, ago, this morning, the other day',
-  unreal: `someday, some day, one day, i wish, wish i, {shouldve|should have|shoulda|couldve|could have|wouldve|would have}, {was|were} {going to|gonna|about to|supposed to}, almost, nearly, glad i, regret, dream, {thinking|thought} {about|of}, considering, tried, trying, attempted, used to, might, forgot, meant to, owes, remind me, {hell|shell|theyll}, {is|are} {gonna|going to|supposed to}, promised, i would, pretend`,
+  unreal: `{needs|has|wants|likes|loves|hates|tends} to, someday, some day, one day, i wish, wish i, {shouldve|should have|shoulda|couldve|could have|wouldve|would have}, {was|were} {going to|gonna|about to|supposed to}, almost, nearly, glad i, regret, dream, {thinking|thought} {about|of}, considering, tried, trying, attempted, used to, might, forgot, meant to, owes, remind me, {hell|shell|theyll}, {is|are} {gonna|going to|supposed to}, promised, i would, pretend`,
   later:
     'tomorrow, tmrw, later, next {week|month|year}, on {monday|tuesday|wednesday|thursday|friday|saturday|sunday|payday}, eventually, soon',
   hedge:

@@ -60,7 +60,7 @@ export const EN_NOUNS: Words = {
   wallet: 'wallet, account, accounts, acct, accnt, acc, balance, app',
   bank: 'bank, checking, savings, chase, wells fargo, card, debit, {bank|checking|savings} account',
   rail: { bankTransfer: 'ach' },
-  qr: 'code, codes, barcode, cue are, camera, scanner',
+  qr: '{|pix} copy {and|} paste, code, codes, barcode, cue are, camera, scanner',
   message: 'message, messages, msg, text, texts, note, dm, reply, response, line, reminder',
   email: 'inbox',
   stock:
@@ -81,7 +81,7 @@ export const EN_NOUNS: Words = {
     wife: 'wife, wifey',
     husband: 'husband, hubby',
     other:
-      'uncle, aunt, auntie, cousin, nephew, niece, boyfriend, girlfriend, bf, gf, partner, friend, neighbor, neighbour, landlord, landlady, boss, roommate, roomie, coworker, colleague, plumber, dentist, babysitter, nanny, barber, client, parents',
+      'family, uncle, aunt, auntie, cousin, nephew, niece, boyfriend, girlfriend, bf, gf, partner, friend, neighbor, neighbour, landlord, landlady, boss, roommate, roomie, coworker, colleague, plumber, dentist, babysitter, nanny, barber, client, parents',
   },
   language: {
     English: 'english',
@@ -114,7 +114,7 @@ export const EN_NOUNS: Words = {
     'history, transactions, txns, activity, statement, statements, purchases, expenses, charges, spending, recent, recently, lately',
   spend: 'spend, spent, blow, blew, blown, burned',
   paidMe: '{pay|pays|paying|send|scan} me, {be|getting} paid',
-  fee: 'fee, fees, cost, costs, commission, charged, surcharge, free, would {she|he|they} {get|receive}',
+  fee: 'estimate, fee, fees, cost, costs, commission, charged, surcharge, free, would {she|he|they} {get|receive}',
   limit: 'limit, limits, cap, maximum, minimum',
   yield: 'interest, apy, yield, earn, earned, earning, earnings',
   price: 'price, prices, trading, quote, doing, closed at, market',
@@ -126,6 +126,6 @@ export const EN_NOUNS: Words = {
   news: 'news, headlines, game, match, won, score, election, traffic, movies, hours, restaurant, restaurants, near me, nearby, events, concert',
   parcel: 'package, parcel, orders, delivery, shipment, tracking, shipped, delivered',
   event: 'appointment, meeting, meetings, reservation, event, agenda, calendar',
-  need: '{im|i am|were|we are|i ran|ran|running|we ran|all} {out of|low on}, {im|i am} {looking|shopping} for, in the market for, could use',
+  need: 'shopping, {im|i am|were|we are|i ran|ran|running|we ran|all} {out of|low on}, {im|i am} {looking|shopping} for, in the market for, could use',
   word: `nothing, anything, good, bad, very, much, is, are, was, were, be, been, am, im, its, has, have, had, can, will, would, could, should, there, here, thing, things, stuff, way, new, old, work, school, store, shop, home, abroad, overseas, another country, else, other, same, sand, seed, sense, tend, sending, bend, spot, part, play, pray, paying, wide, wife, wise, while, lead, land, sale, seal, self, sells, tell, best, order, older, cover, owe, owed, make, take, keep, use, cheap, cheaper, black, white, red, blue, gray, green, big, small, large, medium`,
 };

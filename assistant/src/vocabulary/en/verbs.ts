@@ -9,10 +9,11 @@ export const EN_VERBS: Verbs = {
   buy: 'buy purchase order reorder acquire',
   get: 'get grab cop snag scoop score',
   sell: 'sell liquidate offload unload dump ditch trim',
+  withdraw: 'withdraw take pull',
   invest: 'invest yolo ape',
   make: 'make do initiate create generate start prepare complete perform execute arrange schedule',
   write:
-    'tell text message email reply respond answer write draft compose dm notify inform ask msg whatsapp thank',
+    'say remind tell text message email reply respond answer write draft compose dm notify inform ask msg whatsapp thank',
   scan: 'scan',
   collect: 'collect receive request charge invoice',
   translate: 'translate',
@@ -48,6 +49,9 @@ export const EN_IRREGULAR_VERBS: Words = {
   translate: {
     open: `how {do|would|can|could|does|might|should} {you|i|u|one|they|we|someone|people} say, how to say, way to say, translation, translator, word for, phrase for`,
   },
-  search: { open: 'look {up|for|into}, find out', past: 'found' },
+  search: {
+    open: 'search {the web|the internet|online} {|for}, look {up|for|into}, find out',
+    past: 'found',
+  },
   show: { open: 'pull up, bring up, {tell|give} me, let me {know|see}, know' },
 };

@@ -33,6 +33,7 @@ export const ES_GRAMMAR: Words = {
   or: 'o, u, o bien, o era, o eran, o si no, entre, ya sea',
   so: 'así que, entonces, pero, tons, entons, por eso, sino, igual',
   that: 'que, q, ke, qe',
+  copula: 'es, son, era, eran, fue, fueron, sigue, quedó',
   because:
     'porque, pq, xq, porq, ya que, es que, lo que, lo de, lo del, k {le|me|es|ya}, para que, pa que',
   not: 'no, nunca, jamás, ni, tampoco, sin, nada de, ni se te ocurra, ni loco, ni loca, ni de chiste, ni en pedo, ni de vaina, evita, {deja|dejá|dejar|dejé|para} de, todavía no, aún no, ya no, no vayas a',
@@ -46,7 +47,7 @@ export const ES_GRAMMAR: Words = {
   got: 'me {llegó|llega|llegaron|mandaron|enviaron|mandó|envió|entró|cayó}, recibí',
   already:
     'ya, ayer, anoche, antier, anteayer, recién, hace {rato|un rato|poco|días|una semana|un mes|tiempo}, el otro día, esta mañana, antes',
-  unreal: `algún día, ojalá, hubiera, hubiese, habría, debí, debería haber, tendría que haber, iba a, ibas a, pensaba, casi, por poco, menos mal, sueño con, me arrepiento, me arrepentí,
+  unreal: `{le|les|te} {debo|debemos}, {me|le} {quedó|quedé} debiendo, me {está|están|sigue} debiendo, quiere, quieren, {ni|no} {en sueños|de broma|de loco|a palos}, algún día, ojalá, hubiera, hubiese, habría, debí, debería haber, tendría que haber, iba a, ibas a, pensaba, casi, por poco, menos mal, sueño con, me arrepiento, me arrepentí,
     {acabo|acaba|acabé|acabamos|acaban} de, {estoy|estaba|ando|estuve} pensando {|en}, intenté, traté de, {estoy|llevo} {intentando|tratando}, quise, pude, suelo, solía, va a, van a, tiene que, me debe, me deben, {olvidé|se me olvidó|me olvidé}, {recuérdame|recordame|acuérdame|haceme acordar}, me encantaría`,
   later:
     'mañana, pasado mañana, luego, después, más tarde, al rato, la {otra|próxima} semana, el {otro|próximo} mes, {la semana|el mes|el año} que {viene|entra}, el {lunes|martes|miércoles|jueves|viernes|sábado|domingo}, en la quincena, a fin de mes',

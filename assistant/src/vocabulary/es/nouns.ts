@@ -110,7 +110,7 @@ export const ES_NOUNS: Words = {
     wife: 'esposa, mujer',
     husband: 'esposo, marido',
     other:
-      'tío, tía, primo, prima, sobrino, sobrina, novio, novia, suegra, suegro, cuñado, cuñada, amigo, amiga, vecino, vecina, casero, casera, jefe, socio, compadre, comadre, nieto, nieta, madrina, padrino, roomie, pareja, plomero, contador, dentista, niñera, cliente, colega, compañero, compañera',
+      'familia, tío, tía, primo, prima, sobrino, sobrina, novio, novia, suegra, suegro, cuñado, cuñada, amigo, amiga, vecino, vecina, casero, casera, jefe, socio, compadre, comadre, nieto, nieta, madrina, padrino, roomie, pareja, plomero, contador, dentista, niñera, cliente, colega, compañero, compañera',
   },
   language: {
     English: 'inglés, gringo',
@@ -136,10 +136,11 @@ export const ES_NOUNS: Words = {
     'gasté, gastado, gasto, gastando, gastamos, se me {fue|ha ido|fueron|va}, me gasté, quemé, patiné, boté',
   paidMe:
     'me {paguen|pague|depositen|deposite|manden|envíen|transfieran|transfiera|pasen|consignen|consigne|giren|escaneen|puedan pagar|pueda pagar|van a pagar|va a pagar|quiere pagar|quieren pagar}, cobro, pagarme',
-  fee: 'comisión, comisiones, tarifa, tarifas, costo, costos, cargos, {me|nos} {cobran|cobrarían|cobras|cobraron|sale|saldría}, cobran, cuesta, costaría, saldría, le {llega|llegaría|llegan|llegarían}, recibiría, gratis',
+  fee: 'simula, simular, comisión, comisiones, tarifa, tarifas, costo, costos, cargos, {me|nos} {cobran|cobrarían|cobras|cobraron|sale|saldría}, cobran, cuesta, costaría, saldría, le {llega|llegaría|llegan|llegarían}, recibiría, gratis',
   limit: 'límite, límites, tope, cupo, máximo, mínimo',
   yield: 'interés, intereses, rendimiento, rendimientos, rinde, ganancias, tasa anual',
-  price: 'precio, precios, cotización, cotiza, valen, subió, bajó, cerró, subiendo, bajando',
+  price:
+    'caras, caros, precio, precios, cotización, cotiza, valen, subió, bajó, cerró, subiendo, bajando',
   rate: 'tipo de cambio, tipos de cambio, tasa de cambio, tasa, trm, bcv, blue, paralelo, mep, cambio',
   weather:
     'clima, tiempo, lluvia, llover, llueve, lloverá, lloviendo, pronóstico, temperatura, frío, calor, nieve, nevar, paraguas, soleado, tormenta, viento, grados, huracán',

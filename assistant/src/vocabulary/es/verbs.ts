@@ -12,8 +12,9 @@ export const ES_VERBS: Verbs = {
     clavar zampar enchufar`,
   load: 'recargar cargar fondear rellenar reponer/repong',
   buy: 'comprar adquirir/adquier ordenar encargar mercar',
-  get: 'pedir/pid conseguir/consigu agarrar traer/traig pillar coger apartar surtir',
+  get: 'pedir/pid conseguir/consigu agarrar traer/traig jalar pillar coger apartar surtir',
   sell: 'vender rematar',
+  withdraw: 'sacar retirar',
   invest: 'invertir/inviert apostar/apuest',
   make: 'realizar efectuar armar generar crear preparar iniciar tramitar',
   write: `escribir responder contestar avisar redactar textear mensajear preguntar
@@ -53,7 +54,7 @@ export const ES_IRREGULAR_VERBS: Words = {
     past: 'hice, hizo, hiciste, hicieron, hecho',
   },
   write: {
-    command: `cuéntale, contale, dile, decile, dígale, diles, deciles, recuérdale, recordale, {pídele|pedile|pídale} perdón,
+    command: `{mándale|mandale} a decir, cuéntale, contale, dile, decile, dígale, diles, deciles, recuérdale, recordale, {pídele|pedile|pídale} perdón,
       {hazle|hacele} saber`,
     open: 'decirle, decirles, le {dices|digas|decís}, recordarle',
   },

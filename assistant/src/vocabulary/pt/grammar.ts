@@ -25,6 +25,7 @@ export const PT_GRAMMAR: Words = {
   or: 'ou, ou então, ou era, entre',
   so: 'então, daí, mas, porém, por isso, e sim',
   that: 'que, q',
+  copula: 'são, era, eram, foi, foram, ficou',
   because: 'porque, pq, pois, já que, é que, o que {eu devo|devo}, pra que, para que',
   not: 'não, n, nn, naum, num, nunca, jamais, nem, sem, nada de, nem {pensa|pense|pensar} em, {para|pare|parar|parei|desisti} de, ainda não, evita, evite',
   if: 'se, quando, qnd, qdo, assim que, caso, supondo, suponha, vamos supor, imagina, imagine, digamos, e se, hipoteticamente, por exemplo, antes de, até que',
@@ -34,7 +35,7 @@ export const PT_GRAMMAR: Words = {
     'dizia, disse, disseram, falou, falaram, pediu, pediram, {tá|ta|está|tão|estão} {pedindo|dizendo|falando|cobrando}, diz que, diz assim, mandou eu, escreveu, quer que, querem que, ligou, ligaram, encaminhada, encaminhado, enc',
   got: 'recebi, chegou, me {mandaram|mandou|enviaram|enviou}',
   already: 'já, ontem, anteontem, outro dia, agora há pouco, hoje cedo, mais cedo, antes',
-  unreal: `um dia, algum dia, qualquer dia, quem dera, tomara, {devia|deveria|podia|queria} ter, teria, tivesse, ia, quase, ainda bem, sonho, me arrependi, me arrependo, {acabei|acabou|acabo} de, {tô|to|estou|tava|estava} pensando {|em}, pensei em, tentei, {tô|to|estou} tentando, consegui, costumo, ficou de, me deve, {tá|ta|está} me devendo, esqueci de, me {lembra|lembre} de, vai me`,
+  unreal: `devendo, ficou me devendo, me devia, quer, querem, um dia, algum dia, qualquer dia, quem dera, tomara, {devia|deveria|podia|queria} ter, teria, tivesse, ia, quase, ainda bem, sonho, me arrependi, me arrependo, {acabei|acabou|acabo} de, {tô|to|estou|tava|estava} pensando {|em}, pensei em, tentei, {tô|to|estou} tentando, consegui, costumo, ficou de, me deve, {tá|ta|está} me devendo, esqueci de, me {lembra|lembre} de, vai me`,
   later:
     'amanhã, depois de amanhã, depois, dps, mais tarde, {semana|mês|ano} que vem, {na|no} {segunda|terça|quarta|quinta|sexta|sábado|domingo}, no fim do mês',
   hedge:

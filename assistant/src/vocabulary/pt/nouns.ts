@@ -79,7 +79,7 @@ export const PT_NOUNS: Words = {
   wallet: 'conta, continha, carteira, saldo, app, aplicativo, wallet',
   bank: 'banco, itaú, bradesco, caixa, inter, picpay, santander, mercado pago, cartão, débito, poupança, conta {corrente|bancária}',
   rail: { pix: 'pix, piks, pics, pixs, pixzinho, pixzin, pixão, piquis' },
-  qr: 'código, códigos, código qr, {|pix} copia e cola, {|pix} copia cola, copiaecola, quer code, câmera, leitor',
+  qr: 'scanner, código, códigos, código qr, {|pix} copia e cola, {|pix} copia cola, copiaecola, quer code, câmera, leitor',
   message:
     'mensagem, mensagens, msg, msgs, mensagenzinha, texto, zap, zapzap, whats, wpp, áudio, recado, resposta, torpedo, oi, alô, salve, parabéns',
   email: 'caixa de entrada, emeio',
@@ -100,7 +100,7 @@ export const PT_NOUNS: Words = {
     wife: 'esposa, mulher, patroa',
     husband: 'marido, esposo',
     other:
-      'tio, tia, primo, prima, sobrinho, sobrinha, namorado, namorada, mozão, noiva, noivo, sogra, sogro, cunhado, cunhada, amigo, amiga, vizinho, vizinha, chefe, sócio, neto, neta, madrinha, padrinho, diarista, faxineira, pedreiro, síndico, dentista, babá, cliente, colega',
+      'família, tio, tia, primo, prima, sobrinho, sobrinha, namorado, namorada, mozão, noiva, noivo, sogra, sogro, cunhado, cunhada, amigo, amiga, vizinho, vizinha, chefe, sócio, neto, neta, madrinha, padrinho, diarista, faxineira, pedreiro, síndico, dentista, babá, cliente, colega',
   },
   language: {
     English: 'inglês',
@@ -122,7 +122,7 @@ export const PT_NOUNS: Words = {
   spend: 'gastei, gasto, gastando, gastamos, torrei, saiu, foi parar',
   paidMe:
     'me {pagarem|paguem|pagar|pague|mandarem|enviarem|transferirem|depositarem|transferir}, cobrança, recebimento',
-  fee: 'taxa, taxas, tarifa, tarifas, custo, custa, custaria, cobram, cobraram, iof, sairia, ficaria, chegaria, receberia, grátis, de graça',
+  fee: 'simula, simular, taxa, taxas, tarifa, tarifas, custo, custa, custaria, cobram, cobraram, iof, sairia, ficaria, chegaria, receberia, grátis, de graça',
   limit: 'limite, limites, teto, máximo, mínimo',
   yield: 'juros, rendimento, rendimentos, rende, rendeu, rendendo',
   price: 'preço, preços, cotação, valendo, subiu, fechou em, subindo, caindo',

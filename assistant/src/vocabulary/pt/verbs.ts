@@ -9,6 +9,7 @@ export const PT_VERBS: Verbs = {
   buy: 'comprar adquirir encomendar',
   get: 'pedir/peç pegar arranjar providenciar trazer/trag',
   sell: 'vender liquidar zerar desovar resgatar',
+  withdraw: 'tirar sacar retirar',
   invest: 'investir/invist aplicar aportar apostar',
   make: 'realizar efetuar gerar criar montar preparar emitir',
   write:

@@ -1,10 +1,12 @@
 import type { Intent } from '@ama/assistant';
 import type { Skill, Turn } from '../skill';
+import { activitySkill } from './activity.skill';
 import { connectionsSkills } from './connections.skill';
 import { helpSkills } from './help.skill';
 import { qrSkills } from './qr.skill';
 import { sendSkill } from './send.skill';
 import { shoppingSkills } from './shopping.skill';
+import { statusSkill } from './status.skill';
 import { stocksSkills } from './stocks.skill';
 import { talkSkill } from './talk.skill';
 import { topupSkills } from './topup.skill';
@@ -12,6 +14,8 @@ import { walletSkills } from './wallet.skill';
 
 const SKILLS: Skill[] = [
   sendSkill,
+  activitySkill,
+  statusSkill,
   ...qrSkills,
   ...topupSkills,
   ...stocksSkills,
