@@ -1,5 +1,5 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useHealth } from '@/hooks/useHealth';
 
@@ -18,7 +18,7 @@ export function SandboxLink({
       variant="tinted"
       icon="open-outline"
       label={label}
-      onPress={() => void openURL(`${sandboxUrl}#${panel}`)}
+      onPress={() => void Linking.openURL(`${sandboxUrl}#${panel}`)}
     />
   );
 }

@@ -1,4 +1,6 @@
+import type { Reading } from '@ama/assistant';
 import {
+  findStock,
   formatChange,
   formatDecimal,
   formatGain,
@@ -24,7 +26,7 @@ const INVEST: Choice = {
 };
 const SELL_ALL: Choice = { label: { en: 'Sell all', es: 'Vender todo', pt: 'Vender tudo' } };
 
-const NOTHING_HELD: Answer = {
+const NOTHING_HELD: Answer<never> = {
   phrase: {
     en: 'You hold no stocks yet. You can start with one dollar.',
     es: 'Aún no tienes acciones. Puedes empezar con un dólar.',
@@ -44,7 +46,7 @@ function refusal({ member }: Turn): Phrase | null {
   return code && ((voice) => voice.refusal(code));
 }
 
-const askWhich = (symbols: { symbol: string }[]): Answer => ({
+const askWhich = (symbols: readonly { symbol: string }[]): Answer<never> => ({
   asks: 'symbol',
   phrase: { en: 'Which stock?', es: '¿Qué acción?', pt: 'Qual ação?' },
   chips: [
@@ -55,21 +57,41 @@ const askWhich = (symbols: { symbol: string }[]): Answer => ({
   ],
 });
 
-async function trade(deps: Deps, turn: Turn): Promise<Answer> {
-  const { intent, symbol, currency, isAll } = turn.reading;
-  const isSale = intent === 'stockSell';
+type Order = Pick<Reading, 'intent' | 'symbol' | 'amount' | 'isAll'>;
+
+/** Answers that mean something only after this skill's question: a bare "V", "META" or "sell all". */
+function answeredOrder({ spokeLast, memory: asked, text }: Turn<Order>): Order | null {
+  if (!spokeLast || !asked) return null;
+  const stock = asked.symbol ? undefined : findStock(text.toUpperCase());
+  if (stock) return { ...asked, symbol: stock.symbol };
+  const isAll =
+    asked.intent === 'stockSell' && /^((sell|vender?) )?(all|todo|tudo)\W*$/i.test(text);
+  return isAll ? { ...asked, amount: null, isAll } : null;
+}
+
+/** Stocks trade in dollars, so an amount in anything else is asked for again, never converted. */
+const readOrder = ({ intent, symbol, amount, currency, isAll }: Reading): Order => ({
+  intent,
+  symbol,
+  amount: (currency ?? 'USD') === 'USD' ? amount : null,
+  isAll,
+});
+
+async function trade(deps: Deps, turn: Turn<Order>): Promise<Answer<Order>> {
+  const order = answeredOrder(turn) ?? readOrder(turn.reading);
+  const { symbol, isAll } = order;
+  const isSale = order.intent === 'stockSell';
+  const kept = { settled: { ...order, currency: 'USD' }, memory: order } as const;
   if (!symbol) {
-    const choices = isSale ? (await getPortfolio(deps, turn.member.id)).holdings : [...STOCKS];
-    return choices.length > 0 ? askWhich(choices) : NOTHING_HELD;
+    const choices = isSale ? (await getPortfolio(deps, turn.member.id)).holdings : STOCKS;
+    return choices.length > 0 ? { ...askWhich(choices), ...kept } : NOTHING_HELD;
   }
-  // Stocks trade in dollars, so an amount in anything else is asked for again, never converted.
-  const amount = ((currency ?? 'USD') === 'USD' && turn.reading.amount) || undefined;
+  const amount = order.amount ?? undefined;
   const card = await turn.prepare(
     isSale ? { kind: 'stockSell', symbol, amount, isAll } : { kind: 'stockBuy', symbol, amount },
   );
-  if (card.terms) return { phrase: REVIEW, card };
-  const question = askAmount('USD', isSale ? [SELL_ALL] : []);
-  return { ...question, settled: { currency: 'USD', amount: null }, card };
+  const said = card.terms ? { phrase: REVIEW } : askAmount('USD', isSale ? [SELL_ALL] : []);
+  return { ...said, ...kept, card };
 }
 
 function holdingLine({ symbol, units, valueUsd, gainUsd }: Holding, voice: Voice): string {
@@ -119,8 +141,16 @@ async function tellInterest(deps: Deps, { member }: Turn): Promise<Answer> {
   };
 }
 
+const tradeSkill: Skill<Order> = {
+  name: 'trade',
+  intents: ['stockBuy', 'stockSell'],
+  claims: (turn) => answeredOrder(turn) !== null,
+  refusal,
+  answer: trade,
+};
+
 export const stocksSkills: Skill[] = [
-  { name: 'trade', intents: ['stockBuy', 'stockSell'], refusal, answer: trade },
+  tradeSkill,
   { name: 'holdings', intents: ['holdings'], refusal, answer: listHoldings },
   {
     name: 'stockPrice',

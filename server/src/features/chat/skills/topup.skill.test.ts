@@ -85,6 +85,19 @@ describe('investing in chat', () => {
     });
   });
 
+  it.each(['NVDA', 'META', 'V', 'brk.b', 'COST'])(
+    'takes %s as the answer to “which stock?”',
+    async (symbol) => {
+      const member = await world.member();
+      await member.say('I want to buy stocks');
+      expect((await member.say(symbol)).card?.counterparty.account).toBe(symbol.toUpperCase());
+      expect((await member.say('5')).card?.terms).toMatchObject({
+        kind: 'stockBuy',
+        amountUsd: '5.00',
+      });
+    },
+  );
+
   it('says that the rate is variable and that this is no bank', async () => {
     const { message } = await (await world.member()).say('how much interest do I earn?');
     expect(message.text).toMatch(/5\.00% a year.*variable.*not a bank/);
