@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 // With none on the PATH, Playwright uses its own: `npx playwright install chromium`.
-const systemChromium = (process.env.PATH ?? '')
+export const systemChromium = (process.env.PATH ?? '')
   .split(delimiter)
   .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => join(folder, name)))
   .find((path) => existsSync(path));

@@ -1,10 +1,8 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { freePort } from '../scripts/ports';
+import { startProcess } from '../server/test/process';
 
 export interface Product {
   url: string;
@@ -15,32 +13,14 @@ export interface Product {
   stop(): Promise<void>;
 }
 
-async function sandboxUrlIn(output: NodeJS.ReadableStream): Promise<string> {
-  for await (const line of createInterface(output)) {
-    const url = /^\s*Sandbox\s+(http\S+)/.exec(line)?.[1];
-    if (url) return url;
-  }
-  throw new Error('The product ended before it was ready');
-}
-
 /** Runs what `npm start` runs, on a free port and an empty folder, with no language model. */
 export async function startProduct(): Promise<Product> {
   const port = await freePort();
   const url = `http://localhost:${port}`;
   const dataDir = await mkdtemp(join(tmpdir(), 'wallet-e2e-'));
-  const child = spawn(process.execPath, ['--import', 'tsx', 'scripts/start.ts'], {
-    cwd: join(import.meta.dirname, '..'),
-    env: {
-      PATH: process.env.PATH,
-      PORT: `${port}`,
-      DATA_DIR: dataDir,
-      MODEL_URL: `${url}/no-model`,
-    },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(child, 'exit');
-  const sandboxUrl = await sandboxUrlIn(child.stdout);
-  child.stdout.pipe(process.stdout);
+  const env = { PORT: `${port}`, DATA_DIR: dataDir, MODEL_URL: `${url}/no-model` };
+  const running = await startProcess('scripts/start.ts', env, 'Sandbox  http');
+  const sandboxUrl = /Sandbox +(http\S+)/.exec(running.output())?.[1] ?? '';
 
   return {
     url,
@@ -56,8 +36,7 @@ export async function startProduct(): Promise<Product> {
       return (await response.json()) as Answer;
     },
     async stop() {
-      child.kill();
-      await exited;
+      await running.end('SIGTERM');
       await rm(dataDir, { recursive: true, force: true });
     },
   };

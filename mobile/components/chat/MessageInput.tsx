@@ -27,7 +27,7 @@ export function MessageInput({ onSubmit, ...props }: MessageInputProps): ReactEl
   return (
     <View className="max-h-28 flex-1 overflow-hidden rounded-lg bg-bubble">
       {/* An unseen copy of the text gives the box its height on every platform. */}
-      <Text aria-hidden numberOfLines={5} className="px-3 py-[11px] opacity-0">
+      <Text aria-hidden numberOfLines={5} className="invisible px-3 py-[11px]">
         {props.value}{' '}
       </Text>
       <TextInput
@@ -38,7 +38,7 @@ export function MessageInput({ onSubmit, ...props }: MessageInputProps): ReactEl
         placeholderTextColor={colors.muted}
         onKeyPress={submitOnEnter}
         onSubmitEditing={onSubmit}
-        className="absolute inset-0 rounded-lg px-3 py-[11px] text-base text-ink web:outline-none"
+        className="absolute inset-0 rounded-lg bg-bubble px-3 py-[11px] text-base text-ink web:outline-none"
         {...props}
       />
     </View>
