@@ -79,7 +79,7 @@ test(
       text,
     });
     await expect(page.getByRole('button', { name: 'Alerts, 1 unread' })).toBeVisible();
-    await member.say('what did I miss?');
+    await member.say('summarize my email');
     await expect(page.getByTestId('source')).toContainText('Your electricity bill');
 
     await page.getByRole('button', { name: 'Alerts, 1 unread' }).click();

@@ -77,7 +77,7 @@ function After({ card }: Props): ReactElement | null {
 
 export const outboundView: KindView<OutboundTerms> = {
   icon: 'paper-plane-outline',
-  title: 'card.kinds.outboundMessage',
+  title: 'draft.title',
   labels: {
     counterparty: 'draft.to',
     approve: 'draft.send',
