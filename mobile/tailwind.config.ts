@@ -21,7 +21,11 @@ export default {
   darkMode: 'class',
   theme: {
     extend: {
-      colors: mapTokens(PALETTES.light, (_, name) => `var(--color-${name})`),
+      colors: {
+        ...mapTokens(PALETTES.light, (_, name) => `var(--color-${name})`),
+        // Tailwind's reset paints placeholders in this grey, which is too faint to read.
+        gray: { 400: 'var(--color-muted)' },
+      },
       fontSize: mapTokens(TYPE_SCALE, ([size, line]): [string, string] => [px(size), px(line)]),
       borderRadius: mapTokens(RADII, px),
       maxWidth: { column: px(COLUMN_WIDTH) },

@@ -13,11 +13,23 @@ import { ME, messageOf, walletOf } from './samples';
 import { startScriptedServer } from './scripted-server';
 
 jest.mock('@/lib/server-url', () => ({ serverUrl: jest.fn() }));
-jest.mock('expo-router', () => ({ router: { push: jest.fn(), navigate: jest.fn() } }));
+jest.mock('expo-router', () => ({
+  router: { push: jest.fn(), navigate: jest.fn() },
+  usePathname: () => '/',
+}));
 // Jest lays nothing out, so the virtual list would draw no rows.
 jest.mock('@legendapp/list/react-native', () => {
-  const { FlatList } = jest.requireActual('react-native');
-  return { LegendList: (props) => <FlatList initialNumToRender={200} {...props} /> };
+  const { View } = jest.requireActual('react-native');
+  return {
+    LegendList: ({ ListHeaderComponent, data, renderItem }) => (
+      <View>
+        {ListHeaderComponent}
+        {data.map((item) => (
+          <View key={item.key}>{renderItem({ item })}</View>
+        ))}
+      </View>
+    ),
+  };
 });
 jest.mock('@/hooks/useSigner', () => ({ useSigner: () => ({ sign: mockSign }) }));
 

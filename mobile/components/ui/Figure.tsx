@@ -18,7 +18,13 @@ export function Figure({ label, value, isStrong, tone, testID }: FigureProps): R
       <Text variant={variant} tone={isStrong ? 'ink' : 'muted'} className="max-w-[55%]">
         {label}
       </Text>
-      <Text variant={variant} tone={tone} isTabular testID={testID} className="flex-1 text-right">
+      <Text
+        variant={variant}
+        tone={tone}
+        isTabular
+        testID={testID}
+        className="min-w-0 flex-1 text-right"
+      >
         {value}
       </Text>
     </View>

@@ -46,7 +46,7 @@ export function Row({
         )}
       </View>
       {!!value && (
-        <Text tone="muted" isTabular className="max-w-[55%] text-right">
+        <Text tone="muted" isTabular className="min-w-0 max-w-[55%] text-right">
           {value}
         </Text>
       )}
