@@ -15,7 +15,7 @@ const CAFE = {
 };
 
 /** Never fetched by anyone: the partner API resolves it from the sandbox's own state. */
-const OWN_HOST = 'pix.cafe.example';
+const OWN_HOST = 'pix.sandbox.test';
 
 export const chargesOf = ({ state }: Sandbox): Record<string, Charge> =>
   state.of('dynamicCharges', () => ({}));

@@ -1,5 +1,6 @@
 import * as independent from '@brazilian-utils/brazilian-utils';
 import fc from 'fast-check';
+import emv from 'steplix-emv-qrcps';
 import { describe, expect, it } from 'vitest';
 import { fromMinor } from '../../money';
 import { writeBrebCode } from './breb';
@@ -11,6 +12,11 @@ import { holdsPaymentCode, payableCode, readQr } from './read';
 const SEEDED = { seed: 20270106, numRuns: 300 };
 const SHOP = { key: 'loja@example.com', name: 'Padaria São João', city: 'São Paulo' };
 const PIX = writePixCode({ ...SHOP, amount: '25.00' });
+const MEMBER = {
+  id: '0b8e2c1a-5d3f-4a6b-9c7d-1e2f3a4b5c6d',
+  handle: 'ana',
+  country: 'MX',
+} as const;
 
 const amounts = fc.option(fc.bigInt(1n, 999_999_999_999n).map(fromMinor), { nil: undefined });
 const names = fc.string({ unit: 'grapheme', maxLength: 40 });
@@ -55,6 +61,23 @@ describe('codes that we write', () => {
     expect(readQr(code)).toMatchObject({ scheme: 'pix-dynamic', url, amount: null });
     expect(independent.getPixPayloadInfo(code).url).toBe(url);
   });
+
+  it.each([
+    [
+      '170',
+      '0407@tienda',
+      writeBrebCode({ key: '@tienda', name: 'Tienda Peña', amount: '15000.00' }),
+    ],
+    ['840', `0136${MEMBER.id}`, writeMemberCode(MEMBER, '15000.00')],
+  ])(
+    'an independent EMV library rebuilds our code in currency %s, CRC included',
+    (currency, key, code) => {
+      const theirs = emv.Merchant.Parser.toEMVQR(code);
+      expect(theirs.generatePayload()).toBe(code);
+      expect(theirs.rawData()).toContain(`53 03 ${currency}\n54 08 15000.00`);
+      expect(theirs.rawData().replaceAll(' ', '')).toContain(key);
+    },
+  );
 
   it('Bre-B and member codes read back', () => {
     const keys = fc.constantFrom('@tienda', 'a@b.co', '3001234567', '0090000123', '79123456');

@@ -1,4 +1,4 @@
-import { writePixCode } from '@ama/contract';
+import { RAILS, SAMPLE_ACCOUNTS, writePixCode } from '@ama/contract';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { startWorld, type World } from '../../../../test/world';
 
@@ -38,4 +38,14 @@ it.each([
 ])('makes no card when the code is %s', async (_, text, said) => {
   const { card, message } = await lastReply(text);
   expect([card, message.text]).toEqual([undefined, expect.stringContaining(said)]);
+});
+
+it.each(SAMPLE_ACCOUNTS)('pays the sandbox’s $rail account, pasted in chat', async (sample) => {
+  const { card } = await lastReply(
+    `send 5 dollars to ${RAILS[sample.rail].label} ${sample.account}`,
+  );
+  expect(card.terms).toMatchObject({
+    amountUsd: '5.00',
+    counterparty: { name: sample.name, account: sample.account },
+  });
 });
