@@ -107,7 +107,7 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
   [
     'stockSell',
     (c) =>
-      (c.verb('sell') && (c.namesStock || c.holds('stock'))) ||
+      (c.verb('sell') && (c.namesStock || c.holds('stock') || c.object('all'))) ||
       (c.verb('withdraw') && c.namesStock) ||
       (c.verb('pay', 'give') && c.namesStock && c.holds('stock', 'my') && !c.hasPayee),
   ],
@@ -117,7 +117,7 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
       c.verb('invest') ||
       (c.verb('buy', 'get', 'put', 'give', 'load') &&
         !c.hasPayee &&
-        (c.namesStock || c.object('stock'))) ||
+        (c.namesStock || c.holds('stock'))) ||
       (c.verb('send') && c.namesStock && c.holds('stock')),
   ],
   ['topup', (c) => c.verb('load') && !c.hasPayee && !c.holds('phone', 'object', 'product')],
@@ -126,7 +126,8 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
     (c) =>
       (c.verb('put', 'send', 'give') || (c.verb('pay') && c.hasAmount)) &&
       !c.hasPayee &&
-      !c.holds('phone', 'object') &&
+      !c.holds('phone') &&
+      !c.mentions('object') &&
       c.goesToOwnWallet,
   ],
   [

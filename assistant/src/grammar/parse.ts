@@ -113,7 +113,9 @@ export function parse(sentence: Sentence): Parse {
   const verbs = findVerbs(sentence);
   let vetoed: Parse | undefined;
   for (const verb of verbs) {
-    const slots = findSlots(sentence, verb.at);
+    const found = findSlots(sentence, verb.at);
+    // The Spanish "meta" is a verb or a company, but never both at once.
+    const slots = { ...found, companies: found.companies.filter(({ from }) => from !== verb.at) };
     const intent = matchFrame(describeClause(sentence, verb, slots), true);
     if (!intent) continue;
     const { veto } = verb;

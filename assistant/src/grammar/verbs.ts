@@ -148,12 +148,19 @@ function vetoFromAfar(sentence: Sentence, at: number): Veto | null {
     !is(tokens[index + 1], 'stop') &&
     !is(token, 'number');
   const isCommand = moodOf(tokens[at]) === 'command';
-  const hasCondition = tokens.some(
+  // In "send it and tell me when it lands" the condition belongs to the second verb.
+  const nextVerb = tokens.findIndex(
     (token, index) =>
-      isConditional(token, index) &&
-      !(isCommand && index < at && at - index < 3) &&
-      token.word !== 'se',
+      index > at && is(token, 'write', 'show', 'because', 'saying') && !roles[index],
   );
+  const hasCondition = tokens
+    .slice(0, nextVerb < 0 ? undefined : nextVerb)
+    .some(
+      (token, index) =>
+        isConditional(token, index) &&
+        !(isCommand && index < at && at - index < 3) &&
+        token.word !== 'se',
+    );
   if (
     hasCondition &&
     is(tokens[at], 'send', 'pay', 'give', 'put', 'load', 'sell', 'invest', 'make', 'buy')

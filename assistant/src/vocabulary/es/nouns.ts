@@ -97,7 +97,7 @@ export const ES_NOUNS: Words = {
   phone:
     'celular, cel, celu, teléfono, tel, móvil, telcel, movistar, digitel, entel, tiempo aire, datos, megas, sube, batería',
   object:
-    'foto, fotos, video, ubicación, dirección, archivo, documento, comprobante, link, enlace, beso, besos, abrazo, canción, música, invitación, receta, tarea, contraseña, alarma, luces, volumen, lista, chiste, ganas, bola, mierda, carajo, diablo',
+    'canciones, lista de reproducción, foto, fotos, video, ubicación, dirección, archivo, documento, comprobante, link, enlace, beso, besos, abrazo, canción, música, invitación, receta, tarea, contraseña, alarma, luces, volumen, lista, chiste, ganas, bola, mierda, carajo, diablo',
   kin: {
     mother: 'mamá, mami, madre, mamita, vieja, viejita, jefa, jefita, amá, ma, cucha',
     father: 'papá, papi, padre, viejo, apá, cucho',
