@@ -5,14 +5,8 @@ import { furnish, type Belongings } from '../test/belongings';
 import { call, type TestMember } from '../test/client';
 import { Handset } from '../test/handset';
 import { TestOperator } from '../test/operator';
+import { routesOf, type Route } from '../test/routes';
 import { startWorld, type World } from '../test/world';
-
-interface Route {
-  name: string;
-  method: string;
-  path: string;
-  access: string;
-}
 
 /** Whoever opens a route to everyone has to say here what protects it, or why nothing need. */
 const PUBLIC_ROUTES = {
@@ -85,14 +79,7 @@ let other: TestMember;
 
 beforeAll(async () => {
   world = await startWorld();
-  type Paths = Record<string, Record<string, { 'x-access': string }>>;
-  const { paths } = (await call<{ paths: Paths }>(`${world.url}/openapi.json`, 'GET')).body;
-  routes = Object.entries(paths).flatMap(([path, operations]) =>
-    Object.entries(operations).map(([verb, operation]) => {
-      const method = verb.toUpperCase();
-      return { name: `${method} ${path}`, method, path, access: operation['x-access'] };
-    }),
-  );
+  routes = await routesOf(world.url);
   [owner, other] = [await world.member({ balanceUsd: '500' }), await world.member()];
   owned = await furnish(world, owner);
 });

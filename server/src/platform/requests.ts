@@ -18,6 +18,15 @@ const MAX_WAITS = 50;
 export const requestIdOf = (request: FastifyRequest): string | undefined =>
   requestIdSchema.optional().parse(request.headers['idempotency-key']);
 
+function contentOf({ method, url, body }: FastifyRequest): string {
+  try {
+    return canonicalForm({ method, url, body });
+  } catch {
+    // JSON can hold what has no canonical form: `1e999`, or nesting deeper than the stack.
+    throw new Refusal('invalid_request');
+  }
+}
+
 const matching = ({ userId, requestId }: Claim): SQL | undefined =>
   and(eq(requests.userId, userId), eq(requests.requestId, requestId));
 
@@ -54,11 +63,11 @@ export function replayRepeats(app: Api, platform: Platform): void {
   const claims = new WeakMap<FastifyRequest, Claim>();
 
   app.addHook('preHandler', async (request, reply) => {
-    const { method, url, body, session } = request;
+    const { method, session } = request;
     const requestId = method !== 'GET' && session && requestIdOf(request);
     if (!requestId) return;
     // Keyed, because a body may hold a passcode that a plain hash would give away.
-    const fingerprint = secrets.stamp('request', canonicalForm({ method, url, body }));
+    const fingerprint = secrets.stamp('request', contentOf(request));
     const claim = { userId: session.userId, requestId, fingerprint };
     const first = await claimOrRecall(platform, claim);
     if (!first?.status) return void claims.set(request, claim);

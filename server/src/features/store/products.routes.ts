@@ -5,11 +5,11 @@ import {
   pageSchema,
   productDraftSchema,
   productEditSchema,
-  Refusal,
   storeProductSchema,
 } from '@ama/contract';
 import type { Api } from '../../platform/http';
 import type { Platform } from '../../platform/platform';
+import { readPictureForm } from '../../platform/uploads';
 import { STOREKEEPER as config } from '../operators/operators.guards';
 import {
   addProduct,
@@ -52,10 +52,7 @@ export function productRoutes(app: Api, platform: Platform): void {
   });
 
   app.put(`${PRODUCTS}/:id/photo`, byId, async (request, reply) => {
-    const upload = await request.file();
-    if (!upload) throw new Refusal('image_unreadable');
-    const photo = await upload.toBuffer();
-    if (upload.file.truncated) throw new Refusal('image_too_large');
+    const photo = await readPictureForm(request);
     await setProductPhoto(platform, request.operator, request.params.id, photo);
     return reply.status(204).send();
   });
