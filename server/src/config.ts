@@ -54,6 +54,24 @@ const NEEDED_WHEN_LIVE = [
   'PIX_TLS_KEY',
 ];
 
+/** Over plain HTTP a cookie travels in the clear. Loopback is for rehearsing live mode. */
+const SAFE_ORIGIN = /^(https:|http:\/\/(localhost|127\.0\.0\.1)([:/]|$))/;
+
+const hostOf = (url = ''): string | undefined => URL.parse(url)?.hostname;
+
+function liveFaults(env: Env): string[] {
+  const missing = NEEDED_WHEN_LIVE.filter((name) => !env[name]);
+  const unsafe = ['PUBLIC_URL', 'CONSOLE_URL'].filter(
+    (name) => env[name] && !SAFE_ORIGIN.test(env[name]),
+  );
+  const isShared = env.CONSOLE_URL && hostOf(env.CONSOLE_URL) === hostOf(env.PUBLIC_URL);
+  return [
+    ...missing.map((name) => `${name} is missing`),
+    ...unsafe.map((name) => `${name}: must be https`),
+    ...(isShared ? ['CONSOLE_URL: must have a host name of its own'] : []),
+  ];
+}
+
 /** Reads the settings, or throws one error that names everything missing or wrong. */
 export function readConfig(env: Env): Config {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
@@ -61,11 +79,7 @@ export function readConfig(env: Env): Config {
   const faults = (error?.issues ?? []).map(({ path, message }) =>
     String(path[0]) in given ? `${path.join('.')}: ${message}` : `${String(path[0])} is missing`,
   );
-  if (given.APP_MODE === 'live') {
-    faults.push(
-      ...NEEDED_WHEN_LIVE.filter((name) => !given[name]).map((name) => `${name} is missing`),
-    );
-  }
+  if (given.APP_MODE === 'live') faults.push(...liveFaults(given));
   if (!data || faults.length > 0) throw new Error(['Cannot start:', ...faults].join('\n  '));
   return data;
 }
