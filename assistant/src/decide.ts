@@ -21,10 +21,14 @@ const MOVES_MONEY: readonly Intent[] = ['send', 'topup', 'qrPay', 'stockBuy', 's
 
 /** What a message must hold for the classifier alone to make a card of it. */
 const EVIDENCE: Partial<Record<Intent, (sentence: Sentence, parse: Parse) => boolean>> = {
-  send: ({ tokens }, { slots }) =>
+  // Some word before the amount has to be the verb that we do not know.
+  send: ({ tokens, roles }, { slots }) =>
+    tokens
+      .slice(0, slots.amounts[0]?.from)
+      .some((token, at) => !roles[at] && !is(token, ...GLUE, 'rail', 'transfer')) &&
     slots.amounts.length > 0 &&
     slots.people.some(({ isAddressed }) => isAddressed) &&
-    !has(tokens, 'subject', 'not'),
+    !has(tokens, 'subject', 'not', 'report', 'saying', 'copula'),
   topup: ({ tokens }, { slots }) =>
     slots.people.length === 0 &&
     has(tokens, 'load', 'wallet', 'put', 'bank') &&
@@ -86,8 +90,14 @@ export function decide(sentence: Sentence, parse: Parse): Decision {
   const isRuledOut = (intent: Intent): boolean =>
     parse.veto !== null &&
     makesCard(intent) &&
-    (intent === parse.intent || !['shop', 'reply', 'qrPay'].includes(intent)) &&
-    !(parse.veto === 'stated' && ['shop', 'qrPay'].includes(intent));
+    (intent === parse.intent ||
+      parse.slots.companies.length > 0 ||
+      !['shop', 'reply', 'qrPay'].includes(intent)) &&
+    !(
+      parse.veto === 'stated' &&
+      ['shop', 'qrPay'].includes(intent) &&
+      parse.slots.companies.length === 0
+    );
   const [intent, odd] = ranked.find(([each]) => !isRuledOut(each)) ?? ['none', 0];
   if (!makesCard(intent)) return { intent, isDoubtful: odd < LIKELY };
   const tellsOfThePast = sentence.tokens.some(

@@ -81,6 +81,11 @@ describe('a payment', () => {
     'send Ana 50 jk',
     'Ana can send Pedro 50',
     'is Nvidia a smart buy',
+    'Pedro vive pidiendo 90 pesos prestados',
+    'deu erro na recarga de 80',
+    'o pix de 50 pro João voltou',
+    'mandar 500 pro Pedro foi burrice',
+    'mi jefe le paga 5000 a Carlos',
   ])('is not made of: %s', (text) => expect(makesCard(read(text, 'MX').intent)).toBe(false));
 });
 

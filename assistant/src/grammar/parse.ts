@@ -4,7 +4,7 @@ import { GLUE, has, is } from '../text/token';
 import type { Tag } from '../vocabulary/tags';
 import { describeClause, matchFrame } from './frames';
 import { findSlots, type Slots } from './slots';
-import { findVerbs, type Verb, type Veto } from './verbs';
+import { findVerbs, isCopula, type Verb, type Veto } from './verbs';
 
 /** What the grammar makes of a message. */
 export interface Parse {
@@ -92,13 +92,29 @@ function parseWithoutVerb(sentence: Sentence, verbs: Verb[]): Parse {
   const hasVerb = verbs.some(
     ({ at, token }) => at < slots.core.to && !is(token, 'transfer', 'filler', 'bill'),
   );
-  const intent = tells || hasVerb ? null : matchFrame(describeClause(sentence, null, slots), false);
+  const isScattered = [...slots.amounts, ...slots.people].some(({ from }) => from >= slots.core.to);
+  // In "Ana me debe 200" the name is the subject of a verb that we may not know.
+  const hasSubject = slots.people.some(
+    ({ to, isAddressed }) => !isAddressed && is(sentence.tokens[to], 'pronoun'),
+  );
+  const intent =
+    tells || request.some(isCopula) || hasVerb || isScattered || hasSubject
+      ? null
+      : matchFrame(describeClause(sentence, null, slots), false);
   const tight = intent !== null && isTight(sentence, intent, null, slots);
+  const lastSlot = sentence.roles.findLastIndex(Boolean);
+  const pause = request.findIndex((token, at) => at > lastSlot && token.text === ',');
+  const goesOn = request
+    .slice(0, pause < 0 ? undefined : pause)
+    .some(
+      (token, at) =>
+        at > sentence.roles.findIndex(Boolean) && !sentence.roles[at] && !is(token, ...EXPECTED),
+    );
   // Among words that we cannot account for, a name with no "to" before it may be their subject.
   const isStory =
     intent === 'send' &&
     !tight &&
-    (!slots.people.every(({ isAddressed }) => isAddressed) || has(request, 'pronoun', 'copula'));
+    (!slots.people.every(({ isAddressed }) => isAddressed) || has(request, 'pronoun') || goesOn);
   return {
     intent: isStory ? null : intent,
     verb: null,
@@ -118,7 +134,11 @@ export function parse(sentence: Sentence): Parse {
     const slots = { ...found, companies: found.companies.filter(({ from }) => from !== verb.at) };
     const intent = matchFrame(describeClause(sentence, verb, slots), true);
     if (!intent) continue;
-    const { veto } = verb;
+    const isComplaint =
+      has(sentence.tokens.slice(slots.core.from, slots.core.to), 'trouble') &&
+      intent !== 'reply' &&
+      intent !== 'translate';
+    const veto = verb.veto ?? (isComplaint ? 'stated' : null);
     if (!veto)
       return { intent, verb, veto, slots, isTight: isTight(sentence, intent, verb, slots) };
     vetoed ??= { intent, verb, veto, slots, isTight: false };

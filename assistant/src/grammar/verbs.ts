@@ -1,3 +1,4 @@
+import { foldText } from '@ama/contract';
 import type { Sentence } from '../sentence';
 import { GLUE, has, is, REACH, type Token } from '../text/token';
 import { VERB_TAGS, type Mood } from '../vocabulary/tags';
@@ -20,6 +21,9 @@ export function moodOf(token: Token | undefined): Mood | undefined {
   );
 }
 
+/** Folded, the Portuguese "é" would be "and". */
+export const isCopula = (token: Token): boolean => is(token, 'copula') || token.text === 'é';
+
 const isInfinitive = (token: Token | undefined): boolean =>
   /[aei]r(?:l[aeo]s?|me)?$/.test(token?.word ?? '') && !is(token, 'transfer', 'label');
 
@@ -27,10 +31,22 @@ const isInfinitive = (token: Token | undefined): boolean =>
 function isVerbAt({ tokens, roles }: Sentence, at: number): boolean {
   const [previous, token] = [tokens[at - 1], tokens[at]];
   if (!moodOf(token) || roles[at]) return false;
+  // A word that only resembles a verb is not trusted once the request has been said without it.
+  if (
+    foldText(token?.text ?? '') !== token?.word &&
+    !token?.word.includes(' ') &&
+    roles.slice(0, at).some(Boolean)
+  )
+    return false;
   if (moodOf(token) === 'command') return true;
   if (is(token, 'of', 'in')) return !previous && roles[at + 1] === 'amount';
   const article = is(previous, 'word') && previous?.senses.size === 1 ? tokens[at - 2] : previous;
-  const isThing = is(article, 'my', 'the', 'a', 'this') && !is(article, 'filler', 'to');
+  // "Na" holds an article too, and "no" may be the Spanish negation.
+  const holdsArticle =
+    is(article, 'my', 'the', 'a', 'this') ||
+    (is(previous, 'in') && !['no', 'nos'].includes(previous?.word ?? ''));
+  const isThing =
+    holdsArticle && !is(article, 'filler') && (article === previous || !is(article, 'to'));
   return !is(tokens[at + 1], 'copula') && (!isThing || isInfinitive(token));
 }
 
@@ -63,7 +79,8 @@ function vetoNearby({ tokens, roles }: Sentence, index: number): Veto | null {
   );
   const near = tokens.slice(start, index);
   if (has(near, 'not')) return 'negated';
-  if (has(near, 'question', 'howMuch', 'unreal') || is(tokens[index], 'copula')) return 'unreal';
+  if (has(near, 'question', 'howMuch', 'unreal', 'trouble') || is(tokens[index], 'copula'))
+    return 'unreal';
   return roles[index - 1] === 'person' && !roles[index] ? 'stated' : null;
 }
 
@@ -81,9 +98,9 @@ function readLead(sentence: Sentence, at: number): Pick<Verb, 'veto' | 'opensCla
       if (has(tokens, 'later')) return refuse('unreal');
       [isWanted, isLinked] = [true, false];
     } else if (is(token, 'thanks') && isLinked) return refuse('past');
-    else if (is(token, 'filler', 'hello')) continue;
+    else if (is(token, 'filler', 'hello') && !roles[index]) continue;
     else if (is(token, 'question', 'howMuch')) return refuse('asked');
-    else if (is(token, 'unreal', 'if')) return refuse('unreal');
+    else if (is(token, 'unreal', 'if', 'trouble')) return refuse('unreal');
     else if (is(token, 'report')) return refuse('reported');
     else if (is(token, 'subject') && !isWanted) return refuse('stated');
     else if (is(token, 'to', 'for', 'of', 'that', 'because')) isLinked = true;
@@ -135,6 +152,8 @@ function vetoFromAfar(sentence: Sentence, at: number): Veto | null {
   const { tokens, roles } = sentence;
   if (isReported(sentence, at)) return 'reported';
   const later = tokens.slice(at + 1);
+  if (isInfinitive(tokens[at]) && !has(tokens.slice(0, at), 'want', 'will') && later.some(isCopula))
+    return 'stated';
   const retraction = tokens.findLastIndex((token) => is(token, 'retract'));
   const isReplaced =
     roles.slice(retraction).some(Boolean) || has(tokens.slice(retraction + 1), 'company');

@@ -1,4 +1,14 @@
-import { before, covers, GLUE, is, isUnknown, type Run, type Token } from '../text/token';
+import {
+  before,
+  covers,
+  GLUE,
+  has,
+  is,
+  isUnknown,
+  REACH,
+  type Run,
+  type Token,
+} from '../text/token';
 
 export interface PersonMention extends Run {
   /** As typed. */
@@ -36,7 +46,11 @@ function isBystander(tokens: readonly Token[], { from, to }: Run): boolean {
   const lead = tokens[leadAt];
   if (is(lead, 'to', ...ADDRESSING)) return false;
   if (is(lead, 'of')) return !is(tokens[leadAt - 1], ...DESTINATIONS);
-  return is(lead, 'with') && !is(tokens[leadAt - 1], 'pay', 'transfer') && lead?.word !== 'x';
+  return (
+    is(lead, 'with') &&
+    !has(tokens.slice(Math.max(0, leadAt - REACH), leadAt), 'pay', 'transfer') &&
+    lead?.word !== 'x'
+  );
 }
 
 function startsPerson(tokens: readonly Token[], at: number): boolean {

@@ -38,11 +38,11 @@ export const ES_GRAMMAR: Words = {
     'porque, pq, xq, porq, ya que, es que, lo que, lo de, lo del, k {le|me|es|ya}, para que, pa que',
   not: 'no, nunca, jamás, ni, tampoco, sin, nada de, ni se te ocurra, ni loco, ni loca, ni de chiste, ni en pedo, ni de vaina, evita, {deja|dejá|dejar|dejé|para} de, todavía no, aún no, ya no, no vayas a',
   if: `si, cuando, en cuanto, apenas, en caso de, supongamos, suponiendo, supón, imagina, imagínate, imaginate, ponele que, digamos que, qué pasa si, y si, hipotéticamente, por ejemplo, antes de, hasta que, siempre que`,
-  question: `cómo {|se|puedo|le} {hago|hace|funciona|puedo|le hago|mando|envío|pago|compro|vendo|recargo|invierto}, cómo {se|es|va|van|está|están}, por qué, cuál, cuáles, dónde, quién, quiénes, a quién, a qué hora, qué {tal|tan|es|son|hay|pasa|pasó|onda con|hago|necesito|opinas|piensas|me recomiendas},
+  question: `a poco, acaso, cómo {|se|puedo|le} {hago|hace|funciona|puedo|le hago|mando|envío|pago|compro|vendo|recargo|invierto}, cómo {se|es|va|van|está|están}, por qué, cuál, cuáles, dónde, quién, quiénes, a quién, a qué hora, qué {tal|tan|es|son|hay|pasa|pasó|onda con|hago|necesito|opinas|piensas|me recomiendas},
     se puede, se pueden, es posible, es seguro, es bueno, es buena idea, es buen momento, conviene, me conviene, debería, vale la pena, será que, crees que, creés que, sirve para, hay forma de, hay manera de, {quiero|quisiera|quería|necesito} saber, me pregunto, explícame, explicame, me recomiendas`,
   howMuch:
     'cuánto, cuánta, cuántos, cuántas, cuant, cto, qué tanto, qué tanta, a cómo, a cuánto, en cuánto {está|anda|va|quedó}, de cuánto',
-  report: `dice, dicen, dijo, dijeron, decía, me {pide|piden|pidió|pidieron|escribió|escribieron|exige|exigen|llamó|llamaron|está pidiendo|están pidiendo|puso|recomendó|recomendaron},
+  report: `{anda|andan|sigue|vive|viene} pidiendo, dice, dicen, dijo, dijeron, decía, me {pide|piden|pidió|pidieron|escribió|escribieron|exige|exigen|llamó|llamaron|está pidiendo|están pidiendo|puso|recomendó|recomendaron},
     quiere que, quieren que, insiste, según, reenviado, mensaje reenviado, rv`,
   got: 'me {llegó|llega|llegaron|mandaron|enviaron|mandó|envió|entró|cayó}, recibí',
   already:
@@ -55,7 +55,7 @@ export const ES_GRAMMAR: Words = {
     'no sé, nose, ni idea, tal vez, talvez, quizá, quizás, a lo mejor, capaz, creo, o algo, o algo así, lo que sea, da igual, me da igual, cualquiera, no me acuerdo, no recuerdo, no estoy {seguro|segura}, a alguien, uno de los dos, el que sea',
   retract: `mejor no, no mejor no, mejor nada, olvídalo, olvidalo, olvídate, olvida, olvidá, déjalo, dejalo, deja así, dejá, déjelo así, es broma, era broma, es joda, era joda, es chiste, no es cierto, no te creas, siempre no, ya no importa, no importa, ya fue, nel, nop, no gracias, pero {todavía|aún|ahora} no`,
   scam: 'estafa, estafas, estafar, estafando, estafaron, estafador, fraude, fraudulento, engaño, timo, transa, tranza, extorsión, sospechoso, phishing, cuento del tío, trucho, chanchullo, tumbe, es {real|verdad|cierto|legítimo|legit|confiable|falso}, será {real|verdad|cierto}, le creo, me fío, confío',
-  trouble: `no {|me|le|les|se|lo|la} {llega|llegan|llegó|llegaron|ha llegado|han llegado|aparece|cayó|cae|ha caído|entró|entra|refleja|acreditó|acredita|funciona|sirve|deja|dejó|pasó|salió|carga|lee|puedo|pude|reconozco},
+  trouble: `se {devolvió|regresó|trabó|cayó}, pérdida, pérdidas, no {|me|le|les|se|lo|la} {llega|llegan|llegó|llegaron|ha llegado|han llegado|aparece|cayó|cae|ha caído|entró|entra|refleja|acreditó|acredita|funciona|sirve|deja|dejó|pasó|salió|carga|lee|puedo|pude|reconozco},
     falló, falla, fallida, fallido, error, rechazado, rechazada, rechazó, rechazaron, rebotó, pendiente, atorado, atorada, trabado, trabada, demora, demorando, tarda, tardando, duplicado, dos veces, problema, reclamo, por error, en proceso`,
   correct: `perdón, perdona, perdone, disculpa, digo, mejor, más bien, o mejor, mejor dicho, corrijo, corrección, quise decir, quiero decir, me equivoqué, espera, esperá, espérate, pérate, pará, aguanta, mentira, mentiras, miento, ups, no no, ah no, que sean, que sea, que diga, {hazlo|hacelo|hazlos|hacelos} {|de|por}, {cámbialo|cambialo|cambia|cámbiale|súbelo|bájalo|subilo|bajalo|déjalo en|redondea} {|a|por}, en realidad, pensándolo bien, sino`,
   insteadOf: 'en {vez|lugar} {de|del}, y no, pero no, no {son|eran|es|era}',

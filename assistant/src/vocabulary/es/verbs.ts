@@ -64,7 +64,7 @@ export const ES_IRREGULAR_VERBS: Words = {
   },
   invest: { past: 'invirtió' },
   load: {
-    open: '{meter|mete|meterle|métele|poner|ponle|ponerle|echar|échale|echarle|agregar|agrega} saldo',
+    open: '{meter|mete|meterle|métele|poner|ponle|ponerle|echar|échale|echarle|agregar|agrega|aumentar|aumenta|subir|sube} saldo',
   },
   get: { past: 'pidió, pidieron' },
   translate: {

@@ -32,7 +32,7 @@ export const PT_GRAMMAR: Words = {
   question: `como, por que, por quê, qual, quais, onde, aonde, quem, pra quem, que horas, o que, oq, o q, é {possível|seguro|bom|uma boa|boa ideia|hora de}, vale a pena, compensa, devo, deveria, será, será que, acha que, {quero|queria|gostaria de|preciso} saber, me explica, explica`,
   howMuch: 'quanto, quanta, quantos, quantas, qto, qnt, qnto, qt, qtos',
   report:
-    'dizia, disse, disseram, falou, falaram, pediu, pediram, {tá|ta|está|tão|estão} {pedindo|dizendo|falando|cobrando}, diz que, diz assim, mandou eu, escreveu, quer que, querem que, ligou, ligaram, encaminhada, encaminhado, enc',
+    '{fica|vive|anda} {|me} pedindo, {tá|ta|está} me pedindo, dizia, disse, disseram, falou, falaram, pediu, pediram, {tá|ta|está|tão|estão} {pedindo|dizendo|falando|cobrando}, diz que, diz assim, mandou eu, escreveu, quer que, querem que, ligou, ligaram, encaminhada, encaminhado, enc',
   got: 'recebi, chegou, me {mandaram|mandou|enviaram|enviou}',
   already: 'já, ontem, anteontem, outro dia, agora há pouco, hoje cedo, mais cedo, antes',
   unreal: `devendo, ficou me devendo, me devia, quer, querem, um dia, algum dia, qualquer dia, quem dera, tomara, {devia|deveria|podia|queria} ter, teria, tivesse, ia, quase, ainda bem, sonho, me arrependi, me arrependo, {acabei|acabou|acabo} de, {tô|to|estou|tava|estava} pensando {|em}, pensei em, tentei, {tô|to|estou} tentando, consegui, costumo, ficou de, me deve, {tá|ta|está} me devendo, esqueci de, me {lembra|lembre} de, vai me`,
@@ -42,7 +42,7 @@ export const PT_GRAMMAR: Words = {
     'sei lá, sla, {não|n|nem} sei, talvez, acho, tanto faz, qualquer {um|uma|coisa}, ou algo assim, {não|n} lembro, não tenho certeza, pra alguém, um dos dois',
   retract: `melhor não, deixa {pra lá|quieto|assim|p lá}, deixa, esquece, esqueça, desisti, brincadeira, zoeira, é zoeira, {tô|to} {brincando|zoando}, sqn, só que não, não precisa {|mais}, não quero mais, mudei de ideia, mas {ainda|agora} não, mas não agora`,
   scam: 'golpe, golpes, golpista, fraude, cilada, trambique, falcatrua, suspeito, suspeita, clonado, clonaram, fake, é {real|verdade|confiável|falso|sério}, será verdade, confio, posso confiar',
-  trouble: `{não|n|nao} {|me|lhe} {caiu|cai|chegou|chega|entrou|aparece|apareceu|funciona|funcionou|foi|vai|deixa|consigo|consegui|recebeu|recebi|reconheço|lê|compensou|carrega}, falhou, falha, erro, deu ruim, deu errado, recusado, recusada, negado, pendente, travado, travou, demora, demorando, duplicado, duas vezes, problema, por engano, sumiu, em análise, processando`,
+  trouble: `voltou, estornado, prejuízo, bugou, deu pau, {não|n|nao} {|me|lhe} {caiu|cai|chegou|chega|entrou|aparece|apareceu|funciona|funcionou|foi|vai|deixa|consigo|consegui|recebeu|recebi|reconheço|lê|compensou|carrega}, falhou, falha, erro, deu ruim, deu errado, recusado, recusada, negado, pendente, travado, travou, demora, demorando, duplicado, duas vezes, problema, por engano, sumiu, em análise, processando`,
   correct: `ops, opa, oops, quer dizer, digo, aliás, ou melhor, melhor, na verdade, na real, desculpa, perdão, foi mal, errei, corrigindo, correção, pera, peraí, pera aí, espera, calma, mentira, minto, não não, ah não, quis dizer, {muda|mude|troca|troque|altera|aumenta|diminui|baixa|arredonda} {pra|para|p}, pensando bem, e sim`,
   insteadOf: '{em vez|ao invés|no lugar|invés} {de|do|da}, e não, mas não, não {é|era|são}',
   vague:

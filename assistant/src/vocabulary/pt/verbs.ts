@@ -43,7 +43,7 @@ export const PT_IRREGULAR_VERBS: Words = {
   },
   invest: { open: '{entrar|entra} {na|no|em|com}' },
   load: {
-    open: '{colocar|coloca|botar|bota|pôr|põe|adicionar|adiciona} {saldo|crédito}, {fazer|faz|faça} {|uma} recarga, recarga',
+    open: '{colocar|coloca|botar|bota|pôr|põe|adicionar|adiciona|aumentar|aumenta} {saldo|crédito}, {fazer|faz|faça} {|uma} recarga, recarga',
   },
   translate: {
     open: `traduz, tradução, tradutor, como {|que|é que} {se diz|diz|fala|se fala|falo|eu falo|digo|eu digo|escreve|se escreve|escrevo|peço|eu peço}, {o que|oq|que} {significa|quer dizer}`,
