@@ -40,6 +40,8 @@ export const PROOF = { keyId: ME.id, signature: 'c2lnbmVk' };
 export let server: Awaited<ReturnType<typeof startScriptedServer>>;
 
 beforeEach(async () => {
+  // Updates arrive over a real socket, at moments that no `act` can wrap.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   server = await startScriptedServer();
   jest.mocked(serverUrl).mockReturnValue(server.url);
   sign.mockReset().mockResolvedValue(PROOF);

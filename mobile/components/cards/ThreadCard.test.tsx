@@ -171,9 +171,12 @@ describe('a bad connection', () => {
     server.scripts['card.approve'] = () => ['drop'];
     await openChatWith(cardOf());
     server.rest[`GET /cards/${CARD_ID}`] = () => stored();
+    server.scripts.auth = () => [];
     tap('Approve');
 
     expect(await screen.findByText(/checking whether/)).toBeOnTheScreen();
+    await waitFor(() => expect(server.framesOf('auth')).toHaveLength(2));
+    server.push({ type: 'ready', serverTime: inSeconds(0) });
     expect(await screen.findByText(shown)).toBeOnTheScreen();
     expect(server.framesOf('card.approve')).toHaveLength(1);
   });
