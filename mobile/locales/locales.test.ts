@@ -1,4 +1,4 @@
-import { CARD_KINDS, CARD_STAGES } from '@ama/contract';
+import { CARD_STAGES } from '@ama/contract';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { STRINGS } from '.';
@@ -31,10 +31,7 @@ it('has every key that the source names', () => {
     'g',
   );
   const named = sources.flatMap((source) => source.match(pattern) ?? []);
-  const built = [
-    ...CARD_KINDS.map((kind) => `card.kinds.${kind}`),
-    ...CARD_STAGES.map((stage) => `card.stages.${stage}`),
-  ];
+  const built = [...CARD_STAGES.map((stage) => `card.stages.${stage}`)];
   const lookalikes = [
     'card.approve',
     'card.decline',
