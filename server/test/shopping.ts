@@ -2,6 +2,10 @@ import { SECOND_MS, type Card, type ChatMessage, type Order } from '@ama/contrac
 import type { TestMember } from './client';
 import type { World } from './world';
 
+export const SHOES = 'aurora-runningShoes-1.black.42';
+
+export const stepsOf = ({ timeline }: Order): string[] => timeline.map(({ type }) => type);
+
 export const orderRequest = (variantId: string, more: object = {}): object => ({
   ...{ kind: 'order', channel: 'shop', shopId: variantId.split('-')[0], variantId },
   ...more,

@@ -11,6 +11,7 @@ import { MAX_CHARS, readShopping } from './read-shopping';
 const DOUBLE_MEANINGS =
   /^(wallets?|cart(?:ei|e)ras?|billeteras?|bolsas?|watch|phone|cel|celular|telefon[eo]|movil|cap|fan|pan|pilas?|football|memoria|mala|medias?|meia|bota|pesos?)$/;
 const NOT_A_REQUEST = /^(no|nao|what|how|is|are|que|o que|como|my|mi|meu|minha)\b/;
+const OWNED = ['my', 'mi', 'meu', 'minha', 'the', 'la', 'na', 'no'];
 const ARTICLES = ['a', 'an', 'some', 'un', 'una', 'unos', 'unas', 'um', 'uma', 'uns', 'umas'];
 
 const onlyDescribes = (word: string): boolean =>
@@ -34,6 +35,7 @@ export function mentionsProduct(text: string, language: Language = 'en'): boolea
   );
   if (!lead.every(onlyDescribes)) return false;
   if (named.isExact && !DOUBLE_MEANINGS.test(named.words.join(' '))) return true;
+  if (lead.some((word) => OWNED.includes(word))) return false;
 
   const { colour, quantity, budget, keywords } = readShopping(text, language).wish;
   const features = keywords.filter((word) => Object.hasOwn(FEATURES, word));

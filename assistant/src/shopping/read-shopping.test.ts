@@ -94,6 +94,8 @@ test.each([
   ['manda 20 pro café', false],
   ['celular por menos de 1,5 mil', true],
   ['my wallet', false],
+  ['add 50 to my wallet', false],
+  ['100 na carteira', false],
   ['I bought coffee', false],
   ['no quiero tenis negros', false],
   ['mi celular', false],

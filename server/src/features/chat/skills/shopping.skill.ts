@@ -42,7 +42,11 @@ function isBareRequest(turn: Turn): boolean {
   const { reading, contacts, text, language } = turn;
   const hasPayee =
     reading.account !== null || contacts.some(({ name }) => name === reading.recipient);
-  const isLookalike = ['send', 'topup'].includes(reading.intent) && !hasPayee;
+  // "Uma bota 42" is a boot, though "bota" also means "put in".
+  const isLookalike =
+    reading.intent === 'send'
+      ? !hasPayee
+      : reading.intent === 'topup' && readShopping(text, language).wish.size !== null;
   return (isUnplaced(turn) || isLookalike) && mentionsProduct(text, language);
 }
 
