@@ -52,7 +52,10 @@ export function isFragment({ tokens, roles }: Sentence): boolean {
   const isSlot = (at: number): boolean =>
     !!roles[at] ||
     is(tokens[at], 'currency', 'account', 'company', 'ordinal', 'all', 'repeat', 'rail');
+  const namesWhole = has(tokens, 'all', 'correct');
   const isJoint = (at: number): boolean =>
+    (namesWhole && is(tokens[at], 'money', 'balance')) ||
+    is(tokens[at], 'more') ||
     is(
       tokens[at],
       ...GLUE,
@@ -83,7 +86,8 @@ export function decide(sentence: Sentence, parse: Parse): Decision {
   const odds = classify(sentence, parse);
   const asked = parse.veto ? null : parse.intent;
   const isUnsettled = has(sentence.tokens, ...UNSETTLING);
-  if (asked && (odds.get(asked) ?? 0) >= (isUnsettled ? CONVINCING : PLAUSIBLE))
+  const isBuried = isUnsettled && parse.verb?.opensClause === false;
+  if (asked && !isBuried && (odds.get(asked) ?? 0) >= (isUnsettled ? CONVINCING : PLAUSIBLE))
     return { intent: asked, isDoubtful: false };
   const ranked = [...odds].sort(([, a], [, b]) => b - a);
   // A vetoed verb rules out its own card, though not a draft or a purchase that it is part of.

@@ -128,6 +128,10 @@ export function fill(sentence: Sentence, parse: Parse, intent: Intent): Reading 
     isCorrection: has(tokens, 'correct', 'insteadOf'),
     ordinal: ordinal ? Number(ordinal) : null,
   };
+  // "20 more" could mean a new total or a second payment.
+  if (intent === 'clarify' && reading.amount && has(tokens, 'more')) {
+    return { ...reading, amount: null, doubt: { kind: 'whichAmount', options: [], about: null } };
+  }
   if (intent === 'clarify')
     return { ...reading, doubt: { kind: 'fragment', options: [], ...moneyDoubt, about: null } };
   const doubt = TAKES_MONEY.includes(intent) ? doubtOf(sentence, parse, reading) : null;

@@ -8,7 +8,14 @@ import {
 } from '@ama/contract';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { makesCard, readRequest, readWithModel, warmUpReader, type LanguageModel } from '.';
+import {
+  continueRequest,
+  makesCard,
+  readRequest,
+  readWithModel,
+  warmUpReader,
+  type LanguageModel,
+} from '.';
 import { labelledExamples } from './examples';
 
 const contacts = ['Ana', 'Carlos', 'João', 'Mamá', 'Pedro'];
@@ -92,6 +99,14 @@ describe('a payment', () => {
 describe('any amount reads back exactly', () => {
   const writers = fc.tuple(fc.constantFrom(...COUNTRY_CODES), fc.constantFrom(...LANGUAGES));
   const cents = fc.bigInt(1n, 99_999_999_999n);
+
+  test.each(LANGUAGES)('for every whole number to 1,000, in %s', (language) => {
+    const wholes = Array.from({ length: 1000 }, (_, index) => index + 1);
+    const amounts = wholes.map(
+      (whole) => read(SEND[language](`${whole} usd`), 'MX', language).amount,
+    );
+    expect(amounts).toEqual(wholes.map((whole) => `${whole}.00`));
+  });
 
   test('as the app writes it', () => {
     fc.assert(
@@ -214,6 +229,17 @@ test('no text makes the reader throw, or gives an amount that a card would refus
     ),
     { ...seeded, numRuns: 3000 },
   );
+});
+
+test.each<[string, object]>([
+  ['change the amount to 60', { intent: 'send', amount: '60.00', currency: 'USD' }],
+  ['mejor mándaselo a Carlos', { intent: 'send', amount: '50.00', recipient: 'Carlos' }],
+  ['all my balance', { intent: 'send', amount: null, isAll: true }],
+  ['20 more', { intent: 'clarify', doubt: { kind: 'whichAmount' } }],
+])('after a payment, "%s" continues it', (text, whole) => {
+  expect(
+    continueRequest({ reading: read('send 50 dollars to Ana') }, read(text), text),
+  ).toMatchObject(whole);
 });
 
 describe('the second reader', () => {

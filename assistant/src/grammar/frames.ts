@@ -144,6 +144,10 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
   ],
   ['send', (c) => moves(c) && c.hasAmount && c.hasPayee],
   [
+    'actOnAlert',
+    (c) => c.verb('pay') && !c.hasPayee && !c.hasUnknownWord && c.holds('this', 'pronoun'),
+  ],
+  [
     'topup',
     (c) =>
       c.verb('make') &&

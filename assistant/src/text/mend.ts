@@ -34,7 +34,7 @@ function bestOf(typed: string, candidates: string[], language: Language): string
   if (isNumber && (own.length === 0 || typed.length < MIN_NUMBER_TYPO_CHARS)) return undefined;
   const asks = (word: string): boolean =>
     MONEY_VERBS.some((tag) => ['command', 'open'].includes(lookUp(word, language)?.get(tag) ?? ''));
-  return figure ?? pool.find(asks) ?? pool[0];
+  return figure ?? pool.find(asks) ?? own[0];
 }
 
 const AFTER_TO: readonly Tag[] = [...VALUED, ...MONEY_VERBS, 'wallet', 'language', 'place', 'kin'];

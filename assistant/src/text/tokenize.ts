@@ -57,7 +57,9 @@ function joinPhrases(
       key && last < words.length;
       key += ` ${words[++last]?.word}`
     ) {
-      const senses = lookUp(key, language);
+      // A figure may open a phrase, but alone it is always a figure.
+      const senses =
+        key === first.word && first.senses.size > 0 ? undefined : lookUp(key, language);
       const end = words[last]?.end ?? first.end;
       if (senses || contacts.has(key)) {
         found = {

@@ -51,7 +51,7 @@ export type Tag =
   | 'correct' | 'insteadOf'
   // Amounts
   | 'number' | 'scale' | 'half' | 'point' | 'cents' | 'currency' | 'note' | 'sum' | 'vague'
-  | 'math' | 'all' | 'repeat' | 'budget' | 'unit' | 'label' | 'ordinal'
+  | 'math' | 'more' | 'all' | 'repeat' | 'budget' | 'unit' | 'label' | 'ordinal'
   // People and things
   | 'name' | 'kin' | 'title' | 'company' | 'product' | 'place' | 'language' | 'month' | 'period'
   | 'money' | 'transfer' | 'wallet' | 'bank' | 'rail' | 'qr' | 'message' | 'email' | 'saying'

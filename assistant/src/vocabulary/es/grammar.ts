@@ -57,14 +57,15 @@ export const ES_GRAMMAR: Words = {
   scam: 'estafa, estafas, estafar, estafando, estafaron, estafador, fraude, fraudulento, engaño, timo, transa, tranza, extorsión, sospechoso, phishing, cuento del tío, trucho, chanchullo, tumbe, es {real|verdad|cierto|legítimo|legit|confiable|falso}, será {real|verdad|cierto}, le creo, me fío, confío',
   trouble: `se {devolvió|regresó|trabó|cayó}, pérdida, pérdidas, no {|me|le|les|se|lo|la} {llega|llegan|llegó|llegaron|ha llegado|han llegado|aparece|cayó|cae|ha caído|entró|entra|refleja|acreditó|acredita|funciona|sirve|deja|dejó|pasó|salió|carga|lee|puedo|pude|reconozco},
     falló, falla, fallida, fallido, error, rechazado, rechazada, rechazó, rechazaron, rebotó, pendiente, atorado, atorada, trabado, trabada, demora, demorando, tarda, tardando, duplicado, dos veces, problema, reclamo, por error, en proceso`,
-  correct: `perdón, perdona, perdone, disculpa, digo, mejor, más bien, o mejor, mejor dicho, corrijo, corrección, quise decir, quiero decir, me equivoqué, espera, esperá, espérate, pérate, pará, aguanta, mentira, mentiras, miento, ups, no no, ah no, que sean, que sea, que diga, {hazlo|hacelo|hazlos|hacelos} {|de|por}, {cámbialo|cambialo|cambia|cámbiale|súbelo|bájalo|subilo|bajalo|déjalo en|redondea} {|a|por}, en realidad, pensándolo bien, sino`,
+  correct: `{súbele|bájale|subile|bajale} a, perdón, perdona, perdone, disculpa, digo, mejor, más bien, o mejor, mejor dicho, corrijo, corrección, quise decir, quiero decir, me equivoqué, espera, esperá, espérate, pérate, pará, aguanta, mentira, mentiras, miento, ups, no no, ah no, que sean, que sea, que diga, {hazlo|hacelo|hazlos|hacelos} {|de|por}, {cámbialo|cambialo|cambia|cámbiale|súbelo|bájalo|subilo|bajalo|déjalo en|redondea} {|a|por}, en realidad, pensándolo bien, sino`,
   insteadOf: 'en {vez|lugar} {de|del}, y no, pero no, no {son|eran|es|era}',
   vague:
     'un par de, unos cuantos, unas cuantas, unos pocos, varios, varias, y pico, y algo, y tantos, y piquito, y cacho, y feria',
+  more: 'más, menos, otros, otras',
   math: 'la mitad, mitad, el doble, el triple, por ciento, porciento, cada uno, cada una, a cada, por cabeza, dividido, divide, dividí, reparte, repartí, veces',
   all: 'todo, toda, todos, todas, todito, todo lo que {tengo|me queda|haya|tenga|hay}, lo que me {queda|quede}',
   repeat:
-    'lo de siempre, lo mismo, lo usual, lo habitual, como siempre, {igual que|como|lo de} la {|otra|última} vez {|pasada}, el mismo monto, la misma cantidad, repite, repetí, repetir',
+    'lo mismo {que|de} la {última|otra} vez, lo de siempre, lo mismo, lo usual, lo habitual, como siempre, {igual que|como|lo de} la {|otra|última} vez {|pasada}, el mismo monto, la misma cantidad, repite, repetí, repetir',
   budget:
     'hasta, máximo, {por|de|a} menos de, menos de, no más de, que no {pase|pasen} de, presupuesto {|de}, tope {|de}, por debajo de',
   unit: `día, días, hora, horas, hs, hrs, h, minuto, minutos, min, semana, semanas, mes, meses, año, años, noche, noches, persona, personas, kilo, kilos, kg, gramos, gr, g, litro, litros, lt, l, ml, metros, cm, mm, pulgadas, gb, tb, piezas, pzas, unidades, paquetes, cajas, pares, cuotas, am, pm, de la {mañana|tarde|noche}`,

@@ -47,10 +47,11 @@ export const PT_GRAMMAR: Words = {
   insteadOf: '{em vez|ao invés|no lugar|invés} {de|do|da}, e não, mas não, não {é|era|são}',
   vague:
     'uns poucos, alguns, algumas, vários, e pouco, e poucos, e tantos, e uns quebrados, e pouquinho',
+  more: 'mais, menos, e mais',
   math: 'metade, o dobro, o triplo, por cento, cada um, cada uma, pra cada, por cabeça, dividido, divide, racha, rachar, vezes',
   all: 'tudo, todo, toda, todos, todas, tudinho, tudo {|o} que {|eu} tenho, o que sobrou',
   repeat:
-    'o de sempre, o mesmo, o mesmo valor, mesmo valor, a mesma {coisa|quantia}, como sempre, {igual|igual a|igual da|que nem|como da|como na|da} {última|outra} vez, repete, repetir, repita',
+    'o mesmo {|valor} da {última|outra} vez, o de sempre, o mesmo, o mesmo valor, mesmo valor, a mesma {coisa|quantia}, como sempre, {igual|igual a|igual da|que nem|como da|como na|da} {última|outra} vez, repete, repetir, repita',
   budget:
     'até, no máximo, máximo, {por|de} menos de, menos de, abaixo de, que não passe de, orçamento {|de}',
   unit: 'dia, dias, hora, horas, h, hs, hrs, minuto, minutos, min, semana, semanas, mês, meses, ano, anos, noites, diárias, pessoa, pessoas, quilo, quilos, kg, gramas, g, litro, litros, l, ml, metros, cm, polegadas, gb, unidades, pacotes, caixas, pares, parcelas, da {manhã|tarde|noite}',
