@@ -118,6 +118,20 @@ test('the demo pays by passcode in a browser with no sensor', async ({ page }) =
   await expect(member.balance).toContainText('US$449.87');
 });
 
+test('three failed faces fall back to the passcode', async ({ page, face, demoMember }) => {
+  const member = await demoMember();
+  await member.say('send $10 to Carlos');
+  await face.setRecognised(false);
+  for (let tries = 1; tries < 3; tries += 1) {
+    await member.approve(member.card);
+    await expect(member.card).toContainText('We could not recognize you');
+    await expect(page.getByTestId('passcode')).toBeHidden();
+  }
+  await member.approve(member.card);
+  await enterPasscode(page);
+  await expect(member.balance).toContainText('US$90.00');
+});
+
 test('a second device can freeze, is let in by code, and is signed out when removed', async ({
   page,
   browser,
