@@ -17,5 +17,8 @@ export const FILLERS = new Set(
   esse essa isso esses essas quero queria preciso precisando procuro procurando procura to tou estou
   acha ache achar encontra pede compre mostra tem ter voce vc vcs pfv obrigado obrigada oi ola ai
   novo nova novos novas bom boa algum alguma pacote pacotes caixa caixas unidade tamanho cor melhor
-  prefiro muda troca pode ser vou levar querer gostaria loja fazer so tambem`.split(/\s+/),
+  prefiro muda troca pode ser vou levar querer gostaria loja fazer so tambem
+  bar roll tube set kit barra saco rolo rollo tubo lata frasco pote jogo juego bulto po`.split(
+    /\s+/,
+  ),
 );

@@ -23,5 +23,12 @@ export function isSlipOf(typed: string, meant: string): boolean {
   return distance(typed, meant).steps <= allowed;
 }
 
+/** "Tapetinho" of "tapete", "gorrita" of "gorra". */
+export function isDiminutiveOf(typed: string, meant: string): boolean {
+  if (typed[0] !== meant[0]) return false;
+  const stem = /^(.{4,}?)(?:z?inh|c?it)[oa]s?$/.exec(typed)?.[1];
+  return stem !== undefined && [meant, meant.replace(/[aeo]s?$/, '')].includes(stem);
+}
+
 export const isLike = (typed: string, meant: string): boolean =>
   soundOf(typed) === soundOf(meant) || isSlipOf(typed, meant);

@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language } from '@ama/contract';
 import { BED_SIZES, COLOURS, FEATURES, findValue, LETTER_SIZES } from './attributes';
 import { FILLERS } from './fillers';
-import { isSlipOf, soundOf } from './likeness';
+import { isDiminutiveOf, isSlipOf, soundOf } from './likeness';
 import { Phrase } from './phrase';
 import { VOCABULARY } from './vocabulary';
 
@@ -51,7 +51,11 @@ function locate(heard: Heard[], { spelling, sound }: Name['words'][number]): num
   );
   if (exact >= 0) return exact;
   return heard.findIndex(
-    (each) => !each.isKnown && (isSlipOf(each.word, spelling) || isSlipOf(each.sound, sound)),
+    (each) =>
+      !each.isKnown &&
+      (isSlipOf(each.word, spelling) ||
+        isSlipOf(each.sound, sound) ||
+        isDiminutiveOf(each.word, spelling)),
   );
 }
 

@@ -33,6 +33,10 @@ describe('a request', () => {
     ['tênis de 200 a 300 reais', { budget: budget('300.00', 'BRL'), keywords: [] }],
     ['camiseta por uns 40', { budget: budget('40.00', null), size: null }],
     ['tênis até 9999999.999.999,99k', { budget: budget('1000000000.00', null) }],
+    ['bota 38, não, 41', { size: '41' }],
+    ['botas del 27, no 28', { size: '27' }],
+    ['playera M, digo G, roja, no, azul, hasta 300 perdón 200', { size: 'L', colour: 'blue', budget: budget('200.00', null) }],
+    ['una gorrita', { kind: 'cap' }],
     ['lençol de casal', { kind: 'bedSheets', size: 'double' }],
     ['um violino', { kind: null, keywords: ['violino'] }],
   ])('%s', (text, wish) => {
@@ -93,6 +97,7 @@ test.each([
   ['celular de Ana', false],
   ['manda 20 pro café', false],
   ['celular por menos de 1,5 mil', true],
+  ['barra de chocolate', true],
   ['my wallet', false],
   ['add 50 to my wallet', false],
   ['100 na carteira', false],

@@ -1,5 +1,6 @@
 import type { Language } from '@ama/contract';
 import { FEATURES, type Synonyms } from './attributes';
+import { applyCorrections } from './corrections';
 import { Phrase } from './phrase';
 import { COUNT, takeWish, toCount, type Wish } from './wish';
 
@@ -100,7 +101,7 @@ export function readShopping(
   language: Language,
   knownKind: string | null = null,
 ): ShoppingReading {
-  const start = text.slice(0, MAX_CHARS);
+  const start = applyCorrections(text.slice(0, MAX_CHARS));
   const whole = takeWish(new Phrase(start), language, knownKind);
   const phrase = new Phrase(start);
   const taken = takeMove(phrase);
