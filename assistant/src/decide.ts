@@ -15,6 +15,8 @@ export interface Decision {
 const PLAUSIBLE = 0.2;
 /** Without the grammar behind it, a card needs this much. */
 const CONVINCING = 0.6;
+/** And this much if it moves money. */
+const CERTAIN = 0.72;
 const LIKELY = 0.45;
 
 const MOVES_MONEY: readonly Intent[] = ['send', 'topup', 'qrPay', 'stockBuy', 'stockSell'];
@@ -27,12 +29,13 @@ const EVIDENCE: Partial<Record<Intent, (sentence: Sentence, parse: Parse) => boo
       .slice(0, slots.amounts[0]?.from)
       .some((token, at) => !roles[at] && !is(token, ...GLUE, 'rail', 'transfer')) &&
     slots.amounts.length > 0 &&
-    slots.people.some(({ isAddressed }) => isAddressed) &&
+    slots.people.some(({ isAddressed, isGuess }) => isAddressed && !isGuess) &&
     !has(tokens, 'subject', 'not', 'report', 'saying', 'copula'),
   topup: ({ tokens }, { slots }) =>
     slots.people.length === 0 &&
     has(tokens, 'load', 'wallet', 'put', 'bank') &&
-    !has(tokens, 'phone', 'object'),
+    !has(tokens, 'phone', 'object') &&
+    !tokens.some((token, at) => is(token, 'to') && is(tokens[at + 1], 'this', 'pronoun', 'kin')),
   qrPay: ({ tokens }) => has(tokens, 'qr', 'scan'),
   stockBuy: ({ tokens }, { slots }) =>
     has(tokens, 'want', 'buy', 'invest', 'get') ||
@@ -44,7 +47,7 @@ const EVIDENCE: Partial<Record<Intent, (sentence: Sentence, parse: Parse) => boo
     has(tokens, 'product', 'buy', 'need', 'get') ||
     (has(tokens, 'want') && has(tokens, 'label', 'budget')),
   reply: ({ tokens }) =>
-    has(tokens, 'message', 'email') || (has(tokens, 'write') && !has(tokens, 'object')),
+    has(tokens, 'message', 'email') || (has(tokens, 'write') && !has(tokens, 'object', 'for')),
 };
 
 /** "50", "in pesos", "to Carlos instead": nothing but slots and the words that join them. */
@@ -82,6 +85,8 @@ export function decide(sentence: Sentence, parse: Parse): Decision {
   if (has(sentence.tokens, 'scam') && !has(sentence.tokens, 'translate', 'write'))
     return { intent: 'scam', isDoubtful: false };
   if (parse.intent && parse.isTight) return { intent: parse.intent, isDoubtful: false };
+  if (parse.intent === 'translate' && is(parse.verb?.token, 'translate'))
+    return { intent: 'translate', isDoubtful: false };
   if (parse.veto === 'retracted') return { intent: 'cancel', isDoubtful: false };
   const odds = classify(sentence, parse);
   const asked = parse.veto ? null : parse.intent;
@@ -110,8 +115,21 @@ export function decide(sentence: Sentence, parse: Parse): Decision {
   const isStory =
     MOVES_MONEY.includes(intent) &&
     (isUnsettled ||
-      has(sentence.tokens, 'price', 'unreal', 'history') ||
+      has(
+        sentence.tokens,
+        'price',
+        'unreal',
+        'history',
+        'retract',
+        'cancel',
+        'report',
+        'already',
+      ) ||
       (tellsOfThePast && intent !== 'qrPay'));
-  const hasEvidence = !isStory && (EVIDENCE[intent]?.(sentence, parse) ?? true);
-  return { intent, isDoubtful: odd < CONVINCING || !hasEvidence };
+  const isDisputed = MOVES_MONEY.includes(intent) && asked !== null && asked !== intent;
+  const hasEvidence = !isStory && !isDisputed && (EVIDENCE[intent]?.(sentence, parse) ?? true);
+  return {
+    intent,
+    isDoubtful: odd < (MOVES_MONEY.includes(intent) ? CERTAIN : CONVINCING) || !hasEvidence,
+  };
 }

@@ -51,6 +51,7 @@ describe('a payment', () => {
     ['BR', 'pt', 'desenrola um pix de cinquentão pro joao', '50.00', 'BRL', 'joao'],
     ['BR', 'pt', 'paga 80 do aluguel do apto 302 pra Ana', '80.00', null, 'Ana'],
     ['BR', 'pt', 'o João pediu 50, manda pra ele', '50.00', null, 'João'],
+    ['BR', 'pt', 'passa 75 centavos de real pra Ana', '0.75', 'BRL', 'Ana'],
     ['US', 'en', 'venmo Ana a hundo', '100.00', 'USD', 'Ana'],
     ['US', 'en', 'send Ana 50 not 500', '50.00', null, 'Ana'],
   ])('%s %s: %s', (country, language, text, amount, currency, recipient) => {
@@ -88,6 +89,10 @@ describe('a payment', () => {
     'send Ana 50 jk',
     'Ana can send Pedro 50',
     'is Nvidia a smart buy',
+    'cancélale el envío de 300 a Carlos',
+    'note to self: send 40 dollars to Ana',
+    'pásalo al inglés: manda 90 pesos a Ana',
+    'depositale 30 pesos a ese señor',
     'Pedro vive pidiendo 90 pesos prestados',
     'deu erro na recarga de 80',
     'o pix de 50 pro João voltou',

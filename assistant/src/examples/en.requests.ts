@@ -1,7 +1,7 @@
 import type { Examples } from './examples';
 
 export const EN_REQUESTS: Examples = {
-  send: `get {some cash|money|50} {over|} to Ana; {send|pay|wire|shoot|give} Ana {50|$50|20 bucks}; {send|transfer|move|slide} {50|$50} to {Ana|my mom|Devon}; {pay|reimburse|pay back} {Ana|my landlord|Devon Park}
+  send: `pay Ana 50 {oops wrong person|sorry I meant} Carlos; get {some cash|money|50} {over|} to Ana; {send|pay|wire|shoot|give} Ana {50|$50|20 bucks}; {send|transfer|move|slide} {50|$50} to {Ana|my mom|Devon}; {pay|reimburse|pay back} {Ana|my landlord|Devon Park}
     {I want|I need|I'd like|I have} to {send|transfer} {money|some cash|funds} to {Ana|my brother}; {make|do|set up|start} a {transfer|payment|bank transfer} {to Ana|of 50 to Ana|}; {I want to|let's|can I} {send money|make a transfer|pay someone}
     Ana {covered|got|paid for|spotted me} {lunch|the cab|my ticket}, {pay|send} her {50|$50} {|back}; I owe Ana 50 {send it to her|pay her|so send it}; Ana needs 50 {send it|can you send it over}
     {hook|hit} Ana {up|} with {50|20 bucks}; get {50|$50} {over|} to Ana; 50 {for|to} Ana {for dinner|from me|she knows why}; Ana {gets|should get} 50 from me; put 50 {in|into} Ana's account

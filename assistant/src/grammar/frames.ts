@@ -82,7 +82,12 @@ const moves = (c: Clause): boolean => c.verb('send', 'pay', 'give', 'put', 'load
 
 /** The grammar: the first frame that fits a verb and its slots names the request. */
 const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
-  ['translate', (c) => c.verb('translate')],
+  [
+    'translate',
+    (c) =>
+      c.verb('translate') ||
+      (c.verb('send', 'put', 'write') && c.object('language') && !c.object('message', 'email')),
+  ],
   [
     'reply',
     (c) =>
@@ -138,6 +143,7 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
       !c.holds('phone', 'pronoun') &&
       (c.holds('money') || (c.hasAmount && c.holds('rail', 'bank'))),
   ],
+  ['cancel', (c) => c.verb('cancel') && c.verb('pay') && c.object('transfer')],
   [
     'send',
     (c) => moves(c) && isMoney(c) && !c.holds('phone') && (c.hasPayee || c.verb('send', 'pay')),

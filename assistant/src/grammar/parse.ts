@@ -98,7 +98,12 @@ function parseWithoutVerb(sentence: Sentence, verbs: Verb[]): Parse {
     ({ to, isAddressed }) => !isAddressed && is(sentence.tokens[to], 'pronoun'),
   );
   const intent =
-    tells || request.some(isCopula) || hasVerb || isScattered || hasSubject
+    tells ||
+    slots.people.some(({ isGuess }) => isGuess) ||
+    request.some(isCopula) ||
+    hasVerb ||
+    isScattered ||
+    hasSubject
       ? null
       : matchFrame(describeClause(sentence, null, slots), false);
   const tight = intent !== null && isTight(sentence, intent, null, slots);

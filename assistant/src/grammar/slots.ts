@@ -32,6 +32,7 @@ function opensReason({ tokens, roles }: Sentence, at: number): boolean {
     roles.slice(at + 1, next + 1).some(Boolean) ||
     is(
       tokens[next],
+      'pronoun',
       'wallet',
       'bank',
       'rail',

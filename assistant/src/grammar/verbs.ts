@@ -53,6 +53,8 @@ function isVerbAt({ tokens, roles }: Sentence, at: number): boolean {
 /** "Mande" and "transferi" are past tenses unless nothing else can be meant. */
 function isPastTense({ tokens, writer }: Sentence, at: number): boolean {
   const token = tokens[at] as Token;
+  // Brazilians drop the infinitive's last letter, as in "quero investi".
+  if (is(tokens[at - 1], 'want') && /[iê]$/.test(token.text)) return false;
   const mood = moodOf(token);
   const hasPastTime = tokens.some(
     (each, index) => is(each, 'already') && !is(tokens[index - 1], 'of', 'for'),
@@ -124,6 +126,10 @@ function readLead(sentence: Sentence, at: number): Pick<Verb, 'veto' | 'opensCla
 /** Whether the verb is inside what somebody else said or sent. */
 function isReported({ tokens }: Sentence, at: number): boolean {
   const earlier = tokens.slice(0, at);
+  // Whatever a colon introduces may be a text to translate, a note or a quotation.
+  const colon = earlier.findLastIndex((token) => is(token, 'colon'));
+  if (earlier.some((token, index) => index < colon && (!is(token, ...GLUE) || is(token, 'this'))))
+    return true;
   const isIncoming = (token: Token, index: number): boolean =>
     is(token, 'got') &&
     has(tokens.slice(index + 1, index + 4), 'message', 'email', 'this', 'colon');
@@ -170,7 +176,7 @@ function vetoFromAfar(sentence: Sentence, at: number): Veto | null {
   // In "send it and tell me when it lands" the condition belongs to the second verb.
   const nextVerb = tokens.findIndex(
     (token, index) =>
-      index > at && is(token, 'write', 'show', 'because', 'saying') && !roles[index],
+      index > at && is(token, 'write', 'show', 'because', 'saying', 'that') && !roles[index],
   );
   const hasCondition = tokens
     .slice(0, nextVerb < 0 ? undefined : nextVerb)

@@ -47,12 +47,12 @@ function readCents(tokens: readonly Token[], at: number, hasCurrency: boolean): 
   return isCents ? cents : null;
 }
 
-/** The currency after a figure, also in "un millón de pesos". */
+/** The currency after a figure, also in "un millón de pesos" and "50 centavos de real". */
 function readSuffix(
   tokens: readonly Token[],
   figure: Figure,
 ): { currency: string | null; to: number } {
-  const at = figure.scale > 1n && is(tokens[figure.to], 'of') ? figure.to + 1 : figure.to;
+  const at = is(tokens[figure.to], 'of') ? figure.to + 1 : figure.to;
   const currency = currencyAt(tokens, at);
   const opensNext =
     currency !== null && /\$/.test(tokens[at]?.word ?? '') && is(tokens[at + 1], 'digits');
@@ -84,8 +84,10 @@ function readAmount(
   if (!figure) return null;
   let { currency, to } = readSuffix(tokens, figure);
   let { values } = figure;
-  if (is(tokens[to], 'cents')) [values, to] = [values.map((value) => value / 100n), to + 1];
-  else {
+  if (is(tokens[to], 'cents')) {
+    values = values.map((value) => value / 100n);
+    ({ currency, to } = readSuffix(tokens, { ...figure, to: to + 1 }));
+  } else {
     const cents =
       values.every((value) => value % ONE === 0n) && readCents(tokens, to, currency !== null);
     if (cents) {
@@ -121,7 +123,12 @@ function isOtherFigure(tokens: readonly Token[], amount: AmountMention): boolean
   const isYear =
     /^20[12]\d$/.test(tokens[amount.from]?.word ?? '') &&
     is(tokens[before(tokens, amount.from, 'of')], 'in', 'month');
-  const isModel = is(previous, 'product');
+  // A model number, or the "2" that stands for "to" in "20 bucks 2 Ana".
+  const isTo =
+    tokens[amount.from]?.word === '2' &&
+    is(previous, 'currency') &&
+    is(tokens[amount.to], 'contact', 'name');
+  const isModel = is(previous, 'product') || isTo;
   return (
     (is(previous, 'label', 'month') && !is(previous, 'name', 'contact')) ||
     isYear ||
@@ -178,9 +185,15 @@ export function findLooseCurrency(
   const at = tokens.findLastIndex((token, index) => {
     if (!is(token, 'currency') || taken(index) || is(token, 'name', 'contact')) return false;
     const lead = tokens[index - 1];
+    // "Manda 200 a Ana pesos". Short ones, such as "real", are too often other words.
+    const isStranded =
+      token.word.length > 4 && (is(lead, 'contact', 'name') || is(tokens[index + 1], 'digits'));
     const isAlone =
       before(tokens, index, 'stop', 'filler') < 0 && !tokens[from(tokens, index + 1, ...GLUE)];
-    return !is(lead, 'insteadOf') && (isAlone || is(lead, 'in', 'correct', 'stop', 'copula'));
+    return (
+      !is(lead, 'insteadOf') &&
+      (isAlone || isStranded || is(lead, 'in', 'correct', 'stop', 'copula'))
+    );
   });
   const sense = currencyAt(tokens, at);
   const lead = tokens[before(tokens, at, 'in', 'stop')];

@@ -34,7 +34,10 @@ function amountDoubt(sentence: Sentence, amounts: readonly AmountMention[]): Mon
     ...new Set(values.filter(isPayable).map((value) => fromMinor(value / CENT))),
   ].slice(0, 4);
   if (amounts.length > 1 || values.length > 1) return { kind: 'whichAmount', options };
-  if (has(sentence.tokens, 'math')) return { kind: 'whichAmount', options: [] };
+  const hasStrayUnit = sentence.tokens.some(
+    (token, at) => is(token, 'note') && !sentence.roles[at] && !is(token, 'name'),
+  );
+  if (has(sentence.tokens, 'math') || hasStrayUnit) return { kind: 'whichAmount', options: [] };
   return amounts.length === 1 && options.length === 0 ? { kind: 'badAmount', options } : null;
 }
 

@@ -52,8 +52,9 @@ function entriesOf(language: Language): Entries {
 function addPlainWords(lexicon: Lexicon, language: Language): void {
   const entries = lexicon.entries[language];
   const inPhrases = [...entries.keys()].flatMap((key) => (key.includes(' ') ? key.split(' ') : []));
-  for (const word of [...inPhrases, ...exampleWords(language)]) {
-    const isTaken = entries.has(word) || lexicon.common.has(word) || lexicon.names.has(word);
+  const inExamples = exampleWords(language).filter((word) => !lexicon.names.has(word));
+  for (const word of [...inPhrases, ...inExamples]) {
+    const isTaken = entries.has(word) || lexicon.common.has(word);
     if (!isTaken && !isBorrowed(lexicon, word)) add(entries, word, 'word', '');
   }
 }

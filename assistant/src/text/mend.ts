@@ -37,7 +37,7 @@ function bestOf(typed: string, candidates: string[], language: Language): string
   return figure ?? pool.find(asks) ?? own[0];
 }
 
-const AFTER_TO: readonly Tag[] = [...VALUED, ...MONEY_VERBS, 'wallet', 'language', 'place', 'kin'];
+const AFTER_TO: readonly Tag[] = [...VALUED, ...VERB_TAGS, 'wallet', 'language', 'place', 'kin'];
 
 /** A word in a name's place is left alone, unless it is close to something else that stands there. */
 function mayMend(tokens: Token[], index: number, meant: string, language: Language): boolean {

@@ -3,6 +3,7 @@ const SOUNDS: readonly (readonly [RegExp, string])[] = [
   [/c(?=[ei])|z|x(?=[^aeiou])/g, 's'],
   [/qu(?=[ei])|q|c(?!h)/g, 'k'],
   [/(?<!c)h/g, ''],
+  [/ks/g, 's'],
   [/v/g, 'b'],
   [/m(?=[bp])/g, 'n'],
   [/g(?=[ei])/g, 'j'],

@@ -42,7 +42,7 @@ export const EN_GRAMMAR: Words = {
   scam: 'scam, scams, scammer, scammed, scamming, fraud, phishing, legit, sketchy, sus, suspicious, fishy, shady, fake, is {this|that|it} {real|true|genuine|for real}, {should|can} i trust',
   trouble: `{didnt|did not|hasnt|has not|havent|have not|doesnt|does not|wont|isnt|is not|not|never} {arrive|arrived|go through|gone through|going through|went through|work|working|show|showing|shown|showed|receive|received|land|landed|let me|come|there|recognize},
     failed, fail, failing, fails, error, declined, denied, rejected, bounced, pending, stuck, delayed, missing, disappeared, duplicate, duplicated, twice, problem, issue, wrong, by mistake, reverted, dispute, taking so long, unable`,
-  correct: `{change|make|set} the amount {|to}, no, no no, actually, i mean, i meant, sorry, oops, whoops, wait, no wait, rather, or rather, scratch that, correction, my bad, make {it|that}, {change|bump|switch} {it|that} {|up} to, change to, on second thought, better yet, instead, nah`,
+  correct: `wrong {person|name|one|amount}, typo, {change|make|set} the amount {|to}, no, no no, actually, i mean, i meant, sorry, oops, whoops, wait, no wait, rather, or rather, scratch that, correction, my bad, make {it|that}, {change|bump|switch} {it|that} {|up} to, change to, on second thought, better yet, instead, nah`,
   insteadOf: 'not, instead of, rather than, and not, but not',
   vague: 'a couple {|of}, couple {|of}, a few, few, several, something, and change, odd',
   more: 'more, less, another, an extra',

@@ -13,7 +13,7 @@ export const EN_VERBS: Verbs = {
   invest: 'invest yolo ape',
   make: 'make do initiate create generate start prepare complete perform execute arrange schedule',
   write:
-    'say remind tell text message email reply respond answer write draft compose dm notify inform ask msg whatsapp thank',
+    'say remind tell txt text message email reply respond answer write draft compose dm notify inform ask msg whatsapp thank',
   scan: 'scan',
   collect: 'collect receive request charge invoice',
   translate: 'translate',

@@ -1,7 +1,7 @@
 import type { Words } from '../tags';
 
 export const ES_GRAMMAR: Words = {
-  filler: `por favor, porfavor, porfa, porfas, porfis, porfi, porfiss, xfa, xfas, x fa, x favor, xfavor, plis, pliss,
+  filler: `ya fue, ya está, y ya, por favor, porfavor, porfa, porfas, porfis, porfi, porfiss, xfa, xfas, x fa, x favor, xfavor, plis, pliss,
     por fa, porfavorcito, por favorcito, favor, de favor, un favor, un favorcito, si {puedes|podés|puede|se puede|pudieras|es posible|no es molestia|eres tan amable|es tan amable|quieres|gustas},
     cuando {puedas|pueda|tengas chance|tengas tiempo}, apenas puedas, en cuanto puedas, oye, oiga, oe, oí, ey, eh, ehh, em, este, mmm, ah, ay, uy, o sea, osea, pues, ps, pue,
     bueno, mira, mirá, mire, vea, ve, a ver, aver, anda, andá, ándale, órale, sale, va, vale, dale, listo, ok, oki, okey,
@@ -11,7 +11,7 @@ export const ES_GRAMMAR: Words = {
     parce, parcero, parcera, llave, socio, marica, ome, sumercé, veci, mor, pana, panita, mi pana, chamo, chama, marico, épale, epa, mi llave, vale pues, mi rey, mi reina,
     che, boludo, boluda, bolu, loco, capo, maestro, genio, flaco, chabón, posta, ñeri, rey, crack, viste, casero, caserito, caserita, cumpa, choco, elay, puej, ya pues, yaa, pariente,
     bro, brother, broder, amigo, amiga, asistente, bot, jaja, jajaja, jajajaja, jeje, xd, punto, coma, como, tipo, más o menos, aprox, aproximadamente, unos, unas, exactos, exactamente, justo, ahí, acá, aquí, mil gracias, de vuelta, directo, disculpa la molestia`,
-  want: `quiero, kiero, qiero, quisiera, quería, queremos, me gustaría, deseo, necesito, nesesito, necesitaría, necesitaba, ocupo, preciso, requiero,
+  want: `{ando|estoy} buscando, quiero, kiero, qiero, quisiera, quería, queremos, me gustaría, deseo, necesito, nesesito, necesitaría, necesitaba, ocupo, preciso, requiero,
     {tengo|tenemos|hay|tienes|tenés} que, debo, toca, me toca, puedes, podés, puede, podrías, podría, pudieras, puedo, pueden, vamos a, porfa de,
     {ayúdame|ayúdeme|me ayudas|me ayudás|ayudarme|me ayuda|ayuda} {|a|con|para}, {hazme|hágame|haceme|me haces|me hacés|me hace|me harías|haz} {el|un} {favor|paro|favorcito|cruce} {|de|y},
     {haceme|me hacés} la {gauchada|gamba|segunda} {|de|y}, {hazme|hágame} la {segunda|vuelta|valona} {|de|y}, {tírame|échame} {|un|el} paro {|y}, {colabóreme|colabórame|me colabora|me colaboras} {|con}, favor de,
@@ -53,11 +53,11 @@ export const ES_GRAMMAR: Words = {
     'mañana, pasado mañana, luego, después, más tarde, al rato, la {otra|próxima} semana, el {otro|próximo} mes, {la semana|el mes|el año} que {viene|entra}, el {lunes|martes|miércoles|jueves|viernes|sábado|domingo}, en la quincena, a fin de mes',
   hedge:
     'no sé, nose, ni idea, tal vez, talvez, quizá, quizás, a lo mejor, capaz, creo, o algo, o algo así, lo que sea, da igual, me da igual, cualquiera, no me acuerdo, no recuerdo, no estoy {seguro|segura}, a alguien, uno de los dos, el que sea',
-  retract: `mejor no, no mejor no, mejor nada, olvídalo, olvidalo, olvídate, olvida, olvidá, déjalo, dejalo, deja así, dejá, déjelo así, es broma, era broma, es joda, era joda, es chiste, no es cierto, no te creas, siempre no, ya no importa, no importa, ya fue, nel, nop, no gracias, pero {todavía|aún|ahora} no`,
+  retract: `mejor no, no mejor no, mejor nada, olvídalo, olvidalo, olvídate, olvida, olvidá, déjalo, dejalo, deja así, dejá, déjelo así, es broma, era broma, es joda, era joda, es chiste, no es cierto, no te creas, siempre no, ya no importa, no importa,  nel, nop, no gracias, pero {todavía|aún|ahora} no`,
   scam: 'estafa, estafas, estafar, estafando, estafaron, estafador, fraude, fraudulento, engaño, timo, transa, tranza, extorsión, sospechoso, phishing, cuento del tío, trucho, chanchullo, tumbe, es {real|verdad|cierto|legítimo|legit|confiable|falso}, será {real|verdad|cierto}, le creo, me fío, confío',
   trouble: `se {devolvió|regresó|trabó|cayó}, pérdida, pérdidas, no {|me|le|les|se|lo|la} {llega|llegan|llegó|llegaron|ha llegado|han llegado|aparece|cayó|cae|ha caído|entró|entra|refleja|acreditó|acredita|funciona|sirve|deja|dejó|pasó|salió|carga|lee|puedo|pude|reconozco},
     falló, falla, fallida, fallido, error, rechazado, rechazada, rechazó, rechazaron, rebotó, pendiente, atorado, atorada, trabado, trabada, demora, demorando, tarda, tardando, duplicado, dos veces, problema, reclamo, por error, en proceso`,
-  correct: `{súbele|bájale|subile|bajale} a, perdón, perdona, perdone, disculpa, digo, mejor, más bien, o mejor, mejor dicho, corrijo, corrección, quise decir, quiero decir, me equivoqué, espera, esperá, espérate, pérate, pará, aguanta, mentira, mentiras, miento, ups, no no, ah no, que sean, que sea, que diga, {hazlo|hacelo|hazlos|hacelos} {|de|por}, {cámbialo|cambialo|cambia|cámbiale|súbelo|bájalo|subilo|bajalo|déjalo en|redondea} {|a|por}, en realidad, pensándolo bien, sino`,
+  correct: `persona equivocada, me confundí, {q|k|ke} {sean|sea}, {súbele|bájale|subile|bajale} a, perdón, perdona, perdone, disculpa, digo, mejor, más bien, o mejor, mejor dicho, corrijo, corrección, quise decir, quiero decir, me equivoqué, espera, esperá, espérate, pérate, pará, aguanta, mentira, mentiras, miento, ups, no no, ah no, que sean, que sea, que diga, {hazlo|hacelo|hazlos|hacelos} {|de|por}, {cámbialo|cambialo|cambia|cámbiale|súbelo|bájalo|subilo|bajalo|déjalo en|redondea} {|a|por}, en realidad, pensándolo bien, sino`,
   insteadOf: 'en {vez|lugar} {de|del}, y no, pero no, no {son|eran|es|era}',
   vague:
     'un par de, unos cuantos, unas cuantas, unos pocos, varios, varias, y pico, y algo, y tantos, y piquito, y cacho, y feria',

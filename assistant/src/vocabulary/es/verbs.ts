@@ -33,10 +33,12 @@ export const ES_VERBS: Verbs = {
 export const ES_IRREGULAR_VERBS: Words = {
   send: {
     command: `{hazle|hacele|hágale|házmele} llegar, {cáele|caéle|cáigale} con, {móchate|mochate} con,
-      {bájate|bajate|ponte|cáete} con, mandle, mndale, mdale, trasnfiere, transfierale`,
+      {bájate|bajate|ponte|cáete} con, mandle, mndale, mdale, repónle, reponele, trasnfiere, transfierale`,
     open: '{hacer|hacerle|haz|haces|hagas} llegar, transf, transfe',
     past: 'transfirió, transfirieron',
   },
+  // In Venezuela, Colombia and Bolivia, "cancelar" also means to pay.
+  pay: { command: 'cancélale, cancélele' },
   give: {
     command: 'dale, dele, dales, dáselo, dáselos, denle',
     open: 'dar, darle, darles, {le|les} {das|des}',
@@ -59,7 +61,7 @@ export const ES_IRREGULAR_VERBS: Words = {
     open: 'decirle, decirles, le {dices|digas|decís}, recordarle',
   },
   sell: {
-    open: `{deshazte|deshacete|deshacerme|desházte|salir|salirme|salte|salite|sácame|sacame} de,
+    open: `{haz|hacer|hacé} {la|una} venta, {deshazte|deshacete|deshacerme|desházte|salir|salirme|salte|salite|sácame|sacame} de,
       {saca|sacar|sacá|retira|retirar} {mi plata|mi dinero|mi lana|todo} de`,
   },
   invest: { past: 'invirtió' },

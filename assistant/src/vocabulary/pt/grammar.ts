@@ -6,7 +6,7 @@ export const PT_GRAMMAR: Words = {
     agora, agorinha, agr, agora mesmo, logo, já já, rapidão, rapidinho, rápido, urgente, na hora, pra ontem, hoje mesmo, só, apenas, também, tb, tbm, de novo, novamente, de volta, direto, certinho, exatos,
     mano, mana, man, véi, vei, velho, cara, meu, bicho, brother, bro, parça, parceiro, truta, chefe, chefia, patrão, mermão, irmão, amigo, amiga, amg, fera, meu {rei|querido|bom|chapa|consagrado|filho}, rapaz, moço, moça, fi, fia, sô, uai, bah, tchê, guri, oxe, oxente, visse, vixe, eita, égua, pô, po, poxa, caraca, macho, painho,
     assistente, kkk, kkkk, kkkkk, kk, rs, rsrs, haha, ponto, vírgula, ponto final, uns, umas, mais ou menos, cerca de, pra mim, para mim, p mim, por mim, pra nós, pra gente`,
-  want: `quero, qro, kero, queria, keria, gostaria {|de}, desejo, preciso {|de}, precisava, {tô|to|estou|tava} {precisando|querendo|a fim|afim} {|de}, {tenho|tem|temos} {que|de|q},
+  want: `qria, qero, quero, qro, kero, queria, keria, gostaria {|de}, desejo, preciso {|de}, precisava, {tô|to|estou|tava} {precisando|querendo|a fim|afim} {|de}, {tenho|tem|temos} {que|de|q},
     pode, podes, poderia, podia, posso, consegue, conseguiria, {dá|daria} {pra|para|p}, será que {dá pra|vc pode|você pode|vc consegue|você consegue|rola|rola de}, tem como, teria como, rola {|de}, bora, vamos, vamo, partiu,
     {me ajuda|me ajude|ajuda} {|a|aí a}, {faz|faça|me faz} {o|um} favor {|de|e}, quebra {essa|um galho|o galho} {|e}, {não|n} {|se} {esquece|esqueça|deixa|deixe} de, {lembra|lembre} de, hora de, deixa eu`,
   will: 'vou, pretendo, irei',
@@ -43,7 +43,7 @@ export const PT_GRAMMAR: Words = {
   retract: `melhor não, deixa {pra lá|quieto|assim|p lá}, deixa, esquece, esqueça, desisti, brincadeira, zoeira, é zoeira, {tô|to} {brincando|zoando}, sqn, só que não, não precisa {|mais}, não quero mais, mudei de ideia, mas {ainda|agora} não, mas não agora`,
   scam: 'golpe, golpes, golpista, fraude, cilada, trambique, falcatrua, suspeito, suspeita, clonado, clonaram, fake, é {real|verdade|confiável|falso|sério}, será verdade, confio, posso confiar',
   trouble: `voltou, estornado, prejuízo, bugou, deu pau, {não|n|nao} {|me|lhe} {caiu|cai|chegou|chega|entrou|aparece|apareceu|funciona|funcionou|foi|vai|deixa|consigo|consegui|recebeu|recebi|reconheço|lê|compensou|carrega}, falhou, falha, erro, deu ruim, deu errado, recusado, recusada, negado, pendente, travado, travou, demora, demorando, duplicado, duas vezes, problema, por engano, sumiu, em análise, processando`,
-  correct: `ops, opa, oops, quer dizer, digo, aliás, ou melhor, melhor, na verdade, na real, desculpa, perdão, foi mal, errei, corrigindo, correção, pera, peraí, pera aí, espera, calma, mentira, minto, não não, ah não, quis dizer, {muda|mude|troca|troque|altera|aumenta|diminui|baixa|arredonda} {pra|para|p}, pensando bem, e sim`,
+  correct: `pessoa errada, valor errado, me confundi, ops, opa, oops, quer dizer, digo, aliás, ou melhor, melhor, na verdade, na real, desculpa, perdão, foi mal, errei, corrigindo, correção, pera, peraí, pera aí, espera, calma, mentira, minto, não não, ah não, quis dizer, {muda|mude|troca|troque|altera|aumenta|diminui|baixa|arredonda} {pra|para|p}, pensando bem, e sim`,
   insteadOf: '{em vez|ao invés|no lugar|invés} {de|do|da}, e não, mas não, não {é|era|são}',
   vague:
     'uns poucos, alguns, algumas, vários, e pouco, e poucos, e tantos, e uns quebrados, e pouquinho',

@@ -39,7 +39,7 @@ export const PT_IRREGULAR_VERBS: Words = {
   },
   scan: { open: 'lê, ler, leia' },
   sell: {
-    open: '{me livra|me livrar|se livra|livra|me desfazer|desfaz|sair|sai|me tira} {de|da|das|do|dos}, torra, torrar, passa pra frente',
+    open: '{faz|faça|fazer} {a|uma} venda, {me livra|me livrar|se livra|livra|me desfazer|desfaz|sair|sai|me tira} {de|da|das|do|dos}, torra, torrar, passa pra frente',
   },
   invest: { open: '{entrar|entra} {na|no|em|com}' },
   load: {

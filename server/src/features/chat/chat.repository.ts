@@ -87,7 +87,10 @@ const appendStatement = memo((db: Db) => {
           "requestId" text, role text, text text, "isMarkdown" boolean, "cardId" uuid, chips jsonb,
           steps jsonb, attachment jsonb)`,
     )
-    .returning({ seq: chatMessages.seq })
+    .returning({
+      seq: chatMessages.seq,
+      isErased: sql<boolean>`exists (select from ${users} u where u.id = ${userId} and u.deleted_at is not null)`,
+    })
     .prepare('append_messages');
 });
 
@@ -108,7 +111,9 @@ export async function appendMessages(
     minuteEndsAt: addMs(now, turn ? MINUTE_MS : 0).toISOString(),
     messages: JSON.stringify(messages.map((message, index) => ({ ...message, place: index + 1 }))),
   });
-  const { seq } = only(rows);
+  const { seq, isErased } = only(rows);
+  // A slow answer can end after the account was deleted, and must leave nothing behind.
+  if (isErased) return deleteThread(db, userId).then(() => []);
   return messages.map((message, index) => ({
     ...message,
     userId,

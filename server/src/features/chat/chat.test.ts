@@ -2,6 +2,8 @@ import { LIMITS, MINUTE_MS, type Sync, type ThreadPage } from '@ama/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import type { FrameOf } from '../../../test/client';
 import { startWorld, type World } from '../../../test/world';
+import { appendMessages, findMessages } from './chat.repository';
+import { newMessage } from './thread.service';
 
 let world: World;
 beforeAll(async () => void (world = await startWorld()));
@@ -73,4 +75,13 @@ test('an announcement follows the language last written, and erasing leaves noth
   await events.emit(db, 'member.erased', { userId: empty.id });
   const rows = await db.execute(`select from chat_messages where user_id = '${empty.id}'`);
   expect(rows.rows).toEqual([]);
+});
+
+test('an answer that ends after the account was deleted is not kept', async () => {
+  const { id: userId } = await world.member();
+  const { db, clock } = world.deps;
+  await db.execute(`update users set deleted_at = created_at where id = '${userId}'`);
+  const late = newMessage({ role: 'assistant', requestId: 'late', text: 'Hello' });
+  expect(await appendMessages(db, { userId, now: clock.now() }, [late])).toEqual([]);
+  expect(await findMessages(db, userId, { limit: 1 })).toEqual([]);
 });
