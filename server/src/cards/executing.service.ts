@@ -1,5 +1,5 @@
 import { isOpen, MINUTE_MS, Refusal, SECOND_MS, type CardStage } from '@ama/contract';
-import { eq, ne } from 'drizzle-orm';
+import { eq, ne, type SQL } from 'drizzle-orm';
 import { updateTransaction } from '../ledger/transactions';
 import { addMs } from '../platform/clock';
 import { afterCommit, transact, type Db } from '../platform/db';
@@ -9,7 +9,7 @@ import { cards, type CardRow } from './cards.tables';
 import { publishCard } from './cards.view';
 import { expireCards } from './closing.service';
 import { moduleFor, type Deps, type Outcome, type SignedCard } from './kind';
-import { endCard } from './settling.service';
+import { endCard, payMember } from './settling.service';
 
 /** How long a try has the card to itself. If its server dies, a sweep takes over after this. */
 const LEASE_MS = 15 * SECOND_MS;
@@ -22,6 +22,12 @@ type Pending = Extract<Outcome, { status: 'pending' }>;
 
 const backoffMs = (attempts: number): number =>
   Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), LONGEST_RETRY_MS);
+
+const runningFreely = (cardId: string): SQL[] => [
+  eq(cards.id, cardId),
+  isRunningCard,
+  ne(cards.stage, 'underReview'),
+];
 
 async function reasonToWait(
   deps: Deps,
@@ -64,8 +70,7 @@ function keepWaiting(deps: Deps, card: CardRow, pending: Pending): Promise<void>
   });
 }
 
-/** One try at a running card, unless someone else has touched it since it was read. */
-export async function runCard(deps: Deps, read: CardRow): Promise<void> {
+async function tryCard(deps: Deps, read: CardRow): Promise<void> {
   const now = deps.clock.now();
   const wait = await reasonToWait(deps, read as SignedCard);
   if (wait) {
@@ -81,10 +86,24 @@ export async function runCard(deps: Deps, read: CardRow): Promise<void> {
     changedAt: now,
   });
   if (!card) return;
+  if (card.payee.type === 'member') return void (await payMember(deps, card.id, card.payee.owner));
   const outcome = await askProvider(deps, card as SignedCard);
   if (outcome.status === 'pending') await keepWaiting(deps, card, outcome);
   else await endCard(deps, deps.db, card.id, outcome);
 }
+
+/** A card that breaks our own code goes to the back of the queue. Being `delayed` opens its case. */
+async function setAside(deps: Deps, cardId: string, err: unknown): Promise<void> {
+  deps.log.error({ err, cardId }, 'card not advanced');
+  const now = deps.clock.now();
+  const change = { stage: 'delayed', dueAt: addMs(now, LEASE_MS), changedAt: now } as const;
+  const [card] = await updateCards(deps.db, runningFreely(cardId), change);
+  if (card) publishCard(deps, deps.db, card);
+}
+
+/** One try at a running card, unless someone else has touched it since it was read. */
+export const runCard = (deps: Deps, read: CardRow): Promise<void> =>
+  tryCard(deps, read).catch((err: unknown) => setAside(deps, read.id, err));
 
 function runAfterCommit(deps: Deps, db: Db, card: CardRow): void {
   afterCommit(db, () => deps.tasks.soon(() => runCard(deps, card)));
@@ -93,8 +112,7 @@ function runAfterCommit(deps: Deps, db: Db, card: CardRow): void {
 /** Tries a running card now, as when its provider says that there is news. Review is not skipped. */
 export async function retryCard(deps: Deps, db: Db, cardId: string): Promise<void> {
   const now = deps.clock.now();
-  const conditions = [eq(cards.id, cardId), isRunningCard, ne(cards.stage, 'underReview')];
-  const [card] = await updateCards(db, conditions, { dueAt: now, changedAt: now });
+  const [card] = await updateCards(db, runningFreely(cardId), { dueAt: now, changedAt: now });
   if (card) runAfterCommit(deps, db, card);
 }
 
@@ -120,10 +138,6 @@ export async function sweepCards(deps: Deps): Promise<void> {
     due = await findDueCards(deps.db, startedAt, SWEEP_BATCH);
     const lapsed = due.filter(isOpen).map((card) => card.id);
     if (lapsed.length > 0) await expireCards(deps, lapsed);
-    const tries = await Promise.allSettled(
-      due.filter((card) => !isOpen(card)).map((card) => runCard(deps, card)),
-    );
-    const failure = tries.find((attempt) => attempt.status === 'rejected');
-    if (failure) throw failure.reason;
+    await Promise.all(due.filter((card) => !isOpen(card)).map((card) => runCard(deps, card)));
   } while (due.length === SWEEP_BATCH);
 }

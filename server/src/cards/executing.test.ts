@@ -1,14 +1,16 @@
 import { MINUTE_MS } from '@ama/contract';
 import { eq } from 'drizzle-orm';
-import { afterAll, afterEach, expect, it } from 'vitest';
+import { afterAll, afterEach, expect, it, vi } from 'vitest';
 import { failUnsentCard, releaseCard, retryCard } from '.';
 import { prepareSend } from '../../test/payments';
 import { startWorld } from '../../test/world';
+import { createLogger } from '../platform/logger';
 import { users } from '../platform/members.tables';
 
-const world = await startWorld();
+const world = await startWorld({ log: createLogger('silent') });
 const { screen } = world.deps.cardRules;
 afterEach(async () => {
+  vi.restoreAllMocks();
   world.network.toProviders = fetch;
   world.deps.cardRules.screen = screen;
   expect(await world.audit()).toEqual([]);
@@ -98,4 +100,24 @@ it('gives back only what no provider has been asked to pay', async () => {
   const held = await approveSend('Ana', flagEverything);
   await refuse(held);
   expect(await held.state()).toEqual(['refused_in_review', '100.000000']);
+});
+
+it('lets no payment under review vouch for its payee', async () => {
+  const { member } = await approveSend('Ana', flagEverything);
+  expect((await prepareSend(member, 'Ana', '50')).warnings).toEqual([{ code: 'repeatPayment' }]);
+  const next = await prepareSend(member, 'Ana', '20');
+  expect(next.warnings).toEqual([{ code: 'firstPayment' }]);
+
+  world.deps.cardRules.screen = (_, { isFirstToPayee }) => (isFirstToPayee ? 'first' : null);
+  expect((await member.approve(next)).card.stage).toBe('underReview');
+});
+
+it('marks a card that breaks our own code as delayed, and finishes it once that is mended', async () => {
+  const { state } = await approveSend();
+  vi.spyOn(world.deps.events, 'emit').mockRejectedValue(new Error('A listener is broken'));
+  await world.advance(MINUTE_MS);
+  expect(await state()).toEqual(['delayed', '49.870000']);
+  vi.restoreAllMocks();
+  await world.advance(MINUTE_MS);
+  expect(await state()).toEqual(['completed', '49.870000']);
 });

@@ -60,7 +60,6 @@ export function standingRefusal(
 }
 
 export function paymentWarnings(terms: Terms | null, standing: Standing): CardWarning[] {
-  if (!standing.hasPaidPayee) return [{ code: 'firstPayment' }];
   // Either figure counts, because the rate moves between two payments of "200 pesos".
   const isRepeat =
     terms &&
@@ -68,5 +67,6 @@ export function paymentWarnings(terms: Terms | null, standing: Standing): CardWa
     standing.recentToPayee.some(
       (paid) => paid.amountUsd === terms.amountUsd || paid.receiveAmount === terms.receiveAmount,
     );
-  return isRepeat ? [{ code: 'repeatPayment' }] : [];
+  if (isRepeat) return [{ code: 'repeatPayment' }];
+  return standing.hasPaidPayee ? [] : [{ code: 'firstPayment' }];
 }

@@ -1,5 +1,6 @@
 import { Refusal, type Card, type ErrorCode } from '@ama/contract';
 import { eq, isNull, type SQL } from 'drizzle-orm';
+import { lockWallet } from '../ledger/balances';
 import { post } from '../ledger/postings';
 import { recordTransactions, updateTransaction } from '../ledger/transactions';
 import { transact, type Db } from '../platform/db';
@@ -57,6 +58,17 @@ export function endCard(
     return shown;
   });
 }
+
+/** A payment can wait in review while its payee closes their account. Closing takes this lock too. */
+export const payMember = (deps: Deps, cardId: string, payeeId: string): Promise<unknown> =>
+  transact(deps.db, async (tx) => {
+    await lockWallet(tx, payeeId);
+    const { deletedAt } = await getMember(tx, payeeId);
+    const ending: Ending = deletedAt
+      ? { status: 'failed', code: 'payee_closed' }
+      : { status: 'completed' };
+    return endCard(deps, tx, cardId, ending);
+  });
 
 /** Gives the money back, provided that no provider has been asked to move it. */
 export async function failUnsentCard(

@@ -15,6 +15,7 @@ export interface Standing {
   spentMicros: bigint;
   oldestSpentAt: Date | null;
   paymentsInLastHour: number;
+  /** A payment still under review does not count, or it would vouch for the next one. */
   hasPaidPayee: boolean;
   /** Dollar amounts paid to this payee in the last ten minutes, and what each card promised. */
   recentToPayee: { amountUsd: string; receiveAmount: string }[];
@@ -54,7 +55,8 @@ const standingColumns = (
   spentMicros: sql`last_day.micros`.mapWith(BigInt),
   oldestSpentAt: sql`last_day.oldest`.mapWith(transactions.createdAt),
   paymentsInLastHour: sql`last_day.last_hour`.mapWith(Number),
-  hasPaidPayee: sql<boolean>`exists (select from ${payments} and t.payee_key = ${payeeKey})`,
+  hasPaidPayee: sql<boolean>`exists (select from ${payments} and t.payee_key = ${payeeKey}
+    and (select c.stage from ${cards} c where c.id = t.id) is distinct from 'underReview')`,
   recentToPayee: sql<Standing['recentToPayee']>`(
     select coalesce(json_agg((
       select json_build_object('amountUsd', c.terms->'amountUsd', 'receiveAmount', c.terms->'receiveAmount')
