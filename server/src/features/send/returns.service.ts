@@ -94,7 +94,11 @@ export async function collectReturns(deps: Deps): Promise<void> {
     }));
     await insertReturns(deps.db, rows);
   }
-  for (const due of await findDueReturns(deps.db)) await creditReturn(deps, due);
+  for (const due of await findDueReturns(deps.db)) {
+    await creditReturn(deps, due).catch((err: unknown) =>
+      deps.log.warn({ err, cardId: due.card.id }, 'return not credited yet'),
+    );
+  }
 }
 
 export const listReturns = async ({ db }: Deps, cardId: string): Promise<PayoutReturn[]> =>

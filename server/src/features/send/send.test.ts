@@ -200,6 +200,23 @@ describe('a return', () => {
     expect(await member.balance()).toBe('99.870000');
   });
 
+  it('that cannot be priced holds up no other', async () => {
+    const { member, card } = await paidAna();
+    const other = await world.member();
+    const toColombia = await payCard(world, other, await prepareSend(other, 'Lucía', '10'));
+    world.network.toProviders = async (url, init) => {
+      const answer = await (await fetch(url, init)).json();
+      return Response.json(answer.rates ? { rates: { ...answer.rates, COP: '0' } } : answer);
+    };
+    await world.advance(MINUTE_MS);
+    for (const { id } of [toColombia, card]) await world.control('/payouts/return', { key: id });
+    expect([await other.balance(), await member.balance()]).toEqual(['89.970000', '99.870000']);
+
+    world.network.toProviders = fetch;
+    await world.advance(MINUTE_MS);
+    expect(await other.balance()).toBe('99.960000');
+  });
+
   it('is not believed on an unsigned notice', async () => {
     const { member, card } = await paidAna();
     const body = { type: 'payout.returned', key: card.id };
