@@ -114,6 +114,12 @@ export async function updateUnchangedCard(
   return (await updateCards(db, [eq(cards.id, id), eq(cards.revision, revision)], change))[0];
 }
 
+/** Leaves the financial record. Drafts, and cards that were never approved, are no part of it. */
+export async function eraseUnpaidCards(db: Db, userId: string): Promise<void> {
+  const isUnpaid = sql`(${cards.approvedAt} is null or ${cards.kind} = 'outboundMessage')`;
+  await db.delete(cards).where(and(eq(cards.userId, userId), isUnpaid));
+}
+
 export interface Approval {
   /** The card as it is to be, one revision on from the one that was read. */
   card: CardRow;

@@ -1,5 +1,6 @@
 export { approveCard } from './approving.service';
 export {
+  eraseUnpaidCards,
   findCard,
   findCardByRequest,
   findCards,
