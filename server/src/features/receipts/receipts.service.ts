@@ -3,15 +3,16 @@ import {
   isPriced,
   maskAccount,
   fromMinor,
+  MICROS_PER_CENT,
   Refusal,
   toMinor,
   type Country,
   type Money,
   type Receipt,
 } from '@ama/contract';
-import { findCard, viewCard, type Deps } from '../../cards';
+import { findCard, viewCard, type CardRow, type Deps } from '../../cards';
 import type { TransactionRow } from '../../ledger/ledger.tables';
-import { viewTransaction } from '../../ledger/transactions';
+import { refundedMicros, viewTransaction } from '../../ledger/transactions';
 import { getMember } from '../../platform/members';
 import { isSameSecret } from '../../platform/secrets';
 import { listReturns } from '../send/returns.service';
@@ -59,17 +60,22 @@ function standingOf({ status }: TransactionRow, isAllBack: boolean): PublicRecei
   return status === 'pending' ? 'pending' : 'failed';
 }
 
+/** What the payee has sent back, in the currency that they were paid in. A store uses no rail. */
+async function returnedMinor(deps: Deps, { id, payee }: CardRow): Promise<bigint> {
+  if (payee.type === 'store') return (await refundedMicros(deps.db, id)) / MICROS_PER_CENT;
+  return (await listReturns(deps, id)).reduce((sum, { amount }) => sum + toMinor(amount), 0n);
+}
+
 export async function findPublicReceipt(deps: Deps, token: string): Promise<PublicReceipt | null> {
   const id = idSchema.safeParse(token.slice(0, -STAMP_CHARS - 1)).data;
   if (!id || !isSameSecret(token, tokenOf(deps, id))) return null;
   const row = await findTransaction(deps.db, id);
-  const terms = (await findCard(deps.db, id))?.terms;
-  if (!row || !terms || !isPriced(terms)) return null;
+  const card = await findCard(deps.db, id);
+  if (!row || !card?.terms || !isPriced(card.terms)) return null;
 
   const payer = await getMember(deps.db, row.userId);
-  const returns = await listReturns(deps, id);
-  const backMinor = returns.reduce((sum, { amount }) => sum + toMinor(amount), 0n);
-  const { counterparty, receiveAmount, receiveCurrency } = terms;
+  const backMinor = await returnedMinor(deps, card);
+  const { counterparty, receiveAmount, receiveCurrency } = card.terms;
   return {
     standing: standingOf(row, backMinor >= toMinor(receiveAmount)),
     paid: { amount: receiveAmount, currency: receiveCurrency },

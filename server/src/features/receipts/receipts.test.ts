@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { call } from '../../../test/client';
+import { TestOperator } from '../../../test/operator';
 import { payCard } from '../../../test/paying';
 import { prepareSend } from '../../../test/payments';
 import { startWorld, type World } from '../../../test/world';
@@ -44,6 +45,20 @@ it('says that a refused payment was not paid', async () => {
   const { link, transaction } = await receiptOf(await prepareSend(member, 'Ana', '5'));
   expect(transaction.status).toBe('reversed');
   expect((await open(link, 'pt-BR')).body).toContain('Não foi pago');
+});
+
+it('stops saying paid once a store has refunded the order', async () => {
+  const keeper = await TestOperator.signedIn(world, 'Tienda Uno');
+  await (await TestOperator.signedIn(world)).judgeStore(keeper);
+  const buyer = await world.member({ country: 'BO' });
+  const items = [{ productId: (await keeper.list()).id, quantity: 1 }];
+  const order = { kind: 'order', channel: 'store', items, address: 'Av. Arce 2333, Sopocachi' };
+  const { id } = await payCard(world, buyer, await buyer.prepare(order));
+  const { link } = await buyer.ok('GET', `/receipts/${id}`);
+  expect((await open(link)).body).not.toContain('Sent back to the payer');
+
+  await keeper.ok('POST', `/orders/${id}/steps`, { step: 'cancel', reason: 'Se rompió' });
+  expect((await open(link)).body).toContain('Sent back to the payer');
 });
 
 it('opens for nobody who has only the payment’s id, or another payment’s link', async () => {
