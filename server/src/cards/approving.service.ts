@@ -1,10 +1,11 @@
 import { isOpen, isPriced, Refusal, type Card, type Proof } from '@ama/contract';
 import { afterCommit, transact, type Db } from '../platform/db';
+import type { Member } from '../platform/members';
 import {
   approvalPosting,
   debitOf,
   outgoingTransaction,
-  paidMemberId,
+  paidMember,
   payeeTransactions,
 } from './bookkeeping';
 import { commitApproval, updateUnchangedCard } from './cards.repository';
@@ -157,18 +158,18 @@ async function commit(
       const opened = { kind: 'transfer', refId: card.id, userId: member.id, reason: flag } as const;
       await deps.events.emit(db, 'case.opened', opened);
     }
-    afterCommit(db, () => deps.tasks.soon(() => followUp(deps, card)));
+    afterCommit(db, () => deps.tasks.soon(() => followUp(deps, card, member)));
     return publishCard(deps, db, card, requestId);
   }
   // A lone statement is a transaction already, and saves two round trips.
   return module.onApproved || flag ? transact(deps.db, write) : write(deps.db);
 }
 
-async function followUp(deps: Deps, card: SignedCard): Promise<void> {
+async function followUp(deps: Deps, card: SignedCard, payer: Member): Promise<void> {
   const { db, events, realtime } = deps;
-  const payeeId = paidMemberId(card);
+  const paid = paidMember(card, payer);
   realtime.changed(db, card.userId, 'wallet', 'activity');
-  if (payeeId) realtime.changed(db, payeeId, 'wallet', 'activity');
+  if (paid) realtime.changed(db, paid.payeeId, 'wallet', 'activity');
   if (card.dueAt) await runCard(deps, card);
-  else if (card.endedAt) await events.emit(db, 'card.ended', { card: viewCard(card), payeeId });
+  else if (card.endedAt) await events.emit(db, 'card.ended', { card: viewCard(card), paid });
 }

@@ -3,6 +3,7 @@ import { memberAccount, type Account } from '../ledger/accounts';
 import { incomingTransaction } from '../ledger/credits';
 import type { Move, Posting } from '../ledger/postings';
 import type { NewTransaction } from '../ledger/transactions';
+import type { EventMap } from '../platform/events';
 import type { Member } from '../platform/members';
 import type { CardKindModule, SignedCard } from './kind';
 
@@ -64,6 +65,11 @@ export const outgoingTransaction = (card: SignedCard, debit: Debit, at: Date): N
 /** The member whom a completed card has paid, if it paid one. */
 export const paidMemberId = ({ status, payee }: SignedCard): string | undefined =>
   status === 'completed' && payee.type === 'member' ? payee.owner : undefined;
+
+export function paidMember(card: SignedCard, payer: Member): EventMap['card.ended']['paid'] {
+  const payeeId = paidMemberId(card);
+  return payeeId ? { payeeId, payerName: payer.name ?? '' } : undefined;
+}
 
 /** The other side's line in Activity, when the payee is a member. */
 export function payeeTransactions(

@@ -4,8 +4,16 @@ import { lockWallet } from '../ledger/balances';
 import { post } from '../ledger/postings';
 import { recordTransactions, updateTransaction } from '../ledger/transactions';
 import { transact, type Db } from '../platform/db';
+import type { EventMap } from '../platform/events';
 import { getMember } from '../platform/members';
-import { debitOf, endingPosting, paidMemberId, payeeTransactions, type Debit } from './bookkeeping';
+import {
+  debitOf,
+  endingPosting,
+  paidMember,
+  paidMemberId,
+  payeeTransactions,
+  type Debit,
+} from './bookkeeping';
 import { isRunningCard, updateCards } from './cards.repository';
 import { cards } from './cards.tables';
 import { publishCard } from './cards.view';
@@ -13,7 +21,12 @@ import { moduleFor, type Deps, type Outcome, type SignedCard } from './kind';
 
 export type Ending = Exclude<Outcome, { status: 'pending' }>;
 
-async function settleDebit(deps: Deps, tx: Db, card: SignedCard, debit: Debit): Promise<void> {
+async function settleDebit(
+  deps: Deps,
+  tx: Db,
+  card: SignedCard,
+  debit: Debit,
+): Promise<EventMap['card.ended']['paid']> {
   const now = card.changedAt;
   await post(tx, [endingPosting(card, debit, now)]);
   await updateTransaction(tx, card.id, {
@@ -24,10 +37,11 @@ async function settleDebit(deps: Deps, tx: Db, card: SignedCard, debit: Debit): 
   deps.realtime.changed(tx, card.userId, 'wallet', 'activity');
 
   const payeeId = paidMemberId(card);
-  if (!payeeId) return;
+  if (!payeeId) return undefined;
   const payer = await getMember(tx, card.userId);
   await recordTransactions(tx, payeeTransactions(card, debit, payer, now));
   deps.realtime.changed(tx, payeeId, 'wallet', 'activity');
+  return paidMember(card, payer);
 }
 
 /** Completes or fails a running card, once. Returns nothing if it had ended already. */
@@ -49,12 +63,12 @@ export function endCard(
     const card = row as SignedCard;
     const module = moduleFor(deps, card.payload);
     const debit = debitOf(module, card);
-    if (debit) await settleDebit(deps, tx, card, debit);
+    const paid = debit ? await settleDebit(deps, tx, card, debit) : undefined;
     if (ending.status === 'failed') await module.onFailed?.(deps, tx, card);
     await ending.apply?.(tx);
 
     const shown = publishCard(deps, tx, card);
-    await deps.events.emit(tx, 'card.ended', { card: shown, payeeId: paidMemberId(card) });
+    await deps.events.emit(tx, 'card.ended', { card: shown, paid });
     return shown;
   });
 }

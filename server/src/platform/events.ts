@@ -15,8 +15,8 @@ export interface EventMap {
     cardId?: string;
     link?: { label: Phrase; href: string };
   };
-  /** An approved card completed or failed. `payeeId` is set when it paid a member. */
-  'card.ended': { card: Card; payeeId?: string };
+  /** An approved card completed or failed. `paid` is set when it paid a member. */
+  'card.ended': { card: Card; paid?: { payeeId: string; payerName: string } };
   /** Something needs an operator. A repeat for the same kind and `refId` is the same case. */
   'case.opened': { kind: CaseKind; refId: string; userId: string | null; reason: string };
   /** The matter resolved itself before an operator decided it. */

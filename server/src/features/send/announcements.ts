@@ -2,7 +2,6 @@ import { isPriced, type Card } from '@ama/contract';
 import type { Deps } from '../../cards';
 import type { Db } from '../../platform/db';
 import type { EventMap } from '../../platform/events';
-import { getMember } from '../../platform/members';
 import type { Phrase } from '../../platform/phrase';
 
 const RECEIPT: Phrase = { en: 'View receipt', es: 'Ver comprobante', pt: 'Ver comprovante' };
@@ -19,7 +18,7 @@ function tellPayer(deps: Deps, db: Db, card: Card, phrase: Phrase): Promise<void
 export async function announceEnding(
   deps: Deps,
   db: Db,
-  { card, payeeId }: EventMap['card.ended'],
+  { card, paid }: EventMap['card.ended'],
 ): Promise<void> {
   const { terms, failureCode, counterparty } = card;
   if (!isTransfer(card) || !terms || !isPriced(terms)) return;
@@ -30,8 +29,8 @@ export async function announceEnding(
       pt: `Seu pagamento de ${money(terms.amountUsd)} para ${counterparty.name} não foi feito. ${refusal(failureCode)}`,
     }));
   }
-  if (!payeeId) return;
-  const { name } = await getMember(db, card.userId);
+  if (!paid) return;
+  const { payeeId, payerName: name } = paid;
   await deps.events.emit(db, 'announce', {
     userId: payeeId,
     phrase: ({ money }) => ({
