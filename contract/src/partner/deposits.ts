@@ -14,8 +14,8 @@ export const depositSchema = z.object({
   amount: amountSchema,
   currency: currencySchema,
   /** The `matchKey` of the collection that it answers, or whatever the payer wrote in its place. */
-  matchKey: z.string().max(200).nullable(),
-  payer: z.string().max(200).nullable(),
+  matchKey: z.string().nullable(),
+  payer: z.string().nullable(),
   /** By the rail's clock. */
   paidAt: instantSchema,
   isReturned: z.boolean(),

@@ -29,6 +29,8 @@ import type { FillRow } from './stocks.tables';
 
 /** How far the price may move against an order. One that waits overnight needs more room. */
 const SLIPPAGE_BPS = { open: 200n, closed: 500n };
+/** A market order fills in moments. One still open after this is shown to an operator. */
+const SLOW_AFTER_MS = 2 * MINUTE_MS;
 const NO_ANSWER_RECHECK_MS = 10 * SECOND_MS;
 
 export const ISSUER = { type: 'issuer' } as const;
@@ -36,6 +38,7 @@ export const ISSUER = { type: 'issuer' } as const;
 export interface OrderCard {
   id: string;
   userId: string;
+  sentAt: Date | null;
   terms: StockBuyTerms | StockSellTerms;
 }
 
@@ -95,7 +98,10 @@ export async function placeOrder(
 ): Promise<Outcome> {
   const order = orderOf(card);
   const answer = await callPartner(deps, STOCK_ORDER_CALL, order);
-  if (answer.status === 'pending') return { status: 'pending' };
+  if (answer.status === 'pending') {
+    const isSlow = card.sentAt !== null && addMs(card.sentAt, SLOW_AFTER_MS) <= deps.clock.now();
+    return { status: 'pending', stage: isSlow ? 'delayed' : 'sending' };
+  }
   if (answer.status === 'rejected') {
     const code = answer.reason === 'price' ? 'stock_price_moved' : 'stock_order_rejected';
     return { status: 'failed', code };

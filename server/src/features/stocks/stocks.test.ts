@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS, toMicros, toUnits, type Portfolio } from '@ama/contract';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, toMicros, toUnits, type Portfolio } from '@ama/contract';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { issuerOf } from '../../../../sandbox/src/stocks/issuer';
 import type { TestMember } from '../../../test/client';
@@ -86,6 +86,18 @@ describe('buying', () => {
     await world.advance(5 * SECOND_MS);
     expect((await portfolioOf(member)).holdings).toMatchObject([{ costUsd: '10.000000' }]);
   });
+});
+
+it('calls an order delayed once the issuer has sat on it for minutes', async () => {
+  const member = await world.member();
+  world.network.toProviders = async (url, init) =>
+    String(url).endsWith('/orders') ? Response.json({ status: 'pending' }) : fetch(url, init);
+  const { id, stage } = await trade(member, 'stockBuy', { amount: '10' });
+  await world.advance(3 * MINUTE_MS);
+  expect([stage, (await member.card(id)).stage]).toEqual(['sending', 'delayed']);
+  world.network.toProviders = fetch;
+  await world.advance(MINUTE_MS);
+  expect((await member.card(id)).status).toBe('completed');
 });
 
 describe('selling', () => {

@@ -111,6 +111,9 @@ export async function settleDeposit(deps: Deps, deposit: DepositRow): Promise<vo
   });
 }
 
+/** Payers write these, and PostgreSQL would refuse a whole page of payments for one NUL. */
+const storable = (text: string | null): string | null => text?.replace(/\p{Cc}/gu, ' ') ?? null;
+
 /**
  * The one way in for money, fed only by a provider's own answers. A payment is written down before
  * anything else is tried, so whatever fails afterwards is left for the sweep and never lost.
@@ -120,6 +123,8 @@ export async function receiveDeposits(deps: Deps, reported: Reported[]): Promise
     .sort((a, b) => a.paidAt.getTime() - b.paidAt.getTime())
     .map((each): NewDeposit => ({
       ...each,
+      matchKey: storable(each.matchKey),
+      payer: storable(each.payer),
       id: uuid(),
       status: each.localMinor > 0n ? 'received' : 'returned',
     }));

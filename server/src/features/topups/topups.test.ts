@@ -119,6 +119,16 @@ describe('a payment', () => {
     expect((await topupOf(member, first)).payments[0]?.fit).toBe('late');
   });
 
+  it('is not held up by what another payer wrote', async () => {
+    const member = await emptyMember('MX');
+    const topup = await openTopup(world, member, '100', 'MXN');
+    const matchKey = `\0${'rent '.repeat(100)}`;
+    await world.control('/topups/stray', { country: 'MX', amount: '1', matchKey });
+    await payTopup(world, topup, { notice: 'lost' });
+    await world.advance(SECOND_MS);
+    expect(await member.balance()).toBe('10.000000');
+  });
+
   it('is credited to a frozen account', async () => {
     const member = await emptyMember('MX');
     const topup = await openTopup(world, member, '100', 'MXN');
