@@ -17,8 +17,8 @@ import {
   type Payout,
 } from '../sandbox/src/payouts/bank';
 import { ratesOf } from '../sandbox/src/rates.part';
-import { findCollection } from '../sandbox/src/topups/accounts';
 import { failUnsentCard, releaseCard, retryCard } from '../server/src/cards';
+import { getTopup } from '../server/src/features/topups/topups.service';
 import { takeRecent, unlessRefused, type Action } from './action';
 import type { Dice } from './dice';
 import { SHOP_VARIANTS } from './requests';
@@ -27,7 +27,7 @@ import { deliverHeldNotices, onDyingServer } from './weather';
 
 const JUMPS_MS = {
   moment: 2 * SECOND_MS,
-  while: 40 * SECOND_MS,
+  while: 70 * SECOND_MS,
   lapse: 16 * MINUTE_MS,
   night: 13 * HOUR_MS,
 };
@@ -65,11 +65,13 @@ export const OUTSIDE_ACTIONS = {
   },
 
   async payTopup({ world, unpaidTopups, depositRefs }, dice) {
-    const charge = findCollection(world.sandbox, takeRecent(unpaidTopups, dice)?.card.id ?? '');
-    if (!charge) return;
+    const held = takeRecent(unpaidTopups, dice);
+    const topup = held && (await getTopup(world.deps, held.owner.member.id, held.card.id));
+    // Nobody can pay instructions that never reached them.
+    if (!topup?.instructions) return;
     const tenths = BigInt(dice.pick([10, 10, 10, 4, 15]));
-    const amount = fromMinor((toMinor(charge.amount) * tenths) / 10n);
-    const payment = { id: charge.id, amount, times: dice.pick([1, 1, 1, 2]) };
+    const amount = fromMinor((toMinor(topup.localAmount) * tenths) / 10n);
+    const payment = { id: topup.id, amount, times: dice.pick([1, 1, 1, 2]) };
     depositRefs.push(...(await world.control<{ ids: string[] }>('/topups/pay', payment)).ids);
   },
 
