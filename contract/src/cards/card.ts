@@ -24,7 +24,6 @@ export const CARD_STAGES = [
   'delayed',
   'pendingUntilOpen',
   'awaitingPayment',
-  'awaitingShop',
 ] as const;
 export type CardStage = (typeof CARD_STAGES)[number];
 

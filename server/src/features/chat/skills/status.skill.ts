@@ -41,11 +41,6 @@ const STAGES: Record<CardStage, Translated> = {
     es: 'El pago de tu banco aún no nos llega. Lo acredito y te aviso en cuanto llegue.',
     pt: 'O pagamento do seu banco ainda não chegou. Credito e aviso assim que chegar.',
   },
-  awaitingShop: {
-    en: 'The shop has been paid and has not confirmed yet. We are following it up.',
-    es: 'La tienda ya recibió el pago y aún no confirma. Le estamos dando seguimiento.',
-    pt: 'A loja já foi paga e ainda não confirmou. Estamos acompanhando.',
-  },
 };
 
 function standing(
