@@ -6,15 +6,14 @@ import type { Session } from '../../platform/platform';
 import { whenSigned } from '../auth/challenges.service';
 import { asSession, endSessions } from '../auth/sessions.service';
 import { updateMember } from '../profile/members.repository';
+import { decide } from '../shopping/orders.repository';
 import { listOpenChanges } from './changes.repository';
 import { FROZEN, notify, UNFROZEN } from './notices';
 
 const MOST_HELD_CARDS = 1000;
 
-async function findUnsentCards({ clock }: Deps, tx: Db, userId: string): Promise<CardRow[]> {
-  const filter = { userId, approvedBy: clock.now(), limit: MOST_HELD_CARDS };
-  return (await findRunningCards(tx, filter)).filter((card) => !card.sentAt);
-}
+const runningCardsOf = ({ clock }: Deps, tx: Db, userId: string): Promise<CardRow[]> =>
+  findRunningCards(tx, { userId, approvedBy: clock.now(), limit: MOST_HELD_CARDS });
 
 /** Needs no signature: an SMS code is all that someone whose phone was stolen may have. */
 export const freeze = (deps: Deps, session: Session): Promise<void> =>
@@ -29,7 +28,9 @@ export const unfreeze = (deps: Deps, session: Session, signed: Signed): Promise<
     const { userId } = session;
     if (!(await getMember(tx, userId)).frozenAt) return;
     await updateMember(tx, userId, { frozenAt: null });
-    for (const card of await findUnsentCards(deps, tx, userId)) await retryCard(deps, tx, card.id);
+    for (const { id, stage } of await runningCardsOf(deps, tx, userId)) {
+      if (stage === 'frozen') await retryCard(deps, tx, id);
+    }
 
     // Whoever froze it with a stolen code must not be able to do so again with the same session.
     const waiting = (await listOpenChanges(tx, userId)).filter(({ effectiveAt }) => effectiveAt);
@@ -41,8 +42,11 @@ export const unfreeze = (deps: Deps, session: Session, signed: Signed): Promise<
 /** What the freeze held back was approved on a device that is now distrusted, so it is refunded. */
 export async function unfreezeAfterRecovery(deps: Deps, tx: Db, userId: string): Promise<void> {
   if (!(await getMember(tx, userId)).frozenAt) return;
-  for (const { id: cardId } of await findUnsentCards(deps, tx, userId)) {
-    await failUnsentCard(deps, tx, { userId, cardId, code: 'cancelled_by_recovery' });
+  const code = 'cancelled_by_recovery';
+  for (const { id: cardId, sentAt, payload } of await runningCardsOf(deps, tx, userId)) {
+    if (!sentAt) await failUnsentCard(deps, tx, { userId, cardId, code });
+    // A shop is asked before the rail is, so its order may have begun and still be unpaid.
+    else if (payload.kind === 'order' && payload.channel === 'shop') await decide(tx, cardId, code);
   }
   await updateMember(tx, userId, { frozenAt: null });
 }

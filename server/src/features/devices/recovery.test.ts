@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS, type Card, type SessionState } from '@ama/contract';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 import { approveWith, cardToAna, NEW_PHONE, payWith, phoneOwner } from '../../../test/devices';
 import { Handset, identityForm, newKey, type HeldKey } from '../../../test/handset';
+import { orderRequest } from '../../../test/shopping';
 import { startWorld } from '../../../test/world';
 import { releaseCard } from '../../cards';
 import { transact } from '../../platform/db';
@@ -112,6 +113,29 @@ describe('recovery', () => {
     ]);
     await world.advance(MINUTE_MS);
     expect(await world.audit()).toEqual([]);
+  });
+
+  it('does not pay a shop for an order that was frozen while the shop was being asked', async () => {
+    const { owner, face } = await phoneOwner(world);
+    const { handset, id } = await askRecovery(owner.phone);
+    await decide(id, true);
+    await world.advance(DAY_MS - MINUTE_MS);
+    const card = await owner.ok<Card>('POST', '/cards', orderRequest('nopal-mug-2.white'));
+    world.network.toProviders = async (...request) => {
+      if ((await statusOf(owner, card)) === 'sending') await owner.ok('POST', '/me/freeze');
+      return fetch(...request);
+    };
+    await approveWith(owner, face, card);
+    await world.idle();
+    world.network.toProviders = fetch;
+    expect(await statusOf(owner, card)).toBe('frozen');
+
+    await world.advance(MINUTE_MS);
+    await world.advance(MINUTE_MS);
+    expect(await handset.ok('GET', `/cards/${card.id}`)).toMatchObject({
+      status: 'failed',
+      failureCode: 'cancelled_by_recovery',
+    });
   });
 
   it.each(['before', 'after'])(

@@ -1,5 +1,4 @@
 import { identityDetailsSchema, isAdult, Refusal } from '@ama/contract';
-import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { readImage } from '../../platform/images';
 import type { Platform } from '../../platform/platform';
@@ -20,13 +19,6 @@ const toPlainJpeg = (upload: Buffer): Promise<Buffer> =>
       .jpeg({ quality: 85 })
       .toBuffer(),
   );
-
-async function readWhole(part: MultipartFile): Promise<Buffer> {
-  const upload = await part.toBuffer();
-  // A file that is only just over the limit can be cut short without an error.
-  if (part.file.truncated) throw new Refusal('image_too_large');
-  return upload;
-}
 
 export async function readIdentityForm(
   { clock }: Platform,
