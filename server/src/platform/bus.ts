@@ -31,6 +31,7 @@ export async function openBus<Note>(
   let outbox: Note[] = [];
   let inbox = '';
   let isClosed = false;
+  let lastFlush = Promise.resolve();
 
   // The pieces of one batch share a transaction, so they arrive together and in order.
   function receive({ payload = '' }: pg.Notification): void {
@@ -43,7 +44,8 @@ export async function openBus<Note>(
     notes.forEach(listener.onNote);
   }
 
-  async function flush(): Promise<void> {
+  async function sendOutbox(): Promise<void> {
+    if (outbox.length === 0) return;
     const pieces = JSON.stringify(outbox).match(PIECE) ?? [];
     outbox = [];
     const payloads = pieces.map((piece, at) => `${serverId} ${pieces.length - at - 1} ${piece}`);
@@ -51,6 +53,9 @@ export async function openBus<Note>(
       ?.query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, payloads])
       .catch((err: unknown) => log.warn({ err }, 'notes not sent'));
   }
+
+  // One at a time: what gathers while a batch is on its way leaves as the next.
+  const flush = (): Promise<void> => (lastFlush = lastFlush.then(sendOutbox));
 
   async function connect(): Promise<void> {
     const next = new pg.Client(url);
