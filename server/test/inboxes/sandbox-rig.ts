@@ -47,12 +47,10 @@ export async function startSandboxRig(): Promise<Rig> {
     consent: consentInSandbox,
     async deliverMails(address, all) {
       for (let at = 0; at < all.length; at += MAILS_A_CALL) {
-        const mails = all
-          .slice(at, at + MAILS_A_CALL)
-          .map(({ source, receivedAt }) => ({
-            receivedAt,
-            sourceBase64: source.toString('base64'),
-          }));
+        const mails = all.slice(at, at + MAILS_A_CALL).map(({ source, receivedAt }) => ({
+          receivedAt,
+          sourceBase64: source.toString('base64'),
+        }));
         await control('email', { address, mails });
       }
     },

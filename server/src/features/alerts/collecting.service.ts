@@ -124,16 +124,14 @@ const calendarReader =
       timeZone: connection.timeZone,
     };
     const events = await requireProvider(deps, 'calendar').calendar.list(access, window);
-    const items = events
-      .slice(0, MAX_EVENTS)
-      .map(({ details, startsAt, ...event }) =>
-        toItem(connection, {
-          ...event,
-          text: details,
-          occurredAt: startsAt,
-          remindAt: firstReminderAt(startsAt),
-        }),
-      );
+    const items = events.slice(0, MAX_EVENTS).map(({ details, startsAt, ...event }) =>
+      toItem(connection, {
+        ...event,
+        text: details,
+        occurredAt: startsAt,
+        remindAt: firstReminderAt(startsAt),
+      }),
+    );
     return { store: (tx) => storeEvents(deps, tx, connection, items) };
   };
 
