@@ -69,7 +69,7 @@ const deciding =
 function drawForgery({ residents }: Town, { owner, card }: Held, dice: Dice): Proof | null {
   const terms = card.terms ?? {};
   const stranger = dice.pick(residents.filter((each) => each !== owner)).member;
-  const cheaper = card.terms && isPriced(card.terms) ? { amountUsd: '0.01' } : { text: 'Other' };
+  const cheaper = card.terms && isPriced(card.terms) ? { amountUsd: '0.00' } : { text: 'Other' };
   return dice.pick([
     null,
     stranger.sign(terms),
