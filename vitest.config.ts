@@ -11,6 +11,8 @@ export default defineConfig({
       ...(SHARED_DIR ? [] : ['**/*.shared.test.ts']),
       ...(SERVICES ? [] : ['**/*.services.test.ts']),
     ],
+    // Loading the server costs more than most files take to run, so a worker loads it once.
+    isolate: false,
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },
