@@ -12,7 +12,8 @@ export interface Product {
 
 /** Runs a script in a process of its own, and waits until it prints `readyText`. */
 export async function startProcess(script: string, env: Env, readyText: string): Promise<Product> {
-  const child = spawn(process.execPath, ['--import', 'tsx', script], {
+  const loader = script.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const child = spawn(process.execPath, [...loader, script], {
     cwd: PATHS.root,
     env: { PATH: process.env.PATH, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -39,6 +40,6 @@ export async function startProcess(script: string, env: Env, readyText: string):
   };
 }
 
-/** The product as `npm start` runs it, with no language model. */
-export const startProduct = (env: Env): Promise<Product> =>
-  startProcess('scripts/start.ts', { MODEL_URL: 'http://127.0.0.1:1', ...env }, 'App  ');
+/** The product as `npm start` runs it, or from another entry point, with no language model. */
+export const startProduct = (env: Env, script = 'scripts/start.ts'): Promise<Product> =>
+  startProcess(script, { MODEL_URL: 'http://127.0.0.1:1', ...env }, 'App  ');
