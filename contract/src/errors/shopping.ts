@@ -127,12 +127,6 @@ export const SHOPPING_ERRORS = {
     es: 'Este pedido va rumbo a la tienda. Podrás cancelarlo cuando la tienda lo confirme.',
     pt: 'Este pedido está a caminho da loja. Você poderá cancelar quando a loja confirmar.',
   },
-  order_in_progress: {
-    status: 409,
-    en: 'One of your orders is still in progress. Wait until it is delivered or refunded.',
-    es: 'Uno de tus pedidos sigue en curso. Espera a que se entregue o se reembolse.',
-    pt: 'Um dos seus pedidos ainda está em andamento. Aguarde a entrega ou o reembolso.',
-  },
   shop_takes_no_requests: {
     status: 422,
     en: 'This shop handles cancellations and refunds only on its own site. What it sends back still reaches your balance.',

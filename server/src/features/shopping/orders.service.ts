@@ -12,10 +12,9 @@ import {
 } from '@ama/contract';
 import { endCard, findCardsChangedSince, type CardRow, type Deps } from '../../cards';
 import { addMs } from '../../platform/clock';
-import type { Db } from '../../platform/db';
 import { toPage } from '../../platform/paging';
 import { isRefused, ucpClient } from '../../providers/ucp/ucp.client';
-import { decide, findOrder, findOrders, hasFollowedOrder } from './orders.repository';
+import { decide, findOrder, findOrders } from './orders.repository';
 import type { OrderRow } from './orders.tables';
 import { viewOrder } from './orders.view';
 import { recordEvents, recordSnapshot } from './recording.service';
@@ -80,11 +79,6 @@ export async function askForRefund(
   if (!snapshot) throw new Refusal('order_not_refundable');
   await recordEvents(deps, deps.db, id, [onceOnly('refundAsked', deps.clock.now())]);
   return viewOrder(await recordSnapshot(deps, id, snapshot));
-}
-
-/** An account stays open while a shop may still owe it a parcel or money. */
-export async function requireNoOpenOrder(db: Db, userId: string): Promise<void> {
-  if (await hasFollowedOrder(db, userId)) throw new Refusal('order_in_progress');
 }
 
 export type OpenOrderCard = Pick<CardRow, 'id'> & {

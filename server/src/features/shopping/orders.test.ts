@@ -11,7 +11,6 @@ import {
   threadOf,
 } from '../../../test/shopping';
 import { startWorld, type World } from '../../../test/world';
-import { transact } from '../../platform/db';
 
 const MUG = 'nopal-mug-2.white';
 
@@ -130,15 +129,13 @@ describe('an order', () => {
   });
 
   test('belongs to its member alone, whose account stays open while it is on its way', async () => {
-    const order = await buy(world, await brazilian(), SHOES);
+    const member = await brazilian();
+    const order = await buy(world, member, SHOES);
     const stranger = await brazilian();
     expect((await stranger.call('GET', `/orders/${order.id}`)).status).toBe(404);
     expect((await stranger.call('POST', `/orders/${order.id}/cancel`)).status).toBe(404);
     expect((await stranger.ok('GET', '/orders')).items).toEqual([]);
-    const erasing = transact(world.deps.db, (tx) =>
-      world.deps.events.emit(tx, 'member.erased', { userId: order.userId }),
-    );
-    await expect(erasing).rejects.toThrow('order_in_progress');
+    expect((await member.ok('GET', '/me/deletion')).blockers).toContain('orders');
   });
 });
 

@@ -2,7 +2,6 @@ import { SECOND_MS } from '@ama/contract';
 import type { Feature } from '../../feature';
 import { sweepOrders } from './following.service';
 import { shopOrderKind } from './order-card.kind';
-import { requireNoOpenOrder } from './orders.service';
 import { recordReturn } from './refunds.service';
 import { shoppingRoutes } from './shopping.routes';
 
@@ -10,8 +9,5 @@ export const shoppingFeature: Feature = {
   routes: shoppingRoutes,
   kinds: [shopOrderKind],
   sweeps: [{ name: 'orders', everyMs: 10 * SECOND_MS, run: sweepOrders }],
-  on: {
-    'payout.returned': recordReturn,
-    'member.erased': (_deps, db, { userId }) => requireNoOpenOrder(db, userId),
-  },
+  on: { 'payout.returned': recordReturn },
 };
