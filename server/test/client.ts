@@ -2,6 +2,7 @@ import {
   canonicalForm,
   type Card,
   type Country,
+  type Problem,
   type Proof,
   type ServerFrame,
   type User,
@@ -38,6 +39,35 @@ export async function call<Body = unknown>(
   const text = await response.text();
   const hasJson = text && response.headers.get('content-type')?.includes('json');
   return { status: response.status, body: (hasJson ? JSON.parse(text) : text) as Body };
+}
+
+/** Someone who calls the API under one address, with the headers that say who they are. */
+export abstract class Caller {
+  protected abstract get access(): Access;
+
+  call<Body>(method: string, path: string, body?: unknown, more?: object): Promise<Answer<Body>> {
+    const { url, token, headers } = this.access;
+    return call<Body>(url + path, method, { token, body, headers: { ...headers, ...more } });
+  }
+
+  /** As `call`, but returns the body and throws on a refusal. */
+  async ok<Body>(method: string, path: string, body?: unknown): Promise<Body> {
+    const answer = await this.call<Body>(method, path, body);
+    if (answer.status >= 400) throw new Error(`${method} ${path}: ${JSON.stringify(answer.body)}`);
+    return answer.body;
+  }
+
+  /** The refusal's code, or `ok`. */
+  async outcome(method: string, path: string, body?: unknown): Promise<string> {
+    const answer = await this.call<Problem>(method, path, body);
+    return answer.status >= 400 ? answer.body.code : 'ok';
+  }
+}
+
+export interface Access {
+  url: string;
+  token?: string;
+  headers?: object;
 }
 
 export class TestSocket {
@@ -109,7 +139,7 @@ export interface DemoOptions {
 }
 
 /** A verified, funded member with a biometric key, who acts only through the wire contract. */
-export class TestMember {
+export class TestMember extends Caller {
   private opening?: Promise<TestSocket>;
 
   constructor(
@@ -117,7 +147,9 @@ export class TestMember {
     readonly token: string,
     readonly user: User,
     readonly key: { keyId: string; privateKey: KeyObject },
-  ) {}
+  ) {
+    super();
+  }
 
   static async create(url: string, options: DemoOptions = {}): Promise<TestMember> {
     const body = { country: 'MX', balanceUsd: '100', ...options };
@@ -135,20 +167,8 @@ export class TestMember {
     return this.user.id;
   }
 
-  call<Body>(
-    method: string,
-    path: string,
-    body?: unknown,
-    headers?: object,
-  ): Promise<Answer<Body>> {
-    return call<Body>(this.serverUrl + path, method, { token: this.token, body, headers });
-  }
-
-  /** As `call`, but returns the body and throws on a refusal. */
-  async ok<Body>(method: string, path: string, body?: unknown): Promise<Body> {
-    const answer = await this.call<Body>(method, path, body);
-    if (answer.status >= 400) throw new Error(`${method} ${path}: ${JSON.stringify(answer.body)}`);
-    return answer.body;
+  protected get access(): Access {
+    return { url: this.serverUrl, token: this.token };
   }
 
   /** The member's socket, opened again if it has closed. */

@@ -4,7 +4,6 @@ import {
   type Intent,
   type KeyMethod,
   type NewKey,
-  type Problem,
   type Proof,
   type SessionState,
   type Signed,
@@ -12,7 +11,7 @@ import {
 import { randomUUID, type KeyObject } from 'node:crypto';
 import { inventPhone } from '../src/features/demo/personas';
 import { drawSamplePhotos } from '../src/features/demo/sample-photos';
-import { call, newKeyPair, signPayload, type Answer } from './client';
+import { call, Caller, newKeyPair, signPayload, type Access } from './client';
 
 export interface HeldKey {
   offered: NewKey & { id: string };
@@ -44,12 +43,14 @@ export async function identityForm(
 }
 
 /** One session on one device, for tests of who gets in. It acts only through the wire contract. */
-export class Handset {
+export class Handset extends Caller {
   constructor(
     readonly serverUrl: string,
     readonly phone: string,
     readonly token: string,
-  ) {}
+  ) {
+    super();
+  }
 
   /** With nothing but an SMS code. */
   static async signIn(url: string, phone = inventPhone('MX')): Promise<Handset> {
@@ -81,20 +82,8 @@ export class Handset {
     return this;
   }
 
-  call<Body>(method: string, path: string, body?: unknown): Promise<Answer<Body>> {
-    return call<Body>(this.serverUrl + path, method, { token: this.token, body });
-  }
-
-  async ok<Body>(method: string, path: string, body?: unknown): Promise<Body> {
-    const answer = await this.call<Body>(method, path, body);
-    if (answer.status >= 400) throw new Error(`${method} ${path}: ${JSON.stringify(answer.body)}`);
-    return answer.body;
-  }
-
-  /** The refusal's code, or `ok`. */
-  async outcome(method: string, path: string, body?: unknown): Promise<string> {
-    const answer = await this.call<Problem>(method, path, body);
-    return answer.status >= 400 ? answer.body.code : 'ok';
+  protected get access(): Access {
+    return { url: this.serverUrl, token: this.token };
   }
 
   state(): Promise<SessionState> {

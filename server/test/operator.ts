@@ -11,11 +11,11 @@ import { randomUUID } from 'node:crypto';
 import { URI, type TOTP } from 'otpauth';
 import { addOperator } from '../src/features/operators/operators.service';
 import { ensureStore } from '../src/features/store/stores.service';
-import { call, type Answer } from './client';
+import { Caller, type Access } from './client';
 import type { World } from './world';
 
 /** An operator made as the command makes one, who acts only through the console's API. */
-export class TestOperator {
+export class TestOperator extends Caller {
   cookie = '';
 
   constructor(
@@ -24,7 +24,9 @@ export class TestOperator {
     readonly password: string,
     readonly authenticator: TOTP,
     readonly storeId: string | null,
-  ) {}
+  ) {
+    super();
+  }
 
   /** Of the store with this name, or else of compliance. Not signed in yet. */
   static async add(world: World, storeName?: string): Promise<TestOperator> {
@@ -69,28 +71,8 @@ export class TestOperator {
     return response.ok ? 'ok' : body.code;
   }
 
-  call<Body>(
-    method: string,
-    path: string,
-    body?: unknown,
-    headers?: object,
-  ): Promise<Answer<Body>> {
-    return call(this.world.url + CONSOLE_API + path, method, {
-      body,
-      headers: { cookie: this.cookie, ...headers },
-    });
-  }
-
-  async ok<Body>(method: string, path: string, body?: unknown): Promise<Body> {
-    const answer = await this.call<Body>(method, path, body);
-    if (answer.status >= 400) throw new Error(`${method} ${path}: ${JSON.stringify(answer.body)}`);
-    return answer.body;
-  }
-
-  /** The refusal's code, or `ok`. */
-  async outcome(method: string, path: string, body?: unknown): Promise<string> {
-    const answer = await this.call<Problem>(method, path, body);
-    return answer.status >= 400 ? answer.body.code : 'ok';
+  protected get access(): Access {
+    return { url: this.world.url + CONSOLE_API, headers: { cookie: this.cookie } };
   }
 
   async cases(kind: CaseKind, status = 'open'): Promise<Case[]> {
