@@ -18,7 +18,6 @@ export const CHANGE_STATUSES = [
   'cancelled',
   'rejected',
 ] as const;
-export type ChangeStatus = (typeof CHANGE_STATUSES)[number];
 
 /** A change to who can approve, from its request until it is applied or dropped. */
 export const deviceChangeSchema = z.object({

@@ -21,7 +21,6 @@ export const CARD_KINDS = [
   'order',
   'outboundMessage',
 ] as const;
-export type CardKind = (typeof CARD_KINDS)[number];
 
 /** What a member asked for, by form or by chat. A card keeps it as its `payload`. */
 export const cardRequestSchema = z.discriminatedUnion('kind', [

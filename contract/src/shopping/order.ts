@@ -33,7 +33,6 @@ export const orderRefundSchema = z.object({
   fxRate: decimalSchema,
   creditedUsd: decimalSchema,
 });
-export type OrderRefund = z.infer<typeof orderRefundSchema>;
 
 export const orderEventSchema = z.object({
   /** Unique within an order, so that news heard twice is recorded once. */

@@ -51,7 +51,6 @@ export const purchaseSchema = z.object({
   shipping: shippingOptionSchema,
   address: addressSchema,
 });
-export type Purchase = z.infer<typeof purchaseSchema>;
 
 export const shopOrderTermsSchema = pricedTermsSchema.extend({
   kind: z.literal('order'),

@@ -38,7 +38,7 @@ interface Bank {
   scripts: Script[];
 }
 
-export const PAYOUT_DELAY_MS = 1000;
+const PAYOUT_DELAY_MS = 1000;
 const RECENT_COUNT = 20;
 
 export const bankOf = ({ state }: Sandbox): Bank =>

@@ -67,7 +67,7 @@ export const randomDigits = (count: number): string =>
   Array.from({ length: count }, () => randomInt(10)).join('');
 
 /** `E` for a payment or `D` for a refund, then the bank, the minute and eleven more characters. */
-export const newPixId = (initial: 'E' | 'D', at: string): string =>
+const newPixId = (initial: 'E' | 'D', at: string): string =>
   `${initial}99999999${at.replace(/\D/g, '').slice(0, 12)}${randomDigits(11)}`;
 
 export const findCollection = (sandbox: Sandbox, id: string): Collection | undefined =>

@@ -24,7 +24,7 @@ const RAIL_CURRENCIES: Partial<Record<NonNullable<Reading['rail']>, Currency>> =
 
 const PESOS: readonly Currency[] = ['MXN', 'COP', 'ARS'];
 
-export const inCurrency = (currency: Currency, { language }: Voice): string =>
+const inCurrency = (currency: Currency, { language }: Voice): string =>
   `${{ en: 'In', es: 'En', pt: 'Em' }[language]} ${CURRENCY_NAMES[currency][language]}`;
 
 /** A chip that answers "how much?" with exactly this money. */

@@ -35,7 +35,7 @@ import { identityDesk, recoveryDesk } from './identity.desks';
 import { stuckOrderDesk } from './order.desk';
 import { topupDesk } from './topup.desk';
 
-export const STUCK_AFTER_MS = 10 * MINUTE_MS;
+const STUCK_AFTER_MS = 10 * MINUTE_MS;
 const SWEEP_BATCH = 200;
 
 const DESKS: Record<CaseKind, Desk> = {

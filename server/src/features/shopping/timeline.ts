@@ -41,7 +41,7 @@ export function statusOf(order: History): OrderStatus {
   return furthestFirst.find((type) => eventOf(order, type)) ?? 'draft';
 }
 
-export const isAwaitingRefund = ({ timeline }: History): boolean =>
+const isAwaitingRefund = ({ timeline }: History): boolean =>
   timeline.findLast(({ type }) => type.startsWith('refund'))?.type === 'refundAsked';
 
 /** What the shop still owes the member, and by when. Null once it owes nothing. */

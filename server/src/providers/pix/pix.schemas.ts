@@ -5,7 +5,7 @@ import { z } from 'zod';
 const valueSchema = z.string().regex(/^\d{1,10}\.\d{2}$/);
 const instantSchema = z.iso.datetime({ offset: true });
 
-export const endToEndIdSchema = z.string().regex(/^[a-zA-Z0-9]{32}$/);
+const endToEndIdSchema = z.string().regex(/^[a-zA-Z0-9]{32}$/);
 
 export const tokenSchema = z.object({
   access_token: z.string(),
