@@ -590,6 +590,8 @@ CREATE INDEX "topups_match_key_created_at_index" ON "topups" USING btree ("match
 CREATE INDEX "topups_user_id_created_at_index" ON "topups" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_seq_index" ON "transactions" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_created_at_index" ON "transactions" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "transactions_user_id_kind_seq_index" ON "transactions" USING btree ("user_id","kind","seq");--> statement-breakpoint
+CREATE INDEX "transactions_user_id_status_seq_index" ON "transactions" USING btree ("user_id","status","seq") WHERE "transactions"."status" <> 'completed';--> statement-breakpoint
 CREATE INDEX "transactions_user_id_payee_key_created_at_index" ON "transactions" USING btree ("user_id","payee_key","created_at") WHERE "transactions"."payee_key" is not null;--> statement-breakpoint
 CREATE INDEX "transactions_card_id_index" ON "transactions" USING btree ("card_id") WHERE "transactions"."direction" = 'in' and "transactions"."card_id" is not null;--> statement-breakpoint
 CREATE INDEX "transfers_from_owner_created_at_index" ON "transfers" USING btree ("from_owner","created_at") WHERE "transfers"."from_owner" is not null;--> statement-breakpoint
