@@ -5,7 +5,7 @@ import type { Database } from './database';
 import type { Logger } from './logger';
 import { PATHS } from './paths';
 
-const MIGRATION_LOCK = 7_000_001;
+const SCHEMA_LOCK = 7_000_001;
 const CONNECT_TIMEOUT_MS = 10_000;
 
 export async function openPostgres(url: string, poolSize: number, log: Logger): Promise<Database> {
@@ -20,16 +20,23 @@ export async function openPostgres(url: string, poolSize: number, log: Logger): 
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'connection lost')));
 
-  const migrator = await pool.connect();
-  try {
-    await migrator.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(migrator), { migrationsFolder: PATHS.migrations });
-  } finally {
-    migrator.release(true);
+  async function exclusively(work: () => Promise<void>): Promise<void> {
+    const holder = await pool.connect();
+    try {
+      await holder.query('select pg_advisory_lock($1)', [SCHEMA_LOCK]);
+      await work();
+    } finally {
+      // Ending the connection gives up the lock.
+      holder.release(true);
+    }
   }
 
+  const db = drizzle(pool, { casing: 'snake_case' });
+  await exclusively(() => migrate(db, { migrationsFolder: PATHS.migrations }));
+
   return {
-    db: drizzle(pool, { casing: 'snake_case' }),
+    db,
+    exclusively,
     executeSql: (text, values) => pool.query(text, values),
     close: () => pool.end(),
   };

@@ -5,6 +5,8 @@ export interface Database {
   db: Db;
   /** Plain SQL, which may hold several statements when it has no values. The job queue uses it. */
   executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
+  /** Runs start-up work that changes the schema, on one server at a time. */
+  exclusively(work: () => Promise<void>): Promise<void>;
   close(): Promise<void>;
 }
 

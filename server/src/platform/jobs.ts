@@ -29,11 +29,15 @@ export async function scheduleJobs(
     deleteAfterHours: 1,
   });
   boss.on('error', (err) => log.warn({ err }, 'job queue unavailable'));
-  await boss.start();
+  // Each queue is a partition, and two servers that make them at once deadlock.
+  await database.exclusively(async () => {
+    await boss.start();
+    for (const { name } of jobs)
+      await boss.createQueue(name, { name, policy: 'short', retryLimit: 0 });
+  });
 
   const timers: NodeJS.Timeout[] = [];
   for (const { name, everyMs, run } of jobs) {
-    await boss.createQueue(name, { name, policy: 'short', retryLimit: 0 });
     const worker = await boss.work(name, { pollingIntervalSeconds: IDLE_POLL_SECONDS }, () =>
       run().then(
         () => undefined,
