@@ -90,6 +90,10 @@ export const transactions = pgTable(
   (row) => [
     index().on(row.userId, row.seq),
     index().on(row.userId, row.createdAt),
+    index().on(row.userId, row.kind, row.seq),
+    index()
+      .on(row.userId, row.status, row.seq)
+      .where(sql`${row.status} <> 'completed'`),
     index()
       .on(row.userId, row.payeeKey, row.createdAt)
       .where(sql`${row.payeeKey} is not null`),
