@@ -1,7 +1,8 @@
 import { classify } from './classifier/classify';
+import { isAccountedFor } from './grammar/account-for';
 import { UNSETTLING, type Parse } from './grammar/parse';
 import { moodOf } from './grammar/verbs';
-import { makesCard, type Intent } from './reading';
+import { makesCard, movesMoney, type Intent } from './reading';
 import type { Sentence } from './sentence';
 import { GLUE, has, is } from './text/token';
 
@@ -18,8 +19,6 @@ const CONVINCING = 0.6;
 /** And this much if it moves money. */
 const CERTAIN = 0.72;
 const LIKELY = 0.45;
-
-const MOVES_MONEY: readonly Intent[] = ['send', 'topup', 'qrPay', 'stockBuy', 'stockSell'];
 
 /** What a message must hold for the classifier alone to make a card of it. */
 const EVIDENCE: Partial<Record<Intent, (sentence: Sentence, parse: Parse) => boolean>> = {
@@ -81,7 +80,7 @@ export function isFragment({ tokens, roles }: Sentence): boolean {
 }
 
 /** Weighs the grammar's reading against the classifier's. A card needs both, or strong evidence. */
-export function decide(sentence: Sentence, parse: Parse): Decision {
+function weigh(sentence: Sentence, parse: Parse): Decision {
   if (has(sentence.tokens, 'scam') && !has(sentence.tokens, 'translate', 'write'))
     return { intent: 'scam', isDoubtful: false };
   if (parse.intent && parse.isTight) return { intent: parse.intent, isDoubtful: false };
@@ -113,7 +112,7 @@ export function decide(sentence: Sentence, parse: Parse): Decision {
     (token) => moodOf(token) === 'past' && token.senses.size === 1,
   );
   const isStory =
-    MOVES_MONEY.includes(intent) &&
+    movesMoney(intent) &&
     (isUnsettled ||
       has(
         sentence.tokens,
@@ -126,10 +125,16 @@ export function decide(sentence: Sentence, parse: Parse): Decision {
         'already',
       ) ||
       (tellsOfThePast && intent !== 'qrPay'));
-  const isDisputed = MOVES_MONEY.includes(intent) && asked !== null && asked !== intent;
+  const isDisputed = movesMoney(intent) && asked !== null && asked !== intent;
   const hasEvidence = !isStory && !isDisputed && (EVIDENCE[intent]?.(sentence, parse) ?? true);
   return {
     intent,
-    isDoubtful: odd < (MOVES_MONEY.includes(intent) ? CERTAIN : CONVINCING) || !hasEvidence,
+    isDoubtful: odd < (movesMoney(intent) ? CERTAIN : CONVINCING) || !hasEvidence,
   };
+}
+
+/** However likely a card is, a word that has no place in its request makes it a question. */
+export function decide(sentence: Sentence, parse: Parse): Decision {
+  const { intent, isDoubtful } = weigh(sentence, parse);
+  return { intent, isDoubtful: isDoubtful || !isAccountedFor(sentence, parse, intent) };
 }

@@ -1,9 +1,10 @@
 import { topupRailSchema } from '@ama/contract';
 import type { Parse } from './grammar/parse';
-import { BLANK_READING, type Doubt, type Intent, type Reading } from './reading';
+import { BLANK_READING, movesMoney, type Doubt, type Intent, type Reading } from './reading';
 import type { Sentence } from './sentence';
 import { settleMoney } from './slots/money';
 import { draftQuery, periodIn, productQuery, searchQuery, translationQuery } from './slots/query';
+import { isForLater } from './slots/time';
 import { has, is, valueIn } from './text/token';
 
 const TAKES_MONEY: readonly Intent[] = [
@@ -54,6 +55,7 @@ function doubtOf(
   const { intent } = reading;
   const isTrade = intent === 'stockBuy' || intent === 'stockSell';
   const accounts = new Set(tokens.flatMap((token) => token.senses.get('account') || []));
+  if (movesMoney(intent) && isForLater(sentence)) return { kind: 'whichTime', options: [intent] };
   if (intent === 'send' && slots.people.length > 1)
     return { kind: 'whichPayee', options: slots.people.slice(0, 4).map(({ name }) => name) };
   if (intent === 'send' && accounts.size > 1)

@@ -9,6 +9,7 @@ export interface OpenRequest {
 const ANSWERED_BY: Record<Doubt['kind'], (reply: Reading) => boolean> = {
   fragment: () => false,
   whichIntent: () => false,
+  whichTime: () => false,
   whichPayee: (reply) => reply.recipient !== null || reply.account !== null,
   whichAmount: (reply) => reply.amount !== null || reply.isAll,
   badAmount: (reply) => reply.amount !== null || reply.isAll,

@@ -52,6 +52,8 @@ describe('a payment', () => {
     ['BR', 'pt', 'paga 80 do aluguel do apto 302 pra Ana', '80.00', null, 'Ana'],
     ['BR', 'pt', 'o João pediu 50, manda pra ele', '50.00', null, 'João'],
     ['BR', 'pt', 'passa 75 centavos de real pra Ana', '0.75', 'BRL', 'Ana'],
+    ['AR', 'en', 'send 30 dolars to Ana', '30.00', 'USD', 'Ana'],
+    ['MX', 'es', 'págale 90 a Ana de la cena del viernes', '90.00', null, 'Ana'],
     ['US', 'en', 'venmo Ana a hundo', '100.00', 'USD', 'Ana'],
     ['US', 'en', 'send Ana 50 not 500', '50.00', null, 'Ana'],
   ])('%s %s: %s', (country, language, text, amount, currency, recipient) => {
@@ -72,6 +74,11 @@ describe('a payment', () => {
     ['BO', 'es', 'pasale 20 lucas a Ana', 'whichAmount'],
     ['US', 'en', 'send Ana twelve fifty', 'whichAmount'],
     ['US', 'en', 'send Ana 2.500', 'whichAmount'],
+    ['US', 'en', 'send 50 to Ana tomorrow', 'whichTime'],
+    ['US', 'en', 'pay Ana 50 at 5pm', 'whichTime'],
+    ['MX', 'es', 'mándale 500 a Ana cada mes', 'whichTime'],
+    ['BR', 'pt', 'manda 50 pra Ana dia 15', 'whichTime'],
+    ['US', 'en', 'send Ana 50 dollars, said the parrot', 'whichIntent'],
   ])('%s %s is asked about: %s', (country, language, text, kind) => {
     expect(read(text, country, language)).toMatchObject({
       intent: 'clarify',
@@ -98,6 +105,11 @@ describe('a payment', () => {
     'o pix de 50 pro João voltou',
     'mandar 500 pro Pedro foi burrice',
     'mi jefe le paga 5000 a Carlos',
+    'vende bem essa tesla',
+    '500 pesos a Pedro? estás loco',
+    'send Pedro 900? over my dead body',
+    'buy low sell high lol',
+    'chale Pedro jamás me pagó los 70 pesos',
   ])('is not made of: %s', (text) => expect(makesCard(read(text, 'MX').intent)).toBe(false));
 });
 
@@ -245,6 +257,15 @@ test.each<[string, object]>([
   expect(
     continueRequest({ reading: read('send 50 dollars to Ana') }, read(text), text),
   ).toMatchObject(whole);
+});
+
+test('a payment for later is prepared once the member agrees to now', () => {
+  const reading = read('send 50 dollars to Ana tomorrow');
+  expect(continueRequest({ reading, asks: 'intent' }, read('yes'), 'yes')).toMatchObject({
+    intent: 'send',
+    amount: '50.00',
+    recipient: 'Ana',
+  });
 });
 
 describe('the second reader', () => {

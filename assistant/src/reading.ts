@@ -67,6 +67,10 @@ export type Intent = (typeof INTENTS)[number];
 
 export const makesCard = (intent: Intent): boolean => CARD_INTENTS.some((each) => each === intent);
 
+const MONEY_INTENTS: readonly Intent[] = ['send', 'topup', 'qrPay', 'stockBuy', 'stockSell'];
+
+export const movesMoney = (intent: Intent): boolean => MONEY_INTENTS.includes(intent);
+
 export interface Doubt {
   kind:
     /** Only slots, as in "50", "in pesos" or "to Carlos instead": an answer or a correction. */
@@ -77,6 +81,8 @@ export interface Doubt {
     | 'badAmount'
     | 'whichCurrency'
     | 'whichStock'
+    /** Asked for later or for every month, while a card is always for now. */
+    | 'whichTime'
     | 'whichIntent';
   /** What the request is, once the doubt is settled. */
   about: Intent | null;

@@ -18,7 +18,7 @@ export interface Parse {
   isTight: boolean;
 }
 
-const EXPECTED: readonly Tag[] = [
+export const EXPECTED: readonly Tag[] = [
   ...GLUE,
   'title',
   'kin',

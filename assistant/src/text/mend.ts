@@ -14,8 +14,11 @@ const isNumberWord = (word: string, language: Language): boolean =>
 function unglue(word: string, language: Language): string[] | null {
   if (isNumberWord(word, language)) return [word];
   for (let cut = Math.min(word.length - 3, 14); cut >= 3; cut--) {
-    const rest = isNumberWord(word.slice(0, cut), language) && unglue(word.slice(cut), language);
-    if (rest) return [word.slice(0, cut), ...rest];
+    const head = word.slice(0, cut);
+    // Nothing is glued after a currency: "dolars" is not "dol" and "ars".
+    const isFigure = isNumberWord(head, language) && !lookUp(head, language)?.has('currency');
+    const rest = isFigure && unglue(word.slice(cut), language);
+    if (rest) return [head, ...rest];
   }
   return null;
 }

@@ -34,11 +34,11 @@ export const EN_GRAMMAR: Words = {
   already: 'already, yesterday, last night, earlier, ago, this morning, the other day',
   unreal: `{needs|has|wants|likes|loves|hates|tends} to, someday, some day, one day, i wish, wish i, {shouldve|should have|shoulda|couldve|could have|wouldve|would have}, {was|were} {going to|gonna|about to|supposed to}, almost, nearly, glad i, regret, dream, {thinking|thought} {about|of}, considering, tried, trying, attempted, used to, might, forgot, meant to, owes, remind me, {hell|shell|theyll}, {is|are} {gonna|going to|supposed to}, promised, i would, pretend`,
   later:
-    'tomorrow, tmrw, later, next {week|month|year}, on {monday|tuesday|wednesday|thursday|friday|saturday|sunday|payday}, eventually, soon',
+    'tomorrow, tmrw, later, next {week|month|year}, on {monday|tuesday|wednesday|thursday|friday|saturday|sunday|payday}, eventually, soon, every, monthly, weekly, daily, schedule, monday, tuesday, wednesday, thursday, friday, saturday, sunday',
   hedge:
     'idk, {i dont|dont} {know|remember}, dunno, not sure, maybe, perhaps, i think, i guess, or something, or so, or whatever, whichever, whatever, whoever, {cant|can not} {remember|decide}, to {someone|somebody}, one of them, ish',
   retract:
-    'never mind, nevermind, nvm, forget {it|that|about it}, jk, just kidding, kidding, just joking, {actually|wait} {dont|do not}, {i|ive} changed my mind, no thanks, nope, nah, leave it, but not {yet|now}, not yet, hold off',
+    'yeah right, as if, you wish, in your dreams, never mind, nevermind, nvm, forget {it|that|about it}, jk, just kidding, kidding, just joking, {actually|wait} {dont|do not}, {i|ive} changed my mind, no thanks, nope, nah, leave it, but not {yet|now}, not yet, hold off',
   scam: 'scam, scams, scammer, scammed, scamming, fraud, phishing, legit, sketchy, sus, suspicious, fishy, shady, fake, is {this|that|it} {real|true|genuine|for real}, {should|can} i trust',
   trouble: `{didnt|did not|hasnt|has not|havent|have not|doesnt|does not|wont|isnt|is not|not|never} {arrive|arrived|go through|gone through|going through|went through|work|working|show|showing|shown|showed|receive|received|land|landed|let me|come|there|recognize},
     failed, fail, failing, fails, error, declined, denied, rejected, bounced, pending, stuck, delayed, missing, disappeared, duplicate, duplicated, twice, problem, issue, wrong, by mistake, reverted, dispute, taking so long, unable`,

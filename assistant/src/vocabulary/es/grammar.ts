@@ -1,7 +1,7 @@
 import type { Words } from '../tags';
 
 export const ES_GRAMMAR: Words = {
-  filler: `ya fue, ya está, y ya, por favor, porfavor, porfa, porfas, porfis, porfi, porfiss, xfa, xfas, x fa, x favor, xfavor, plis, pliss,
+  filler: `ya fue, ya está, y ya, por favor, porfavor, porfa, porfas, porfis, porfi, porfiss, xfa, xfas, xfis, x fa, x favor, xfavor, plis, pliss,
     por fa, porfavorcito, por favorcito, favor, de favor, un favor, un favorcito, si {puedes|podés|puede|se puede|pudieras|es posible|no es molestia|eres tan amable|es tan amable|quieres|gustas},
     cuando {puedas|pueda|tengas chance|tengas tiempo}, apenas puedas, en cuanto puedas, oye, oiga, oe, oí, ey, eh, ehh, em, este, mmm, ah, ay, uy, o sea, osea, pues, ps, pue,
     bueno, mira, mirá, mire, vea, ve, a ver, aver, anda, andá, ándale, órale, sale, va, vale, dale, listo, ok, oki, okey,
@@ -50,10 +50,10 @@ export const ES_GRAMMAR: Words = {
   unreal: `{le|les|te} {debo|debemos}, {me|le} {quedó|quedé} debiendo, me {está|están|sigue} debiendo, quiere, quieren, {ni|no} {en sueños|de broma|de loco|a palos}, algún día, ojalá, hubiera, hubiese, habría, debí, debería haber, tendría que haber, iba a, ibas a, pensaba, casi, por poco, menos mal, sueño con, me arrepiento, me arrepentí,
     {acabo|acaba|acabé|acabamos|acaban} de, {estoy|estaba|ando|estuve} pensando {|en}, intenté, traté de, {estoy|llevo} {intentando|tratando}, quise, pude, suelo, solía, va a, van a, tiene que, me debe, me deben, {olvidé|se me olvidó|me olvidé}, {recuérdame|recordame|acuérdame|haceme acordar}, me encantaría`,
   later:
-    'mañana, pasado mañana, luego, después, más tarde, al rato, la {otra|próxima} semana, el {otro|próximo} mes, {la semana|el mes|el año} que {viene|entra}, el {lunes|martes|miércoles|jueves|viernes|sábado|domingo}, en la quincena, a fin de mes',
+    'mañana, pasado mañana, luego, después, más tarde, al rato, la {otra|próxima} semana, el {otro|próximo} mes, {la semana|el mes|el año} que {viene|entra}, el {lunes|martes|miércoles|jueves|viernes|sábado|domingo}, en la quincena, a fin de mes, cada {día|semana|quincena|mes}, todos los {días|meses}, mensualmente, semanalmente, lunes, martes, miércoles, jueves, viernes, sábado, domingo',
   hedge:
     'no sé, nose, ni idea, tal vez, talvez, quizá, quizás, a lo mejor, capaz, creo, o algo, o algo así, lo que sea, da igual, me da igual, cualquiera, no me acuerdo, no recuerdo, no estoy {seguro|segura}, a alguien, uno de los dos, el que sea',
-  retract: `mejor no, no mejor no, mejor nada, olvídalo, olvidalo, olvídate, olvida, olvidá, déjalo, dejalo, deja así, dejá, déjelo así, es broma, era broma, es joda, era joda, es chiste, no es cierto, no te creas, siempre no, ya no importa, no importa,  nel, nop, no gracias, pero {todavía|aún|ahora} no`,
+  retract: `{estás|tas} {loco|loca}, sí cómo no, mejor no, no mejor no, mejor nada, olvídalo, olvidalo, olvídate, olvida, olvidá, déjalo, dejalo, deja así, dejá, déjelo así, es broma, era broma, es joda, era joda, es chiste, no es cierto, no te creas, siempre no, ya no importa, no importa,  nel, nop, no gracias, pero {todavía|aún|ahora} no`,
   scam: 'estafa, estafas, estafar, estafando, estafaron, estafador, fraude, fraudulento, engaño, timo, transa, tranza, extorsión, sospechoso, phishing, cuento del tío, trucho, chanchullo, tumbe, es {real|verdad|cierto|legítimo|legit|confiable|falso}, será {real|verdad|cierto}, le creo, me fío, confío',
   trouble: `se {devolvió|regresó|trabó|cayó}, pérdida, pérdidas, no {|me|le|les|se|lo|la} {llega|llegan|llegó|llegaron|ha llegado|han llegado|aparece|cayó|cae|ha caído|entró|entra|refleja|acreditó|acredita|funciona|sirve|deja|dejó|pasó|salió|carga|lee|puedo|pude|reconozco},
     falló, falla, fallida, fallido, error, rechazado, rechazada, rechazó, rechazaron, rebotó, pendiente, atorado, atorada, trabado, trabada, demora, demorando, tarda, tardando, duplicado, dos veces, problema, reclamo, por error, en proceso`,

@@ -92,7 +92,7 @@ export const ES_NOUNS: Words = {
     'mensaje, mensajes, mensajito, msj, msje, texto, whats, wasap, guasap, wsp, wpp, audio, recado, nota, respuesta, chat, saludo, saludos',
   email: 'correo, correos, correo electrónico, meil, imeil, bandeja',
   stock:
-    'acción, acciones, accioncitas, título, títulos, papeles, cedear, cedears, bolsa, posición, participación, portafolio, inversión, inversiones, tenencia, fondo',
+    'acción, acciones, axiones, accioncitas, título, títulos, papeles, cedear, cedears, bolsa, posición, participación, portafolio, inversión, inversiones, tenencia, fondo',
   bill: 'renta, alquiler, arriendo, expensas, luz, agua, gas, internet, deuda, colegiatura, pensión, mensualidad, tanda, cena, comida, almuerzo, desayuno, asado, taxi, gasolina, nafta, mercado, súper, mandado, regalo, cumple, cumpleaños, fiesta, vaquita, vaca, propina, sueldo, quincena, préstamo, pasaje, entradas, boletos, boletas, chelas, birras, polas, tacos, medicinas, remedios, gastos, servicios',
   phone:
     'celular, cel, celu, teléfono, tel, móvil, telcel, movistar, digitel, entel, tiempo aire, datos, megas, sube, batería',

@@ -35,6 +35,14 @@ const askWish = (intents?: string[]): Answer => ({
 const QUESTIONS: Record<Doubt['kind'], (options: string[], reading: Reading) => Answer> = {
   fragment: (_, { symbol }) => askWish(symbol ? ['stockBuy', 'stockSell'] : undefined),
   whichIntent: (options) => askWish(wishChips(options).length > 0 ? options : undefined),
+  whichTime: (options) => ({
+    ...askWish(options),
+    phrase: {
+      en: 'I can’t schedule payments. Shall I prepare it for now?',
+      es: 'No puedo programar pagos. ¿Lo preparo para ahora?',
+      pt: 'Não consigo agendar pagamentos. Preparo para agora?',
+    },
+  }),
   whichPayee: (options) => ({
     asks: 'recipient',
     phrase: {
