@@ -27,6 +27,8 @@ function findStrays({ tokens, roles }: Sentence, { verb, slots }: Parse): number
   const isExplained = (token: Token, at: number): boolean =>
     at === verb?.at ||
     !!roles[at] ||
+    // The words just before an account name its bank.
+    (has(tokens.slice(at + 1, at + 3), 'account') && !is(token, ...UNDOING)) ||
     (is(token, ...BELONGING) && !isPastVerb(token)) ||
     // "300, no, 350" corrects, "it's 42 reais" gives the amount, and "send it" says the verb again.
     (is(token, 'not') && replaces(at)) ||
