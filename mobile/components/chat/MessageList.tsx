@@ -39,6 +39,9 @@ const isScreensAway = ({
 }: NativeScrollEvent): boolean =>
   contentSize.height - contentOffset.y > 2.5 * layoutMeasurement.height;
 
+/** Not animated: rows measured on the way would stop a smooth scroll short. */
+const jumpToEnd = (list: LegendListRef | null): void => void list?.scrollToEnd({ animated: false });
+
 export function MessageList({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();
   const list = useRef<LegendListRef>(null);
@@ -52,7 +55,7 @@ export function MessageList({ thread }: { thread: Thread }): ReactElement {
 
   const lastSentId = turns.at(-1)?.requestId;
   useEffect(() => {
-    if (lastSentId) void list.current?.scrollToEnd({ animated: false });
+    if (lastSentId) jumpToEnd(list.current);
   }, [lastSentId]);
 
   if (rows.length === 0) return <EmptyChat />;
@@ -97,7 +100,7 @@ export function MessageList({ thread }: { thread: Thread }): ReactElement {
             icon="chevron-down"
             color="link"
             label={t('chat.toLatest')}
-            onPress={() => list.current?.scrollToEnd()}
+            onPress={() => jumpToEnd(list.current)}
           />
         </View>
       )}
