@@ -268,6 +268,19 @@ test('a payment for later is prepared once the member agrees to now', () => {
   });
 });
 
+test.each<[Country, string, object]>([
+  [
+    'VE',
+    'mándale 70 bolívares a Ana, qué digo bolívares, 70 dólares',
+    { amount: '70.00', currency: 'USD' },
+  ],
+  ['VE', 'tírale 28 verdes a las acciones de nvidia', { intent: 'stockBuy', symbol: 'NVDA' }],
+  ['VE', 'tírale 28 verdes a mis acciones de nvidia', { intent: 'stockBuy', symbol: 'NVDA' }],
+  ['CO', 'ando sin un peso, necesito meterle plata a la cuenta', { intent: 'topup', amount: null }],
+])('in %s, "%s" is read as it is meant', (country, text, meant) => {
+  expect(read(text, country, 'es')).toMatchObject(meant);
+});
+
 describe('the second reader', () => {
   const writer = { language: 'en', country: 'US', contacts } as const;
   const saying = (answer: object): LanguageModel => ({

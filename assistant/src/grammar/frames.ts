@@ -18,6 +18,8 @@ interface Clause {
   hasAmount: boolean;
   hasPayee: boolean;
   goesToOwnWallet: boolean;
+  /** Throwing money "at" shares buys them, where throwing the shares sells them. */
+  goesToStock: boolean;
   namesStock: boolean;
   isOwnCode: boolean;
 }
@@ -68,6 +70,11 @@ export function describeClause(sentence: Sentence, verb: Verb | null, slots: Slo
     hasUnknownWord: inCore.some(isUnknown),
     hasAmount: slots.amounts.length > 0,
     hasPayee: slots.people.length > 0 || has(tokens, 'account'),
+    // "A las" is one token, a label, because it so often leads a time.
+    goesToStock: tokens.some(
+      (token, at) =>
+        is(token, 'to', 'label') && has(tokens.slice(at + 1, at + 3), 'stock', 'company'),
+    ),
     goesToOwnWallet: tokens.some(
       (_, at) => at >= start && at < slots.core.to && isOwnWallet(sentence, at),
     ),
@@ -114,7 +121,11 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
     (c) =>
       (c.verb('sell') && (c.namesStock || c.holds('stock') || c.object('all'))) ||
       (c.verb('withdraw') && c.namesStock) ||
-      (c.verb('pay', 'give') && c.namesStock && c.holds('stock', 'my') && !c.hasPayee),
+      (c.verb('pay', 'give') &&
+        c.namesStock &&
+        c.holds('stock', 'my') &&
+        !c.hasPayee &&
+        !c.goesToStock),
   ],
   [
     'stockBuy',

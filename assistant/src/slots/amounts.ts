@@ -181,7 +181,7 @@ export function findAmounts(
 export function findLooseCurrency(
   tokens: readonly Token[],
   taken: (index: number) => boolean,
-): { sense: string; isCorrection: boolean } | null {
+): { sense: string; at: number; isCorrection: boolean } | null {
   const at = tokens.findLastIndex((token, index) => {
     if (!is(token, 'currency') || taken(index) || is(token, 'name', 'contact')) return false;
     const lead = tokens[index - 1];
@@ -197,5 +197,5 @@ export function findLooseCurrency(
   });
   const sense = currencyAt(tokens, at);
   const lead = tokens[before(tokens, at, 'in', 'stop')];
-  return sense && sense !== 'sign' ? { sense, isCorrection: is(lead, 'correct', 'not') } : null;
+  return sense && sense !== 'sign' ? { sense, at, isCorrection: is(lead, 'correct', 'not') } : null;
 }

@@ -48,8 +48,10 @@ export function settleMoney(sentence: Sentence, amounts: readonly AmountMention[
     tokens,
     (at) => roles[at] !== undefined || is(tokens[at], 'filler', 'money'),
   );
-  const written = amounts.findLast(({ currency }) => currency)?.currency;
-  const sense = (loose?.isCorrection ? loose.sense : written) ?? loose?.sense;
+  const written = amounts.findLast(({ currency }) => currency);
+  // The last word stands: a correction overrules only what came before it.
+  const isOverruled = loose?.isCorrection && loose.at > (written?.from ?? -1);
+  const sense = (isOverruled ? loose.sense : written?.currency) ?? loose?.sense;
   const currencies = sense ? currenciesMeant(sense, writer.country) : [];
   const doubt = amountDoubt(sentence, amounts);
   const [value] = amounts[0]?.values ?? [];

@@ -1,7 +1,7 @@
 import type { Words } from '../tags';
 
 export const ES_GRAMMAR: Words = {
-  filler: `ya fue, ya está, y ya, por favor, porfavor, porfa, porfas, porfis, porfi, porfiss, xfa, xfas, xfis, x fa, x favor, xfavor, plis, pliss,
+  filler: `{|me} {quedé|ando|estoy} sin {|un} {cinco|peso|centavo|quinto|mango}, ya fue, ya está, y ya, por favor, porfavor, porfa, porfas, porfis, porfi, porfiss, xfa, xfas, xfis, x fa, x favor, xfavor, plis, pliss,
     por fa, porfavorcito, por favorcito, favor, de favor, un favor, un favorcito, si {puedes|podés|puede|se puede|pudieras|es posible|no es molestia|eres tan amable|es tan amable|quieres|gustas},
     cuando {puedas|pueda|tengas chance|tengas tiempo}, apenas puedas, en cuanto puedas, oye, oiga, oe, oí, ey, eh, ehh, em, este, mmm, ah, ay, uy, o sea, osea, pues, ps, pue,
     bueno, mira, mirá, mire, vea, ve, a ver, aver, anda, andá, ándale, órale, sale, va, vale, dale, listo, ok, oki, okey,
