@@ -1,5 +1,7 @@
 import { OPEN_STATUSES } from '@ama/contract';
 import { and, asc, desc, eq, getTableColumns, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgInsertBase } from 'drizzle-orm/pg-core';
 import { encodePostings, type Posting } from '../ledger/postings';
 import { encodeTransactions, type NewTransaction } from '../ledger/transactions';
 import { only, type Db } from '../platform/db';
@@ -12,24 +14,32 @@ const COLUMNS = Object.entries(getTableColumns(cards));
 export const isOpenCard = inArray(cards.status, OPEN_STATUSES);
 export const isRunningCard = sql`${cards.status} = 'executing'`;
 
-const insertStatement = memo((db: Db) =>
+/** An insert that takes `cardValues`. Another statement may hold it, so that both commit as one. */
+export const cardInsert = (db: Db): PgInsertBase<typeof cards, NodePgQueryResultHKT> =>
   db
     .insert(cards)
-    .values(Object.fromEntries(COLUMNS.map(([name]) => [name, sql`${placeholder(name)}`])) as never)
-    .onConflictDoNothing()
-    .returning({ id: cards.id })
-    .prepare('insert_card'),
-);
+    .values(
+      Object.fromEntries(
+        COLUMNS.map(([name]) => [name, sql`${placeholder(`card.${name}`)}`]),
+      ) as never,
+    );
 
-/** False if the member has used this request id before. */
-export async function insertCard(db: Db, card: CardRow): Promise<boolean> {
+export function cardValues(card: CardRow): Record<string, unknown> {
   // Drizzle's own encoding of a placeholder would store null as the JSON value.
   const values = COLUMNS.map(([name, column]) => {
     const value = card[name as keyof CardRow] ?? null;
-    return [name, value === null ? null : column.mapToDriverValue(value)];
+    return [`card.${name}`, value === null ? null : column.mapToDriverValue(value)] as const;
   });
-  return (await insertStatement(db).execute(Object.fromEntries(values))).length > 0;
+  return Object.fromEntries(values);
 }
+
+const insertStatement = memo((db: Db) =>
+  cardInsert(db).onConflictDoNothing().returning({ id: cards.id }).prepare('insert_card'),
+);
+
+/** False if the member has used this request id before. */
+export const insertCard = async (db: Db, card: CardRow): Promise<boolean> =>
+  (await insertStatement(db).execute(cardValues(card))).length > 0;
 
 const cardById = memo((db: Db) =>
   db

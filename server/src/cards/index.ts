@@ -1,5 +1,7 @@
 export { approveCard } from './approving.service';
 export {
+  cardInsert,
+  cardValues,
   eraseUnpaidCards,
   findCard,
   findCardByRequest,
@@ -21,7 +23,7 @@ export type {
   Outcome,
   PaymentFacts,
 } from './kind';
-export { editCard, prepareCard } from './preparing.service';
+export { composeCard, editCard, prepareCard, type CardOptions } from './preparing.service';
 export { allowanceOf } from './rules';
 export { endCard, failUnsentCard } from './settling.service';
 export { readStanding } from './standing.repository';

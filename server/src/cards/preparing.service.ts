@@ -46,6 +46,14 @@ interface Draft {
   /** Warnings about where the request came from, which no edit removes. */
   warnings: CardWarning[];
   previous?: CardRow;
+  offer?: Offer;
+}
+
+export interface CardOptions {
+  requestId?: string;
+  origin?: Origin;
+  /** The kind's offer for this request, from a caller that had all it takes at hand. */
+  offer?: Offer;
 }
 
 const MAX_EDIT_ATTEMPTS = 5;
@@ -66,10 +74,8 @@ async function price(deps: Deps, member: Member, draft: Draft): Promise<Priced> 
   const ineligible = eligibilityRefusal(module, member);
   if (ineligible) throw ineligible;
 
-  const offer = await module.prepare(deps, member, draft.request, {
-    id: draft.cardId,
-    previous: draft.previous,
-  });
+  const { cardId: id, request, previous } = draft;
+  const offer = draft.offer ?? (await module.prepare(deps, member, request, { id, previous }));
   const { counterparty, payee = { type: 'settlement' }, notes = null } = offer;
   const now = deps.clock.now();
   const terms = stampTerms(draft, offer, now);
@@ -83,11 +89,32 @@ async function price(deps: Deps, member: Member, draft: Draft): Promise<Priced> 
     ...{ counterparty, terms, notes, payee, payeeKey },
     // Terms that the kind itself blocks can never be approved, whatever the balance becomes.
     status: terms && !offer.blockedBy ? 'awaitingApproval' : 'draft',
-    payload: draft.request,
+    payload: request,
     blockedBy: blocked?.code ?? null,
     blockedParams: blocked?.params ?? null,
     warnings: [...draft.warnings, ...(payeeKey === null ? [] : paymentWarnings(terms, standing))],
     changedAt: now,
+  };
+}
+
+/** A priced card that does not exist until the caller stores it. */
+export async function composeCard(
+  deps: Deps,
+  member: Member,
+  request: CardRequest,
+  { requestId = uuid(), origin, offer }: CardOptions,
+): Promise<CardRow> {
+  const id = uuid();
+  const fingerprint = sha256(canonicalForm(request)).toString('base64url');
+  const warnings: CardWarning[] = origin ? [{ code: 'borrowedDetails', ...origin }] : [];
+  const priced = await price(deps, member, { cardId: id, version: 1, request, warnings, offer });
+  const expiresAt = addMs(priced.changedAt, CARD_TTL_MS);
+  return {
+    ...priced,
+    ...{ id, userId: member.id, requestId, fingerprint, kind: request.kind },
+    ...{ revision: 1, attempts: 0, createdAt: priced.changedAt, expiresAt, dueAt: expiresAt },
+    ...{ decisionId: null, proof: null, stage: null, failureCode: null, railRef: null },
+    ...{ approvedAt: null, sentAt: null, endedAt: null },
   };
 }
 
@@ -96,24 +123,13 @@ export async function prepareCard(
   deps: Deps,
   member: Member,
   request: CardRequest,
-  { requestId = uuid(), origin }: { requestId?: string; origin?: Origin } = {},
+  options: CardOptions = {},
 ): Promise<Card> {
-  const id = uuid();
-  const fingerprint = sha256(canonicalForm(request)).toString('base64url');
-  const warnings: CardWarning[] = origin ? [{ code: 'borrowedDetails', ...origin }] : [];
-  const priced = await price(deps, member, { cardId: id, version: 1, request, warnings });
-  const expiresAt = addMs(priced.changedAt, CARD_TTL_MS);
-  const card: CardRow = {
-    ...priced,
-    ...{ id, userId: member.id, requestId, fingerprint, kind: request.kind },
-    ...{ revision: 1, attempts: 0, createdAt: priced.changedAt, expiresAt, dueAt: expiresAt },
-    ...{ decisionId: null, proof: null, stage: null, failureCode: null, railRef: null },
-    ...{ approvedAt: null, sentAt: null, endedAt: null },
-  };
+  const card = await composeCard(deps, member, request, options);
   if (await insertCard(deps.db, card)) return viewCard(card);
 
-  const first = await findCardByRequest(deps.db, member.id, requestId);
-  if (first?.fingerprint !== fingerprint) throw new Refusal('request_id_reused');
+  const first = await findCardByRequest(deps.db, member.id, card.requestId);
+  if (first?.fingerprint !== card.fingerprint) throw new Refusal('request_id_reused');
   return viewCard(first);
 }
 

@@ -1,5 +1,6 @@
 import { MINUTE_MS, type ChatMessage } from '@ama/contract';
 import { and, asc, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { cardInsert, cardValues, type CardRow } from '../../cards';
 import { addMs } from '../../platform/clock';
 import { only, type Db } from '../../platform/db';
 import { users, type Member } from '../../platform/members.tables';
@@ -45,8 +46,12 @@ export const findThread = async (
   requestId: string | null,
 ): Promise<Thread | undefined> => (await threadStatement(db).execute({ userId, requestId }))[0];
 
-/** One statement counts the message, keeps the state, and stores the messages under their `seq`. */
-const appendStatement = memo((db: Db) => {
+interface Append {
+  execute(values: Record<string, unknown>): Promise<{ seq: number; isErased: boolean }[]>;
+}
+
+/** One statement counts the message, keeps the state, and stores the messages and their card. */
+function prepareAppend(db: Db, hasCard: boolean): Append {
   const [userId, now] = [
     sql`${placeholder('userId')}::uuid`,
     sql`${placeholder('now')}::timestamptz`,
@@ -78,7 +83,7 @@ const appendStatement = memo((db: Db) => {
       .returning({ lastSeq: conversations.lastSeq }),
   );
   return db
-    .with(head)
+    .with(head, ...(hasCard ? [db.$with('card').as(cardInsert(db))] : []))
     .insert(chatMessages)
     .select(
       sql`select ${userId}, head.last_seq - ${size} + m.place, m.id, m."requestId", m.role, m.text,
@@ -91,20 +96,27 @@ const appendStatement = memo((db: Db) => {
       seq: chatMessages.seq,
       isErased: sql<boolean>`exists (select from ${users} u where u.id = ${userId} and u.deleted_at is not null)`,
     })
-    .prepare('append_messages');
-});
+    .prepare(hasCard ? 'append_with_card' : 'append_messages');
+}
 
-/** `turn` is the state that a member's own message leaves behind; an announcement has none. */
+const appendAlone = memo((db: Db) => prepareAppend(db, false));
+const appendWithCard = memo((db: Db) => prepareAppend(db, true));
+
+/** What a member's own message leaves behind. An announcement has none. */
+interface TurnRecord {
+  state: ConversationState;
+  beganAt: Date;
+  newCard?: CardRow;
+}
+
 export async function appendMessages(
   db: Db,
-  {
-    userId,
-    now,
-    turn,
-  }: { userId: string; now: Date; turn?: { state: ConversationState; beganAt: Date } },
+  { userId, now, turn }: { userId: string; now: Date; turn?: TurnRecord },
   messages: NewMessage[],
 ): Promise<ChatMessage[]> {
-  const rows = await appendStatement(db).execute({
+  const card = turn?.newCard;
+  const rows = await (card ? appendWithCard : appendAlone)(db).execute({
+    ...(card && cardValues(card)),
     ...{ userId, now: now.toISOString(), size: messages.length, sentCount: turn ? 1 : 0 },
     state: JSON.stringify(turn?.state ?? {}),
     stateAt: (turn?.beganAt ?? new Date(0)).toISOString(),

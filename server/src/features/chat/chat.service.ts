@@ -11,6 +11,8 @@ import { cardsShownIn, newMessage } from './thread.service';
 
 type MessageFrame = Extract<ClientFrame, { type: 'message' }>;
 
+const ONCE_A_REQUEST: unknown[] = ['one_message_a_request', 'one_card_a_request'];
+
 /** PostgreSQL can store neither a null character nor half of a surrogate pair. */
 const storable = (text: string): string => Buffer.from(text).toString().replaceAll('\0', '');
 
@@ -52,7 +54,7 @@ async function reply(deps: Deps, userId: string, frame: MessageFrame): Promise<v
   }
 
   const earlier = conversation?.state ?? {};
-  const { answer, state, steps, reader } = await takeTurn(deps, {
+  const { answer, newCard, state, steps, reader } = await takeTurn(deps, {
     ...frame,
     member,
     contacts,
@@ -61,7 +63,7 @@ async function reply(deps: Deps, userId: string, frame: MessageFrame): Promise<v
   const { card, chips = [], attachment = null, isMarkdown = false } = answer;
   const [asked, message] = await appendMessages(
     db,
-    { userId, now: clock.now(), turn: { state, beganAt } },
+    { userId, now: clock.now(), turn: { state, beganAt, newCard } },
     [
       newMessage({ role: 'user', requestId, text }),
       newMessage({
@@ -80,7 +82,7 @@ export function answerMessage(deps: Deps, userId: string, sent: MessageFrame): P
   const frame = { ...sent, text: storable(sent.text) };
   return inOrder(deps, userId, () =>
     reply(deps, userId, frame).catch((thrown: unknown) => {
-      if (databaseError(thrown)?.constraint !== 'one_message_a_request') throw thrown;
+      if (!ONCE_A_REQUEST.includes(databaseError(thrown)?.constraint)) throw thrown;
       return repeatReply(deps, userId, frame);
     }),
   );

@@ -7,7 +7,14 @@ import {
   type Writer,
 } from '@ama/assistant';
 import { CARD_TTL_MS, isOpen, Refusal, type Card, type Language, type Reader } from '@ama/contract';
-import { getCard, prepareCard, viewCard, withdrawCards, type Deps } from '../../cards';
+import {
+  composeCard,
+  getCard,
+  viewCard,
+  withdrawCards,
+  type CardRow,
+  type Deps,
+} from '../../cards';
 import type { Member } from '../../platform/members';
 import { speak } from '../../platform/phrase';
 import type { Payee } from '../recipients/recipients.service';
@@ -27,6 +34,8 @@ interface Incoming {
 
 interface Outcome {
   answer: Answer;
+  /** The answer's card, if this turn made it. It is stored with the reply. */
+  newCard?: CardRow;
   state: ConversationState;
   steps: string[];
   reader: Reader;
@@ -67,7 +76,7 @@ async function answerWith(deps: Deps, skill: Skill, turn: Turn): Promise<Answer>
   try {
     return await skill.answer(deps, turn);
   } catch (thrown) {
-    if (!(thrown instanceof Refusal) || thrown.code === 'request_id_reused') throw thrown;
+    if (!(thrown instanceof Refusal)) throw thrown;
     return { phrase: (voice) => voice.refusal(thrown.code, thrown.params) };
   }
 }
@@ -108,12 +117,16 @@ export async function takeTurn(deps: Deps, incoming: Incoming): Promise<Outcome>
   const alone = readRequest(text, writer);
   const reader = { language: alone.language ?? writer.language, country: member.country };
   const steps: string[] = [];
+  let composed: CardRow | undefined;
   const turnOf = (skill: Skill, reading: Reading, openCard: Card | null = null): Turn => ({
     ...{ member, contacts, text, reading, openCard, language: reader.language },
     isFollowUp: false,
     memory: state.memories?.[skill.name],
     spokeLast: state.lastSkill === skill.name,
-    prepare: (request, origin) => prepareCard(deps, member, request, { requestId, origin }),
+    async prepare(request, options) {
+      composed = await composeCard(deps, member, request, { ...options, requestId });
+      return viewCard(composed);
+    },
     stream: (piece) =>
       deps.realtime.publish(deps.db, member.id, { type: 'reply.delta', requestId, text: piece }),
     step(phrase) {
@@ -157,6 +170,7 @@ export async function takeTurn(deps: Deps, incoming: Incoming): Promise<Outcome>
   const next = pendingAfter(turn, answer, waiting, nowMs);
   return {
     answer,
+    newCard: composed?.id === answer.card?.id ? composed : undefined,
     steps,
     reader,
     state: { language: reader.language, lastSkill: skill.name, memories, pending: next },

@@ -1,6 +1,6 @@
 import type { Intent, Reading } from '@ama/assistant';
-import type { Attachment, Card, CardRequest, Language, Origin } from '@ama/contract';
-import type { Deps } from '../../cards';
+import type { Attachment, Card, CardRequest, Language } from '@ama/contract';
+import type { CardOptions, Deps } from '../../cards';
 import type { Member } from '../../platform/members';
 import type { Phrase } from '../../platform/phrase';
 import type { Payee } from '../recipients/recipients.service';
@@ -26,8 +26,8 @@ export interface Turn<Memory = unknown> {
   spokeLast: boolean;
   /** The card of the request that `reading` continues, if it is still open. */
   openCard: Card | null;
-  /** Makes a card under this message's request id. */
-  prepare(request: CardRequest, origin?: Origin): Promise<Card>;
+  /** Prices a card, which exists once the reply that shows it is stored. */
+  prepare(request: CardRequest, options?: Omit<CardOptions, 'requestId'>): Promise<Card>;
   /** Shows a row of progress, and keeps it with the reply. */
   step(phrase: Phrase): void;
   /** Shows the next piece of a reply that is still being written. */

@@ -1,14 +1,15 @@
 import type { QrPayRequest, QrPayTerms, SendRequest, SendTerms } from '@ama/contract';
+import assert from 'node:assert';
 import type { Deps, KindCard, Outcome } from '../../cards';
 import { forgetAccount } from '../recipients/recipients.service';
 import { payOut } from './payout.service';
 
 type TransferCard = KindCard<SendRequest | QrPayRequest, SendTerms | QrPayTerms, unknown>;
 
-/** Carries out a send or a QR payment. To a member, the ledger's posting is all there is to do. */
+/** Carries a send or a QR payment over its rail. One to a member never leaves the ledger. */
 export async function executeTransfer(deps: Deps, card: TransferCard): Promise<Outcome<never>> {
   const { terms } = card;
-  if ('memberId' in terms.route) return { status: 'completed' };
+  assert('rail' in terms.route);
   const { rail } = terms.route;
   const { name: holderName, account } = terms.counterparty;
   const fromCode = terms.kind === 'qrPay' && { reference: terms.reference, charge: terms.charge };

@@ -2,7 +2,7 @@ import { COUNTRIES, type Card, type Currency, type Money } from '@ama/contract';
 import type { Deps } from '../../../cards';
 import type { Phrase } from '../../../platform/phrase';
 import { getRecipient, type Payee } from '../../recipients/recipients.service';
-import { quoteSend } from '../../send/pricing.service';
+import { offerTransfer, quoteSend } from '../../send/pricing.service';
 import { askAmount, askCurrency, currencyMeant, meantPesosChips } from '../asking';
 import { findLastSend } from '../records.repository';
 import type { Answer, Skill, Turn } from '../skill';
@@ -94,7 +94,10 @@ async function answerFor(deps: Deps, turn: Turn, payee: Payee): Promise<Answer> 
       ...(amount && { amount }),
       ...(mayBePesos && { mayBePesos }),
     },
-    reading.isBorrowed ? { source: 'forwarded' } : undefined,
+    {
+      origin: reading.isBorrowed ? { source: 'forwarded' } : undefined,
+      offer: await offerTransfer(deps, member, payee, { amount, currency }),
+    },
   );
   return amount ? { card, phrase: introduce(card, payee) } : { ...askAmount(currency), card };
 }

@@ -55,10 +55,9 @@ export const acting: Skill<Subject> = {
     if (amount && !currency)
       return askCurrency(amount, ['USD', COUNTRIES[member.country].currency]);
     const own = amount && currency ? { amount, currency } : undefined;
-    const card = await turn.prepare(
-      await requestFor(deps, member, item, action, own),
-      originOf(item),
-    );
+    const card = await turn.prepare(await requestFor(deps, member, item, action, own), {
+      origin: originOf(item),
+    });
     const { amount: shown = null, currency: shownIn = null } =
       card.payload.kind === 'send' ? card.payload : {};
     return {
