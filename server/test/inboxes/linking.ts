@@ -6,7 +6,7 @@ import type {
   ConnectionList,
   LinkStarted,
 } from '@ama/contract';
-import type { TestMember } from '../client';
+import type { Caller, TestMember } from '../client';
 import type { World } from '../world';
 import { newAddress } from './rig';
 import { consentInSandbox, type Inspection } from './sandbox-rig';
@@ -21,11 +21,7 @@ export interface Linked {
 
 const CONTROLS = { messaging: 'message', email: 'email', calendar: 'event' };
 
-export async function link(
-  world: World,
-  member: TestMember,
-  kind: ConnectionKind,
-): Promise<Linked> {
+export async function link(world: World, member: Caller, kind: ConnectionKind): Promise<Linked> {
   const account = newAddress();
   const { connection, consentUrl } = await member.ok<LinkStarted>(
     'POST',

@@ -14,7 +14,7 @@ export const sessions = pgTable(
       .references(() => users.id),
     /** Null until the session enrols a key or proves that it holds one. */
     deviceId: uuid(),
-    /** Opened by an SMS code alone, on an account that has had a key. */
+    /** Opened by an SMS code alone, on an account that someone has claimed. */
     isRestricted: boolean().notNull(),
     /** It submitted the identity or made the demo member, so its first keys need no signature. */
     canEnrol: boolean().notNull(),

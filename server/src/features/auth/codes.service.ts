@@ -20,8 +20,8 @@ import { transact } from '../../platform/db';
 import type { Platform } from '../../platform/platform';
 import { isSameSecret } from '../../platform/secrets';
 import { callPartner } from '../../providers/partner/partner.client';
-import { listKeys } from '../devices/keys.repository';
 import { findOrInsertMember } from '../profile/members.repository';
+import { isClaimed, restartSignUp } from './admission.service';
 import type { SignInCode } from './auth.tables';
 import { countTry, replaceCode, spendCode } from './codes.repository';
 import { randomDigits } from './digits';
@@ -79,8 +79,8 @@ export async function verifyCode(platform: Platform, request: VerifyRequest): Pr
     const newcomer = { id: uuid(), phone, country, language, createdAt: platform.clock.now() };
     const { id: userId } = await findOrInsertMember(tx, newcomer);
     await lockWallet(tx, userId);
-    // Revoked keys count: losing the last one must not make an SMS code enough.
-    const isRestricted = (await listKeys(tx, userId)).length > 0;
+    const isRestricted = await isClaimed(tx, userId);
+    if (!isRestricted && userId !== newcomer.id) await restartSignUp(platform, tx, userId, sent);
     return (await openSession(platform, tx, { userId, isRestricted, canEnrol: false })).token;
   });
 }

@@ -10,7 +10,7 @@ import { getSession, type SessionRow } from './sessions.service';
 
 async function stepOf(db: Db, session: SessionRow, keys: DeviceKey[]): Promise<SessionStep> {
   if (keys.some((key) => isLive(key) && key.deviceId === session.deviceId)) return 'ready';
-  if (keys.length > 0) return 'confirm';
+  if (keys.length > 0 || session.isRestricted) return 'confirm';
   const member = await getMember(db, session.userId);
   if (member.city === '') return 'residence';
   if (await isIdentityWanted(db, member)) return 'identity';

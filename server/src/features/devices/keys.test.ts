@@ -34,7 +34,7 @@ describe('enrolling without a signature', () => {
     expect(await enrol(first, newKey('biometric'))).toBe('key_needs_signature');
     await first.ok('POST', '/identity', await identityForm());
     const second = await Handset.signIn(world.url, first.phone);
-    expect(await enrol(second, newKey('biometric'))).toBe('key_needs_signature');
+    expect(await enrol(second, newKey('biometric'))).toBe('session_restricted');
 
     expect(await enrol(first, newKey('biometric'))).toBe('ok');
     expect(await second.outcome('GET', '/me')).toBe('unauthenticated');

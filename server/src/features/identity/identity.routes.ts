@@ -8,7 +8,7 @@ const response = { 200: identityStateSchema };
 
 export function identityRoutes(app: Api, platform: Platform): void {
   app.get('/identity', { config: MEMBER, schema: { response } }, (request) =>
-    describeIdentity(platform, request.session.userId),
+    describeIdentity(platform, request.session),
   );
 
   app.post(
@@ -17,7 +17,7 @@ export function identityRoutes(app: Api, platform: Platform): void {
     async (request) => {
       const { submission } = await readIdentityForm(platform, request);
       await submitIdentity(platform, request.session, submission);
-      return describeIdentity(platform, request.session.userId);
+      return describeIdentity(platform, request.session);
     },
   );
 }

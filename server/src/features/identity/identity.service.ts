@@ -9,7 +9,7 @@ import { lockWallet } from '../../ledger/balances';
 import type { Db } from '../../platform/db';
 import { getMember, type Member } from '../../platform/members';
 import type { Platform, Session } from '../../platform/platform';
-import { asSession, endSessions, letSessionEnrol } from '../auth/sessions.service';
+import { asSession, endSessions, getSession, letSessionEnrol } from '../auth/sessions.service';
 import { throttle } from '../auth/throttle.service';
 import { markVerified } from '../profile/handles.service';
 import { updateMember } from '../profile/members.repository';
@@ -135,8 +135,10 @@ export async function submitIdentity(
   });
 }
 
-export async function describeIdentity({ db }: Platform, userId: string): Promise<IdentityState> {
-  const check = await findLatestSignUpCheck(db, userId);
+/** A session that began a sign-up again is not shown the rejected check of whoever came before. */
+export async function describeIdentity({ db }: Platform, session: Session): Promise<IdentityState> {
+  const { userId, deviceId, canEnrol } = await getSession(db, session.id);
+  const check = deviceId || canEnrol ? await findLatestSignUpCheck(db, userId) : undefined;
   if (!check) return { check: null };
   const { status, legalName, birthDate, reason, createdAt } = check;
   return { check: { status, legalName, birthDate, reason, createdAt: createdAt.toISOString() } };
