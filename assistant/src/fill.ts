@@ -103,6 +103,7 @@ export function fill(sentence: Sentence, parse: Parse, intent: Intent): Reading 
   const account = tokens.find((token) => is(token, 'account'));
   const request = tokens.slice(slots.core.from, slots.core.to);
   const ordinal = valueIn(tokens, 'ordinal');
+  const rail = valueIn(tokens, 'rail');
   const reading: Reading = {
     ...BLANK_READING,
     ...money,
@@ -110,7 +111,7 @@ export function fill(sentence: Sentence, parse: Parse, intent: Intent): Reading 
     language,
     isAll: slots.amounts.length === 0 && has(request, 'all'),
     isRepeat: slots.amounts.length === 0 && has(tokens, 'repeat'),
-    rail: topupRailSchema.safeParse(valueIn(tokens, 'rail')).data ?? null,
+    rail: topupRailSchema.options.find((each) => each === rail) ?? null,
     recipient:
       person?.name ??
       (intent === 'reply'

@@ -6,9 +6,11 @@ import { parse } from './grammar/parse';
 import { BLANK_READING, makesCard, type Intent, type Reading, type Writer } from './reading';
 import { analyse, type Sentence } from './sentence';
 import { quotedIn } from './slots/query';
+import { getLexicon } from './text/lexicon';
 
-/** Builds the lexicon and trains the classifier, which the first message would otherwise wait for. */
+/** Builds the lexicon and loads the classifier, which the first message would otherwise wait for. */
 export function warmUpReader(): void {
+  getLexicon();
   getClassifier();
 }
 

@@ -6,19 +6,31 @@ export interface Example<Label> {
 /** Gives each label's probability. */
 export type Classifier<Label> = (features: readonly string[]) => Map<Label, number>;
 
+export interface Weights<Label> {
+  labels: Label[];
+  features: string[];
+  /** A row of labels for each feature, in steps of `STEP`. */
+  table: Int8Array;
+}
+
+const STEP = 1 / 32;
 const EPOCHS = 10;
 const LEARNING_RATE = 0.22;
 /** Each pass hides this share of the features, so that no single word carries a label alone. */
 const DROPOUT = 0.3;
 const NEGLIGIBLE = 0.002;
 
-/** Park and Miller's generator: every server trains the very same weights. */
+/** Park and Miller's generator: every run trains the very same weights. */
 function seededRandom(): () => number {
   let state = 1;
   return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
 }
 
-function probabilities(rows: readonly Float32Array[], size: number, weight: number): Float32Array {
+function probabilities(
+  rows: readonly ArrayLike<number>[],
+  size: number,
+  weight: number,
+): Float32Array {
   const scores = new Float32Array(size);
   for (const row of rows) for (let label = 0; label < size; label++) scores[label]! += row[label]!;
   let [top, total] = [-Infinity, 0];
@@ -30,7 +42,7 @@ function probabilities(rows: readonly Float32Array[], size: number, weight: numb
 }
 
 /** Multinomial logistic regression by stochastic gradient descent. */
-export function train<Label>(examples: readonly Example<Label>[]): Classifier<Label> {
+export function train<Label>(examples: readonly Example<Label>[]): Weights<Label> {
   const labels = [...new Set(examples.map(({ label }) => label))];
   const weights = new Map<string, Float32Array>();
   const rowOf = (feature: string): Float32Array => {
@@ -55,9 +67,26 @@ export function train<Label>(examples: readonly Example<Label>[]): Classifier<La
       });
     }
   }
-  return (features) => {
-    const rows = features.flatMap((feature) => weights.get(feature) ?? []);
-    const odds = probabilities(rows, labels.length, 1 - DROPOUT);
+  const table = Int8Array.from(
+    [...weights.values()].flatMap((row) => [...row]),
+    (weight) => Math.max(-127, Math.min(127, Math.round(weight / STEP))),
+  );
+  return { labels, features: [...weights.keys()], table };
+}
+
+export function createClassifier<Label>({
+  labels,
+  features,
+  table,
+}: Weights<Label>): Classifier<Label> {
+  const starts = new Map<string, number>();
+  features.forEach((feature, row) => starts.set(feature, row * labels.length));
+  return (seen) => {
+    const rows = seen.flatMap((feature) => {
+      const start = starts.get(feature);
+      return start === undefined ? [] : [table.subarray(start, start + labels.length)];
+    });
+    const odds = probabilities(rows, labels.length, (1 - DROPOUT) * STEP);
     return new Map(labels.map((label, index) => [label, odds[index] ?? 0]));
   };
 }

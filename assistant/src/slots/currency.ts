@@ -11,7 +11,7 @@ const FAMILIES: Record<string, readonly Currency[]> = {
  * mean their whole family where it has no such money. One that we do not carry means none.
  */
 export function currenciesMeant(sense: string, country: Country): readonly Currency[] {
-  const named = currencySchema.safeParse(sense).data;
+  const named = currencySchema.options.find((each) => each === sense);
   if (named) return [named];
   const family = FAMILIES[sense] ?? [];
   const own = COUNTRIES[country].currency;

@@ -3,6 +3,7 @@ import type { Mood } from '../vocabulary/tags';
 import { expand } from './expand';
 
 type Endings = Partial<Record<Mood, string>>;
+type Forms = [Mood, string[]];
 
 const ES_CLITICS = '{le|les|me|lo|los|la|selo|selos|sela|mele|melo}';
 
@@ -42,36 +43,43 @@ const PT_ENDINGS: Record<string, Endings> = {
   ir: { open: '{e|a|ir}', either: '{i|o}', past: '{iu|iram|ido}', unreal: '{iria|isse|irei|indo}' },
 };
 
+const SOFTENED: Record<string, string> = { g: 'gu', c: 'qu', z: 'c' };
+
 /** Keeps a stem's last sound before an e: pagar gives pague, and buscar gives busque. */
 function join(stem: string, ending: string, isFirstClass: boolean): string {
-  if (!isFirstClass || !ending.startsWith('e')) return stem + ending;
-  return stem.replace(/g$/, 'gu').replace(/c$/, 'qu').replace(/z$/, 'c') + ending;
+  const last = isFirstClass && ending.startsWith('e') && SOFTENED[stem.slice(-1)];
+  return (last ? stem.slice(0, -1) + last : stem) + ending;
 }
 
-function conjugateRomance(table: Record<string, Endings>, entry: string): [string, Mood][] {
-  const [infinitive = '', stressed] = foldText(entry).split('/');
-  const ending = infinitive.slice(-2);
-  const stems = [infinitive.slice(0, -2), ...(stressed ? [stressed] : [])];
-  return Object.entries(table[ending] ?? {}).flatMap(([mood, pattern]) =>
-    expand(pattern).flatMap((each) =>
-      stems.map((stem): [string, Mood] => [join(stem, each, ending === 'ar'), mood as Mood]),
-    ),
+function stemsOf(entry: string, verbClass: string): string[] {
+  const [infinitive = '', ...stressed] = foldText(entry).split('/');
+  return infinitive.endsWith(verbClass) ? [infinitive.slice(0, -2), ...stressed] : [];
+}
+
+function conjugateRomance(table: Record<string, Endings>, verbs: string[]): Forms[] {
+  return Object.entries(table).flatMap(([verbClass, endings]) => {
+    const stems = verbs.flatMap((verb) => stemsOf(verb, verbClass));
+    if (stems.length === 0) return [];
+    return Object.entries(endings).map(([mood, pattern]): Forms => [
+      mood as Mood,
+      expand(pattern).flatMap((each) => stems.map((stem) => join(stem, each, verbClass === 'ar'))),
+    ]);
+  });
+}
+
+function conjugateEnglish(bases: string[]): Forms[] {
+  const stems = bases.map((base) =>
+    /^[^aeiou]+[aeiou][^aeiouwxy]$/.test(base) ? base + base.slice(-1) : base.replace(/e$/, ''),
   );
-}
-
-function conjugateEnglish(base: string): [string, Mood][] {
-  const doubles = /^[^aeiou]+[aeiou][^aeiouwxy]$/.test(base);
-  const stem = doubles ? base + base.slice(-1) : base.replace(/e$/, '');
   return [
-    [base, 'open'],
-    [`${stem}ed`, 'past'],
-    [`${stem}ing`, 'unreal'],
-    [`${base}s`, 'unreal'],
+    ['open', bases],
+    ['past', stems.map((stem) => `${stem}ed`)],
+    ['unreal', [...stems.map((stem) => `${stem}ing`), ...bases.map((base) => `${base}s`)]],
   ];
 }
 
-/** A regular verb's forms, each with its mood. */
-export function conjugate(language: Language, entry: string): [string, Mood][] {
-  if (language === 'en') return conjugateEnglish(entry);
-  return conjugateRomance(language === 'es' ? ES_ENDINGS : PT_ENDINGS, entry);
+/** Regular verbs' forms, by mood. */
+export function conjugate(language: Language, verbs: string[]): Forms[] {
+  if (language === 'en') return conjugateEnglish(verbs);
+  return conjugateRomance(language === 'es' ? ES_ENDINGS : PT_ENDINGS, verbs);
 }

@@ -5,11 +5,11 @@ import { NAMES } from '../vocabulary/names';
 import type { Tag, Words } from '../vocabulary/tags';
 import { conjugate } from './conjugate';
 import { expand } from './expand';
+import { addingSense, type Senses } from './senses';
 import { createSpeller, type Speller } from './spelling';
 import { keyOf } from './split';
-import type { Senses } from './token';
 
-type Entries = Map<string, Map<Tag, string>>;
+type Entries = Map<string, Senses>;
 
 export interface Lexicon {
   /** Each language's own words and phrases. */
@@ -22,17 +22,15 @@ export interface Lexicon {
   spell: Speller;
 }
 
-function add(entries: Entries, key: string, tag: Tag, value: string): void {
-  const senses = entries.get(key) ?? new Map<Tag, string>();
-  if (key && !senses.has(tag)) entries.set(key, senses.set(tag, value));
+function add(entries: Entries, keys: readonly string[], tag: Tag, value: string): void {
+  const widen = addingSense(tag, value);
+  for (const key of keys) if (key) entries.set(key, widen(entries.get(key)));
 }
 
 function addWords(entries: Entries, words: Words): void {
   for (const [tag, lists] of Object.entries(words)) {
-    for (const [value, list] of Object.entries(typeof lists === 'string' ? { '': lists } : lists)) {
-      for (const phrase of list.split(',').flatMap(expand))
-        add(entries, keyOf(phrase), tag as Tag, value);
-    }
+    for (const [value, list] of Object.entries(typeof lists === 'string' ? { '': lists } : lists))
+      add(entries, list.split(',').flatMap(expand).map(keyOf), tag as Tag, value);
   }
 }
 
@@ -41,46 +39,64 @@ function entriesOf(language: Language): Entries {
   const { words, verbs } = VOCABULARY[language];
   for (const each of words) addWords(entries, each);
   for (const [tag, list] of Object.entries(verbs)) {
-    for (const [form, mood] of list.split(/\s+/).flatMap((verb) => conjugate(language, verb))) {
-      add(entries, form, tag as Tag, mood);
-    }
+    for (const [mood, forms] of conjugate(language, list.split(/\s+/)))
+      add(entries, forms, tag as Tag, mood);
   }
   return entries;
 }
 
+/** "A nombre de" opens with "a" and "a nombre". */
+export function openingsOf(key: string): string[] {
+  const openings: string[] = [];
+  for (let cut = key.indexOf(' '); cut > 0; cut = key.indexOf(' ', cut + 1))
+    openings.push(key.slice(0, cut));
+  return openings;
+}
+
+const phrasesIn = (entries: Entries): string[] =>
+  [...entries.keys()].filter((key) => key.includes(' '));
+
 /** A word that is merely known is neither a typo nor somebody's name. */
 function addPlainWords(lexicon: Lexicon, language: Language): void {
   const entries = lexicon.entries[language];
-  const inPhrases = [...entries.keys()].flatMap((key) => (key.includes(' ') ? key.split(' ') : []));
+  const inPhrases = phrasesIn(entries).join(' ').split(' ');
   const inExamples = exampleWords(language).filter((word) => !lexicon.names.has(word));
-  for (const word of [...inPhrases, ...inExamples]) {
-    const isTaken = entries.has(word) || lexicon.common.has(word);
-    if (!isTaken && !isBorrowed(lexicon, word)) add(entries, word, 'word', '');
-  }
+  const isNew = (word: string): boolean =>
+    !entries.has(word) && !lexicon.common.has(word) && !isBorrowed(lexicon, word);
+  add(entries, [...new Set([...inPhrases, ...inExamples])].filter(isNew), 'word', '');
 }
+
+const BORROWED: readonly Tag[] = ['currency', 'rail', 'note', 'product'];
 
 /** "Pix" and "pesos" keep their sense in an English sentence. */
 const isBorrowed = (lexicon: Lexicon, word: string): boolean =>
-  LANGUAGES.some((language) =>
-    (['currency', 'rail', 'note', 'product'] as const).some((tag) =>
-      lexicon.entries[language].get(word)?.has(tag),
-    ),
-  );
+  LANGUAGES.some((language) => {
+    const senses = lexicon.entries[language].get(word);
+    return !!senses && BORROWED.some((tag) => senses.has(tag));
+  });
+
+function wordsIn(tables: readonly Entries[]): Set<string> {
+  const words = new Set<string>();
+  for (const entries of tables) {
+    for (const key of entries.keys()) {
+      if (key.includes(' ')) for (const word of key.split(' ')) words.add(word);
+      else words.add(key);
+    }
+  }
+  return words;
+}
 
 function build(): Lexicon {
   const common: Entries = new Map();
   for (const words of COMMON_VOCABULARY) addWords(common, words);
   const entries = { en: entriesOf('en'), es: entriesOf('es'), pt: entriesOf('pt') };
-  const keys = [common, ...Object.values(entries)].flatMap((each) => [...each.keys()]);
-  const openings = keys.flatMap((key) =>
-    [...key.matchAll(/ /g)].map(({ index }) => key.slice(0, index)),
-  );
+  const tables = [common, ...Object.values(entries)];
   const lexicon: Lexicon = {
     entries,
     common,
-    openings: new Set(openings),
+    openings: new Set(tables.flatMap(phrasesIn).flatMap(openingsOf)),
     names: new Set(foldText(NAMES).trim().split(/\s+/)),
-    spell: createSpeller(new Set(keys.flatMap((key) => key.split(' ')))),
+    spell: createSpeller(wordsIn(tables)),
   };
   for (const language of LANGUAGES) addPlainWords(lexicon, language);
   return lexicon;
@@ -95,7 +111,8 @@ export function lookUp(key: string, language: Language): Senses | undefined {
   const { entries, common } = getLexicon();
   const shared = common.get(key);
   const own = entries[language].get(key);
-  const found = own || shared ? [own, shared] : LANGUAGES.map((each) => entries[each].get(key));
+  if (!own !== !shared) return own ?? shared;
+  const found = own ? [own, shared] : LANGUAGES.map((each) => entries[each].get(key));
   const [first, ...others] = found.filter((senses) => senses !== undefined);
   return first && others.length > 0
     ? new Map([...others.flatMap((each) => [...each]), ...first])
@@ -108,8 +125,8 @@ export function detectLanguage(words: readonly string[], usual: Language): Langu
   const votes = { en: 0, es: 0, pt: 0 };
   for (const word of words) {
     const homes = LANGUAGES.filter((language) => entries[language].has(word));
-    const isLoan = isBorrowed(getLexicon(), word) || word.length < 2;
-    if (homes.length === LANGUAGES.length) continue;
+    if (homes.length === 0 || homes.length === LANGUAGES.length) continue;
+    const isLoan = word.length < 2 || isBorrowed(getLexicon(), word);
     for (const language of homes) votes[language] += isLoan ? 0.2 : 1;
   }
   const best = LANGUAGES.reduce((a, b) => (votes[b] > votes[a] ? b : a), usual);

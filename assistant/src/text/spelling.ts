@@ -10,6 +10,10 @@ const SOUNDS: readonly (readonly [RegExp, string])[] = [
   [/(.)\1+/g, '$1'],
 ];
 
+/** Every letter that those rules read or write. */
+const SOUNDED = 'bcghjkmnqsuvxz';
+const SKELETONS = 4093;
+
 const soundOf = (word: string): string =>
   SOUNDS.reduce((sound, [pattern, letter]) => sound.replace(pattern, letter), word);
 
@@ -18,49 +22,66 @@ const MIN_SWAP_CHARS = 4;
 const MIN_EDIT_CHARS = 5;
 const MAX_CHARS = 20;
 
-const deletions = (word: string): string[] =>
-  Array.from(word, (_, at) => word.slice(0, at) + word.slice(at + 1));
-
 /** Whether two words differ by one added, dropped or changed letter, or by two swapped ones. */
 export function isOneSlipApart(a: string, b: string): boolean {
   let at = 0;
   while (at < a.length && a[at] === b[at]) at++;
-  const [restA, restB] = [a.slice(at + 1), b.slice(at + 1)];
-  if (a.length !== b.length) return restA === b.slice(at) || restB === a.slice(at);
-  return restA === restB || isSwap(a, b, at);
+  let fromEnd = 0;
+  const room = Math.min(a.length, b.length) - at;
+  while (fromEnd < room && a[a.length - 1 - fromEnd] === b[b.length - 1 - fromEnd]) fromEnd++;
+  const differing = Math.max(a.length, b.length) - at - fromEnd;
+  const isSwap = a.length === b.length && a[at] === b[at + 1] && a[at + 1] === b[at];
+  return differing <= (isSwap ? 2 : 1);
 }
-
-const isSwap = (a: string, b: string, at: number): boolean =>
-  a[at] === b[at + 1] && a[at + 1] === b[at] && a.slice(at + 2) === b.slice(at + 2);
 
 const isAnagram = (a: string, b: string): boolean => [...a].sort().join() === [...b].sort().join();
 
 export type Speller = (typed: string) => string[];
 
-/** Finds the known words that a typo may stand for, in time that does not depend on their number. */
-export function createSpeller(words: Iterable<string>): Speller {
-  const bySound = new Map<string, string[]>();
-  const byDeletion = new Map<string, string[]>();
-  const file = (index: Map<string, string[]>, key: string, word: string): void => {
-    const filed = index.get(key);
-    if (filed) filed.push(word);
-    else index.set(key, [word]);
-  };
-  for (const word of words) {
-    if (word.length >= MIN_SOUND_CHARS) file(bySound, soundOf(word), word);
-    if (word.length < MIN_SWAP_CHARS) continue;
-    for (const key of [word, ...deletions(word)]) file(byDeletion, key, word);
+/** No slip that we mend changes the first letter, but for a swap, and none moves a word far in length. */
+const shelfOf = (word: string, length: number): number =>
+  word.charCodeAt(0) * 2 * MAX_CHARS + length;
+
+/** The letters that no rule of sound touches, in a number. Words that sound alike have the same. */
+function skeletonOf(word: string): number {
+  let [hash, last] = [0, ''];
+  for (const letter of word) {
+    if (SOUNDED.includes(letter) || letter === last) continue;
+    [hash, last] = [(hash * 31 + letter.charCodeAt(0)) % SKELETONS, letter];
   }
+  return hash;
+}
+
+function groupBy(words: Iterable<string>, keyOf: (word: string) => number): Map<number, string[]> {
+  const groups = new Map<number, string[]>();
+  for (const word of words) {
+    const key = keyOf(word);
+    if (!groups.get(key)?.push(word)) groups.set(key, [word]);
+  }
+  return groups;
+}
+
+/** Finds the known words that a typo may stand for. Its two indexes hold no text of their own. */
+export function createSpeller(words: ReadonlySet<string>): Speller {
+  const bySkeleton = groupBy(words, skeletonOf);
+  const shelves = groupBy(words, (word) => shelfOf(word, word.length));
   return (typed) => {
     if (typed.length < MIN_SOUND_CHARS || typed.length > MAX_CHARS) return [];
-    const alike = bySound.get(soundOf(typed));
-    if (alike) return alike;
-    const near = [typed, ...deletions(typed)].flatMap((key) => byDeletion.get(key) ?? []);
-    return [...new Set(near)].filter(
-      (word) =>
-        isOneSlipApart(typed, word) &&
-        (isAnagram(typed, word) ||
-          (word[0] === typed[0] && Math.max(word.length, typed.length) >= MIN_EDIT_CHARS)),
-    );
+    const sound = soundOf(typed);
+    const alike = bySkeleton
+      .get(skeletonOf(typed))
+      ?.filter((word) => word.length >= MIN_SOUND_CHARS && soundOf(word) === sound);
+    if (alike?.length) return alike;
+    const isSlip = (word: string): boolean =>
+      word.length >= MIN_SWAP_CHARS &&
+      isOneSlipApart(typed, word) &&
+      (Math.max(word.length, typed.length) >= MIN_EDIT_CHARS || isAnagram(typed, word));
+    const swapped = typed.charAt(1) + typed.charAt(0) + typed.slice(2);
+    return [
+      ...[1, -1, 0].flatMap(
+        (by) => shelves.get(shelfOf(typed, typed.length + by))?.filter(isSlip) ?? [],
+      ),
+      ...(words.has(swapped) && isSlip(swapped) ? [swapped] : []),
+    ];
   };
 }

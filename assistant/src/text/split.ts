@@ -1,6 +1,7 @@
 import { foldText } from '@ama/contract';
 import type { Tag } from '../vocabulary/tags';
-import type { Senses, Token } from './token';
+import { NO_SENSES, type Senses } from './senses';
+import type { Token } from './token';
 
 /** The first pattern that matches wins. Words get their senses later, from the lexicon. */
 const SHAPES: readonly (readonly [RegExp, Tag[]])[] = [
@@ -27,10 +28,14 @@ const SENSES: Senses[] = SHAPES.map(([, tags]) => new Map(tags.map((tag) => [tag
 /** "What's" and its kind are one word; any other "'s" marks an owner. */
 const CONTRACTED = /^['’]s(?!\p{L})/iu;
 
+const PLAIN_WORDS = /^[a-z]+(?: [a-z]+)*$/;
+
 /** Cuts text into words, figures and marks. Anything else, such as most emoji, is dropped. */
 export function split(text: string): Token[] {
   const tokens: Token[] = [];
-  for (const match of text.matchAll(PATTERN)) {
+  // `matchAll` would copy this long pattern for every message.
+  PATTERN.lastIndex = 0;
+  for (let match; (match = PATTERN.exec(text));) {
     const shape = match.findIndex((group, index) => index > 0 && group !== undefined) - 1;
     const [start, end] = [match.index, match.index + match[0].length];
     const last = tokens.at(-1);
@@ -47,16 +52,20 @@ export function split(text: string): Token[] {
       };
       continue;
     }
-    const word = foldText(match[0]).replace(/(?<=\p{L})['’]/gu, '');
-    tokens.push({ text: match[0], word, start, end, senses: SENSES[shape] ?? new Map() });
+    const word = PLAIN_WORDS.test(match[0])
+      ? match[0]
+      : foldText(match[0]).replace(/(?<=\p{L})['’]/gu, '');
+    tokens.push({ text: match[0], word, start, end, senses: SENSES[shape] ?? NO_SENSES });
   }
   return tokens;
 }
 
 /** How the lexicon spells a phrase. */
-export const keyOf = (phrase: string): string =>
-  /^[a-z]+( [a-z]+)*$/i.test(phrase)
-    ? phrase.toLowerCase()
-    : split(phrase)
-        .map(({ word }) => word)
-        .join(' ');
+export function keyOf(phrase: string): string {
+  if (PLAIN_WORDS.test(phrase)) return phrase;
+  const folded = foldText(phrase);
+  if (PLAIN_WORDS.test(folded)) return folded;
+  return split(phrase)
+    .map(({ word }) => word)
+    .join(' ');
+}

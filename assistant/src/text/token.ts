@@ -1,7 +1,5 @@
 import type { Tag } from '../vocabulary/tags';
-
-/** What a word can mean: each tag with its value, which is empty for most. */
-export type Senses = ReadonlyMap<Tag, string>;
+import type { Senses } from './senses';
 
 /** A word, a fixed phrase, a figure or a mark. */
 export interface Token {

@@ -2,10 +2,11 @@ import { spotPayees, type Language } from '@ama/contract';
 import type { Writer } from '../reading';
 import { WORD_LIKE_SYMBOLS } from '../vocabulary/companies';
 import type { Tag } from '../vocabulary/tags';
-import { detectLanguage, getLexicon, lookUp } from './lexicon';
+import { detectLanguage, getLexicon, lookUp, openingsOf } from './lexicon';
 import { mend } from './mend';
+import { NO_SENSES, type Senses } from './senses';
 import { keyOf, split } from './split';
-import { GLUE, is, type Senses, type Token } from './token';
+import { GLUE, is, type Token } from './token';
 
 /** Three words or more between quotation marks. Fewer are a name or a title. */
 const QUOTED =
@@ -35,7 +36,8 @@ function splitAroundWholes(text: string): Token[] {
       rest = rest.slice(0, start) + ' '.repeat(end - start) + rest.slice(end);
     }
   }
-  return [...split(rest), ...wholes].sort((a, b) => a.start - b.start);
+  const words = split(rest);
+  return wholes.length === 0 ? words : [...words, ...wholes].sort((a, b) => a.start - b.start);
 }
 
 /** Joins the longest known phrase at each place into one token, and gives every token its senses. */
@@ -46,8 +48,8 @@ function joinPhrases(
   contacts: Set<string>,
 ): Token[] {
   const { openings } = getLexicon();
-  const opens = (key: string): boolean =>
-    openings.has(key) || [...contacts].some((name) => name.startsWith(`${key} `));
+  const nameOpenings = new Set([...contacts].flatMap(openingsOf));
+  const opens = (key: string): boolean => openings.has(key) || nameOpenings.has(key);
   const tokens: Token[] = [];
   for (let at = 0; at < words.length; at++) {
     const first = words[at] as Token;
@@ -67,7 +69,7 @@ function joinPhrases(
           text: text.slice(first.start, end),
           word: key,
           end,
-          senses: senses ?? new Map(),
+          senses: senses ?? NO_SENSES,
         };
         at = last;
       }
