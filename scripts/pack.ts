@@ -15,7 +15,9 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  keepNames: true,
+  // The source stays in memory for as long as the server runs. Names are kept for stack traces.
+  minifyWhitespace: true,
+  legalComments: 'linked',
   // These carry native code or WebAssembly. All else is bundled, at the lockfile's versions.
   external: Object.keys(manifest.dependencies),
   // Bundled CommonJS packages require Node's own modules.

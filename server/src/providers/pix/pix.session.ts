@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@ama/contract';
-import { Agent } from 'undici';
 import type { Platform } from '../../platform/platform';
 import { tokenSchema } from './pix.schemas';
 import type { PixSettings } from './pix.settings';
@@ -21,11 +20,15 @@ interface Token {
 /** Makes authorised calls: OAuth client credentials over a connection that bears our certificate. */
 export function openPixSession({ config, clock, fetch }: PixDeps): PixRequest {
   const { PIX_TLS_CERT: cert, PIX_TLS_KEY: key, PIX_TLS_CA: ca } = config;
-  const connection = cert ? { dispatcher: new Agent({ connect: { cert, key, ca } }) } : {};
-  const send = (url: string, init: RequestInit): Promise<Response> =>
+  const connection = cert
+    ? import('undici').then(({ Agent }) => ({
+        dispatcher: new Agent({ connect: { cert, key, ca } }),
+      }))
+    : {};
+  const send = async (url: string, init: RequestInit): Promise<Response> =>
     fetch(url, {
       ...init,
-      ...connection,
+      ...(await connection),
       redirect: 'error',
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
