@@ -15,6 +15,8 @@ export interface BusListener<Note> {
 }
 
 const CHANNEL = 'realtime';
+/** JSON holds no bare line break, and lines need none of an array's escaping. */
+const NOTIFY_EACH_LINE = `select pg_notify('${CHANNEL}', unnest(string_to_array($1, chr(10))))`;
 /** NOTIFY takes a database-wide lock, so notes leave in batches and never with the money. */
 const FLUSH_MS = 15;
 /** A payload holds under 8,000 bytes; a code point takes at most four. */
@@ -50,7 +52,7 @@ export async function openBus<Note>(
     outbox = [];
     const payloads = pieces.map((piece, at) => `${serverId} ${pieces.length - at - 1} ${piece}`);
     await client
-      ?.query('select pg_notify($1, unnest($2::text[]))', [CHANNEL, payloads])
+      ?.query({ name: 'notify', text: NOTIFY_EACH_LINE, values: [payloads.join('\n')] })
       .catch((err: unknown) => log.warn({ err }, 'notes not sent'));
   }
 

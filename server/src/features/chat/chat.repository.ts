@@ -1,10 +1,11 @@
-import { MINUTE_MS, type ChatMessage } from '@ama/contract';
-import { and, asc, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { MINUTE_MS, type ChatMessage, type Language, type Reader } from '@ama/contract';
+import { and, asc, desc, eq, gt, isNull, lt, sql } from 'drizzle-orm';
 import { cardInsert, cardValues, type CardRow } from '../../cards';
 import { addMs } from '../../platform/clock';
 import { only, type Db } from '../../platform/db';
 import { users, type Member } from '../../platform/members.tables';
 import { memo } from '../../platform/memo';
+import { savedPayeesOf, type Payee } from '../recipients/recipients.repository';
 import {
   chatMessages,
   conversations,
@@ -21,7 +22,8 @@ const view = (row: MessageRow): ChatMessage => ({ ...row, createdAt: row.created
 
 export interface Thread {
   member: Member;
-  conversation: ConversationRow | null;
+  contacts: Payee[];
+  conversation: Pick<ConversationRow, 'state' | 'sentCount' | 'minuteEndsAt'> | null;
   /** The member has used this request id before. */
   isRepeat: boolean;
 }
@@ -30,7 +32,12 @@ const threadStatement = memo((db: Db) =>
   db
     .select({
       member: users,
-      conversation: conversations,
+      contacts: savedPayeesOf(users.id),
+      conversation: {
+        state: conversations.state,
+        sentCount: conversations.sentCount,
+        minuteEndsAt: conversations.minuteEndsAt,
+      },
       isRepeat: sql<boolean>`exists (select from ${chatMessages}
         where ${chatMessages.userId} = ${users.id} and ${chatMessages.requestId} = ${placeholder('requestId')})`,
     })
@@ -43,8 +50,24 @@ const threadStatement = memo((db: Db) =>
 export const findThread = async (
   db: Db,
   userId: string,
-  requestId: string | null,
+  requestId: string,
 ): Promise<Thread | undefined> => (await threadStatement(db).execute({ userId, requestId }))[0];
+
+const readerStatement = memo((db: Db) =>
+  db
+    .select({
+      language: sql<Language>`coalesce(${conversations.state} ->> 'language', ${users.language})`,
+      country: users.country,
+    })
+    .from(users)
+    .leftJoin(conversations, eq(conversations.userId, users.id))
+    .where(and(eq(users.id, placeholder('userId')), isNull(users.deletedAt)))
+    .prepare('chat_reader'),
+);
+
+/** The member's country and the language that they last wrote in. A deleted member has none. */
+export const findReader = async (db: Db, userId: string): Promise<Reader | undefined> =>
+  (await readerStatement(db).execute({ userId }))[0];
 
 interface Append {
   execute(values: Record<string, unknown>): Promise<{ seq: number; isErased: boolean }[]>;

@@ -2,7 +2,6 @@ import { LIMITS, Refusal, type Chip, type ClientFrame, type Reader } from '@ama/
 import type { Deps } from '../../cards';
 import { databaseError } from '../../platform/db';
 import { speak } from '../../platform/phrase';
-import { listRecipients } from '../recipients/recipients.service';
 import { appendMessages, findExchange, findThread } from './chat.repository';
 import { takeTurn } from './conversation';
 import { inOrder } from './in-order';
@@ -38,13 +37,10 @@ async function reply(deps: Deps, userId: string, frame: MessageFrame): Promise<v
   const { db, clock, realtime } = deps;
   const { requestId, text } = frame;
   const beganAt = clock.now();
-  const [thread, contacts] = await Promise.all([
-    findThread(db, userId, requestId),
-    listRecipients(deps, userId),
-  ]);
+  const thread = await findThread(db, userId, requestId);
   if (!thread || thread.member.deletedAt) throw new Refusal('unauthenticated');
   if (thread.isRepeat) return repeatReply(deps, userId, frame);
-  const { member, conversation } = thread;
+  const { member, contacts, conversation } = thread;
   if (
     conversation &&
     conversation.minuteEndsAt > beganAt &&

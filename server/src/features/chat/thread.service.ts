@@ -13,7 +13,7 @@ import type { Db } from '../../platform/db';
 import type { EventMap } from '../../platform/events';
 import { toPage } from '../../platform/paging';
 import { speak } from '../../platform/phrase';
-import { appendMessages, findMessages, findThread, type NewMessage } from './chat.repository';
+import { appendMessages, findMessages, findReader, type NewMessage } from './chat.repository';
 
 /** A card is stamped before it commits, and servers' clocks differ, so each sync looks back a little. */
 const OVERLAP_MS = 10 * SECOND_MS;
@@ -75,12 +75,8 @@ export async function announce(
   db: Db,
   { userId, phrase, cardId, link }: EventMap['announce'],
 ): Promise<void> {
-  const thread = await findThread(db, userId, null);
-  if (!thread || thread.member.deletedAt) return;
-  const reader = {
-    ...thread.member,
-    language: thread.conversation?.state.language ?? thread.member.language,
-  };
+  const reader = await findReader(db, userId);
+  if (!reader) return;
   const chips = link ? [{ label: speak(link.label, reader), href: link.href }] : [];
   const said = newMessage({
     role: 'assistant',

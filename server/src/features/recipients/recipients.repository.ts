@@ -1,5 +1,5 @@
 import { LIMITS, RAILS, COUNTRIES, type BankAccount, type Recipient } from '@ama/contract';
-import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { only, type Db } from '../../platform/db';
 import { users, type Member } from '../../platform/members.tables';
 import { memo } from '../../platform/memo';
@@ -10,7 +10,7 @@ export type Payee = Recipient & { memberId: string | null };
 
 type PayeeMember = Pick<Member, 'name' | 'handle' | 'country'>;
 interface Joined {
-  row: RecipientRow;
+  row: Omit<RecipientRow, 'createdAt'>;
   member: PayeeMember | null;
 }
 
@@ -44,19 +44,29 @@ const payeeById = memo((db: Db) =>
 export const findPayee = async (db: Db, userId: string, id: string): Promise<Payee | undefined> =>
   (await payeeById(db).execute({ userId, id })).map(toPayee)[0];
 
+/** A member's contacts as one column, so that another statement can fetch them on its way. */
+export const savedPayeesOf = (userId: SQLWrapper): SQL<Payee[]> =>
+  sql`(select coalesce(json_agg(saved), '[]') from (
+    select r.id, r.user_id as "userId", r.name, r.type, r.is_saved as "isSaved",
+      r.member_id as "memberId", r.rail, r.institution, r.account, r.holder_name as "holderName",
+      (select json_build_object('country', m.country, 'name', m.name, 'handle', m.handle)
+        from ${users} m where m.id = r.member_id) as member
+    from ${recipients} r where r.user_id = ${userId} and r.is_saved
+    order by r.name limit ${sql.raw(`${LIMITS.pageRows}`)}) saved)`.mapWith(
+    (rows: (Joined['row'] & Pick<Joined, 'member'>)[]) =>
+      rows.map((row) => toPayee({ row, member: row.member })),
+  );
+
 const savedPayees = memo((db: Db) =>
   db
-    .select(JOINED)
-    .from(recipients)
-    .leftJoin(users, isPayeeMember)
-    .where(and(eq(recipients.userId, placeholder('userId')), sql`${recipients.isSaved}`))
-    .orderBy(recipients.name)
-    .limit(LIMITS.pageRows)
+    .select({ payees: savedPayeesOf(placeholder('userId')) })
+    .from(users)
+    .where(eq(users.id, placeholder('userId')))
     .prepare('saved_payees'),
 );
 
 export const findSavedPayees = async (db: Db, userId: string): Promise<Payee[]> =>
-  (await savedPayees(db).execute({ userId })).map(toPayee);
+  only(await savedPayees(db).execute({ userId })).payees;
 
 const hasAccount = (userId: string, { rail, account }: BankAccount): SQL | undefined =>
   and(
