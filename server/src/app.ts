@@ -5,11 +5,13 @@ import type { Config } from './config';
 import type { AuditCheck, Sweep } from './feature';
 import { FEATURES } from './features';
 import { runDailyAudit } from './features/audit/audit.service';
-import { authenticateSocket } from './features/auth/sessions.service';
+import { tokenOf } from './features/auth/credentials';
+import { resumeFullSession } from './features/auth/sessions.service';
 import { answerMessage } from './features/chat/chat.service';
 import { screenPayment } from './features/compliance/screening';
 import { checkProof } from './features/devices/proofs.service';
 import { systemClock, type Clock } from './platform/clock';
+import type { MemberFrame } from './platform/connection';
 import type { Database } from './platform/database';
 import { createEvents, type EventMap } from './platform/events';
 import { createApi, enforceGuards, type Api, type Guard } from './platform/http';
@@ -18,7 +20,7 @@ import { serveMonitoring } from './platform/monitoring';
 import { openRealtime } from './platform/realtime';
 import { forgetOldRequests, replayRepeats } from './platform/requests';
 import { createSecrets } from './platform/secrets';
-import { serveSocket, type MemberFrame } from './platform/socket';
+import { serveSocket } from './platform/socket';
 import { createTasks } from './platform/tasks';
 import { forgetOldTries } from './platform/throttle';
 import { serveApp } from './platform/web';
@@ -86,8 +88,9 @@ export async function buildApp(deps: Deps): Promise<Api> {
     ([name, guard]): [string, Guard] => [name, (request) => guard(deps, request)],
   );
   const app = await createApi(deps);
-  await serveSocket(app, deps, {
-    authenticate: (request, token) => authenticateSocket(deps, request, token),
+  serveSocket(app, deps, {
+    tokenOf: (caller) => tokenOf(deps, caller),
+    authenticate: (token) => resumeFullSession(deps, token),
     handle: (session, frame) => handleFrame(deps, session.userId, frame),
   });
   await serveApp(app);

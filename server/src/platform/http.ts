@@ -42,6 +42,9 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
+/** What tells who sent a request or opened a socket. */
+export type Caller = Pick<FastifyRequest, 'headers' | 'cookies' | 'host' | 'method'>;
+
 /** Admits a request, or throws a `Refusal`. */
 export type Guard = (request: FastifyRequest) => Promise<void>;
 

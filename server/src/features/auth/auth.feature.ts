@@ -3,13 +3,13 @@ import type { Feature } from '../../feature';
 import { authRoutes } from './auth.routes';
 import { tokenOf } from './credentials';
 import { forgetExpiredAccess } from './expiry.service';
-import { authenticateSocket, resumeSession } from './sessions.service';
+import { resumeFullSession, resumeSession } from './sessions.service';
 
 export const authFeature: Feature = {
   routes: authRoutes,
   guards: {
     async member(deps, request) {
-      request.session = await authenticateSocket(deps, request);
+      request.session = await resumeFullSession(deps, tokenOf(deps, request));
     },
     async session(deps, request) {
       request.session = await resumeSession(deps, tokenOf(deps, request));

@@ -1,5 +1,6 @@
 import { DAY_MS, Refusal, SECOND_MS, type Token } from '@ama/contract';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
+import type { Caller } from '../../platform/http';
 import type { Platform } from '../../platform/platform';
 
 /** Admits a restricted session too. Such a route must reveal nothing about the member. */
@@ -10,14 +11,14 @@ const COOKIE = 'session';
 const COOKIE_MS = 400 * DAY_MS;
 
 /** `SameSite` ignores ports and subdomains, so a cookie also needs the page to be our own. */
-function isOwnPage({ config }: Platform, { headers, host, method }: FastifyRequest): boolean {
+function isOwnPage({ config }: Platform, { headers, host, method }: Caller): boolean {
   if (headers.origin === undefined) return method === 'GET' && headers.upgrade === undefined;
   if (headers.origin === new URL(config.PUBLIC_URL).origin) return true;
   return config.APP_MODE === 'sandbox' && headers.origin === `http://${host}`;
 }
 
 /** The request's bearer token, or else a browser's cookie. */
-export function tokenOf(platform: Platform, request: FastifyRequest): string {
+export function tokenOf(platform: Platform, request: Caller): string {
   const bearer = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (bearer) return bearer;
   const cookie = request.cookies[COOKIE];

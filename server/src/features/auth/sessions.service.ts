@@ -1,5 +1,4 @@
 import { DAY_MS, Refusal } from '@ama/contract';
-import type { FastifyRequest } from 'fastify';
 import { v7 as uuid } from 'uuid';
 import { lockWallet } from '../../ledger/balances';
 import { addMs } from '../../platform/clock';
@@ -7,7 +6,6 @@ import { transact, type Db } from '../../platform/db';
 import type { Platform, Session } from '../../platform/platform';
 import { randomToken, sha256 } from '../../platform/secrets';
 import type { SessionRow } from './auth.tables';
-import { tokenOf } from './credentials';
 import {
   deleteSessions,
   findSession,
@@ -45,12 +43,7 @@ export async function resumeSession({ db, clock }: Platform, token: string): Pro
   return { ...session, expiresAt };
 }
 
-/** The full session behind a socket's first frame or, with no token there, behind its request. */
-export async function authenticateSocket(
-  platform: Platform,
-  request: FastifyRequest,
-  token = tokenOf(platform, request),
-): Promise<Session> {
+export async function resumeFullSession(platform: Platform, token: string): Promise<Session> {
   const session = await resumeSession(platform, token);
   if (session.isRestricted) throw new Refusal('session_restricted');
   return session;

@@ -4,6 +4,7 @@ import { bankOf } from '../../../../sandbox/src/payouts/bank';
 import { recordsOf } from '../../../../sandbox/src/shops/records';
 import { orderRequest } from '../../../test/shopping';
 import { startWorld, type World } from '../../../test/world';
+import { CLOSE_RECONNECT } from '../../platform/realtime';
 
 let world: World;
 beforeAll(async () => void (world = await startWorld()));
@@ -34,7 +35,7 @@ async function replaceServer(): Promise<void> {
   const { app, deps } = world;
   deps.tasks.stop = async () => {};
   app.close = async () => {
-    app.websocketServer.clients.forEach((socket) => socket.terminate());
+    for (const peer of deps.realtime.peers()) peer.close(CLOSE_RECONNECT);
     app.server.close().closeAllConnections();
   };
   await world.restart();
