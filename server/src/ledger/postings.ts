@@ -30,7 +30,7 @@ export const encodePostings = (postings: Posting[]): string =>
           to_type: to.type,
           to_owner: to.owner,
           amount_micros: String(amountMicros),
-          created_at: at,
+          created_at: at.toISOString(),
         })),
     ),
   );
