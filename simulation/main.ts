@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { simulate } from './simulate';
+import { openRunner } from './run';
 
 const SHOWN_VIOLATIONS = 20;
 
@@ -21,13 +21,15 @@ if (!options) {
   process.exit(2);
 }
 
+const runner = await openRunner();
+process.once('exit', runner.close);
 const totals: Record<string, number> = {};
 for (let seed = options.seed; seed < options.seed + options.seeds; seed += 1) {
   const startedMs = performance.now();
-  const { violations, endings } = await simulate(seed, options.steps);
+  const { violations, endings, record } = await runner.run(seed, options.steps);
   const seconds = ((performance.now() - startedMs) / 1000).toFixed(1);
   console.log(
-    `Seed ${seed}: ${options.steps} steps, ${violations.length} violations, ${seconds} s`,
+    `Seed ${seed}: ${options.steps} steps, ${violations.length} violations, record ${record}, ${seconds} s`,
   );
   for (const violation of violations.slice(0, SHOWN_VIOLATIONS)) console.log(`  ${violation}`);
   for (const [ending, cards] of Object.entries(endings))

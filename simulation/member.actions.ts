@@ -33,7 +33,7 @@ async function signAndSubmit(
 ): Promise<Card | undefined> {
   if (!card.terms) return undefined;
   town.signed.add(canonicalForm(card.terms));
-  const approved = await submit(deps, { owner, card }, owner.member.sign(card.terms), requestId);
+  const approved = await submit(deps, { owner, card }, owner.sign(card.terms), requestId);
   if (approved && owner.isFrozen)
     throw new Error(`Card ${card.id} was approved on a frozen account`);
   return approved;
@@ -68,15 +68,15 @@ const deciding =
 
 function drawForgery({ residents }: Town, { owner, card }: Held, dice: Dice): Proof | null {
   const terms = card.terms ?? {};
-  const stranger = dice.pick(residents.filter((each) => each !== owner)).member;
+  const stranger = dice.pick(residents.filter((each) => each !== owner));
   const cheaper = card.terms && isPriced(card.terms) ? { amountUsd: '0.00' } : { text: 'Other' };
   return dice.pick([
     null,
     stranger.sign(terms),
     { ...stranger.sign(terms), keyId: owner.member.key.keyId },
-    owner.member.sign({ ...terms, ...cheaper }),
-    owner.member.sign({ ...terms, cardId: randomUUID() }),
-    owner.member.sign({ ...terms, version: (card.terms?.version ?? 1) - 1 }),
+    owner.sign({ ...terms, ...cheaper }),
+    owner.sign({ ...terms, cardId: randomUUID() }),
+    owner.sign({ ...terms, version: (card.terms?.version ?? 1) - 1 }),
   ]);
 }
 
@@ -117,6 +117,8 @@ export const MEMBER_ACTIONS = {
       dice.chance(40) && declineHeld(town, held),
     ]);
     noteApproval(town, held.owner, first ?? second);
+    if (town.declinedIds.has(held.card.id)) town.raceWinners.push('decline');
+    else if (!first !== !second) town.raceWinners.push(first ? 'first' : 'second');
   }),
 
   /** Several cards that each fit the balance and the limit, and together may not. */
@@ -139,7 +141,7 @@ export const MEMBER_ACTIONS = {
 
   async replay({ world, approved }, dice) {
     const held = approved.at(-dice.between(1, 10));
-    if (held && (await submit(world.deps, held, held.owner.member.sign(held.card.terms ?? {})))) {
+    if (held && (await submit(world.deps, held, held.owner.sign(held.card.terms ?? {})))) {
       throw new Error(`Card ${held.card.id} was approved a second time`);
     }
   },

@@ -8,6 +8,7 @@ import { CHECKS } from './checks';
 import { diceFor } from './dice';
 import { MEMBER_ACTIONS, setFrozen } from './member.actions';
 import { OUTSIDE_ACTIONS } from './outside.actions';
+import { digestRecord } from './record';
 import { foundTown, type Town } from './town';
 import { clearSkies, deliverHeldNotices, drawWeather } from './weather';
 
@@ -46,6 +47,10 @@ export interface Report {
   violations: string[];
   /** How many cards ended each way, by "kind status". */
   endings: Record<string, number>;
+  /** How many races for one card each rival won. */
+  raceWinners: Record<string, number>;
+  /** A digest of what happened. Two runs of one seed on the embedded database give the same. */
+  record: string;
 }
 
 /** Returns what went wrong at once, if anything did. */
@@ -78,25 +83,43 @@ async function calmDown(town: Town): Promise<void> {
   for (const ms of CALM_ROUNDS_MS) await world.advance(ms);
 }
 
-export async function simulate(seed: number, steps: number): Promise<Report> {
-  const town = await foundTown();
-  try {
-    for (let step = 1; step <= steps; step += 1) {
-      const violation = await takeStep(town, seed, step);
-      if (violation) return { seed, violations: [violation], endings: {} };
-    }
-    await calmDown(town);
+function tally(names: string[]): Record<string, number> {
+  const counts: Record<string, number> = {};
+  for (const name of names.toSorted()) counts[name] = (counts[name] ?? 0) + 1;
+  return counts;
+}
 
-    const { db } = town.world.deps;
-    const cards = await db.select().from(cardsTable);
-    const transactions = await db.select().from(transactionsTable);
-    const report: Report = { seed, violations: [], endings: {} };
-    for (const check of CHECKS)
-      report.violations.push(...(await check({ town, cards, transactions })));
-    for (const ending of cards.map(({ kind, status }) => `${kind} ${status}`).sort()) {
-      report.endings[ending] = (report.endings[ending] ?? 0) + 1;
-    }
-    return report;
+async function play(
+  town: Town,
+  seed: number,
+  steps: number,
+): Promise<Pick<Report, 'violations' | 'endings'>> {
+  for (let step = 1; step <= steps; step += 1) {
+    const violation = await takeStep(town, seed, step);
+    if (violation) return { violations: [violation], endings: {} };
+  }
+  await calmDown(town);
+
+  const { db } = town.world.deps;
+  const cards = await db.select().from(cardsTable);
+  const transactions = await db.select().from(transactionsTable);
+  const violations: string[] = [];
+  for (const check of CHECKS) violations.push(...(await check({ town, cards, transactions })));
+  return { violations, endings: tally(cards.map(({ kind, status }) => `${kind} ${status}`)) };
+}
+
+/** Takes over this process's `fetch`, so the runner gives it a process of its own. */
+export async function simulate(seed: number, steps: number): Promise<Report> {
+  // No step has the number 0, so these dice are the delays' alone.
+  const town = await foundTown(diceFor(seed, 0));
+  try {
+    const result = await play(town, seed, steps);
+    return {
+      seed,
+      ...result,
+      raceWinners: tally(town.raceWinners),
+      record: await digestRecord(town),
+    };
   } finally {
     await town.world.close();
   }

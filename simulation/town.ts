@@ -4,14 +4,16 @@ import type { TestMember } from '../server/test/client';
 import { link, type Linked } from '../server/test/inboxes/linking';
 import { TestOperator } from '../server/test/operator';
 import { startWorld, type World } from '../server/test/world';
+import type { Dice } from './dice';
+import { createSigner, type Signer } from './signer';
+import { ADDRESSES, layWires } from './wires';
 
 export const OPENING_USD = '5000';
 
 const COUNTRIES = [...COUNTRY_CODES, 'MX', 'BR', 'BO'] as const;
 const MAILBOXES = 2;
 
-export interface Resident {
-  member: TestMember;
+export interface Resident extends Signer {
   /** Bank accounts on every rail, and two other residents. */
   recipientIds: string[];
   mailbox?: Linked;
@@ -40,6 +42,7 @@ export interface Town {
   /** The rail's reference for each payment that a resident made to a top-up. */
   depositRefs: string[];
   heldNotices: (() => Promise<unknown>)[];
+  raceWinners: string[];
 }
 
 async function recipientIdsOf(member: TestMember, neighbours: TestMember[]): Promise<string[]> {
@@ -59,18 +62,22 @@ async function stockAStore(world: World): Promise<string> {
   return (await keeper.list({ stock: 500 })).id;
 }
 
-export async function foundTown(): Promise<Town> {
-  const world = await startWorld({ log: createLogger(process.env.LOG_LEVEL ?? 'silent') });
-  const members: TestMember[] = [];
+export async function foundTown(delays: Dice): Promise<Town> {
+  const log = createLogger(process.env.LOG_LEVEL ?? 'silent');
+  const world = await startWorld({ log, addresses: ADDRESSES });
+  layWires(world, delays);
+  const signers: Signer[] = [];
   for (const [at, country] of COUNTRIES.entries()) {
     const person = { country, balanceUsd: OPENING_USD, name: `Resident ${'ABCDEFGHIJ'[at]}` };
-    members.push(await world.member(person));
+    signers.push(await createSigner(world.url, person));
   }
+  const members = signers.map(({ member }) => member);
   const residents: Resident[] = [];
-  for (const [at, member] of members.entries()) {
+  for (const [at, { member, sign }] of signers.entries()) {
     const neighbours = [...members, ...members].slice(at + 1, at + 3);
     residents.push({
       member,
+      sign,
       recipientIds: await recipientIdsOf(member, neighbours),
       mailbox: at < MAILBOXES ? await link(world, member, 'email') : undefined,
       isFrozen: false,
@@ -88,5 +95,6 @@ export async function foundTown(): Promise<Town> {
     declinedIds: new Set(),
     depositRefs: [],
     heldNotices: [],
+    raceWinners: [],
   };
 }

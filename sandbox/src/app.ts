@@ -43,6 +43,8 @@ export interface SandboxOptions {
   /** The name by which browsers and the server reach it. */
   hostname?: string;
   port?: number;
+  /** Its whole address, where that is not its host name and port. */
+  url?: string;
   dataDir?: string;
   /** Stops the clock at this time, so that it moves only when told to. */
   stoppedAt?: Date;
@@ -51,6 +53,7 @@ export interface SandboxOptions {
 }
 
 export interface RunningSandbox extends Sandbox {
+  app: App;
   /** Everything that the wallet's server needs to run against this sandbox. */
   serverEnv: Record<string, string>;
   tick(): Promise<void>;
@@ -127,7 +130,7 @@ export async function startSandbox(options: SandboxOptions): Promise<RunningSand
 
   const app = await buildApp(sandbox);
   await app.listen({ host, port });
-  sandbox.url = `http://${hostname}:${(app.server.address() as AddressInfo).port}`;
+  sandbox.url = options.url ?? `http://${hostname}:${(app.server.address() as AddressInfo).port}`;
   const serverEnv = Object.assign(
     { SANDBOX_URL: sandbox.url, APP_SECRET: secretOf(sandbox, 'app'), ...partnerEnv(sandbox) },
     ...PARTS.map((part) => part.serverEnv?.(sandbox)),
@@ -136,6 +139,7 @@ export async function startSandbox(options: SandboxOptions): Promise<RunningSand
   let timer: NodeJS.Timeout | undefined;
 
   return Object.assign(sandbox, {
+    app,
     serverEnv,
     tick,
     keepTicking() {

@@ -8,7 +8,13 @@ import {
   type User,
   type Wallet,
 } from '@ama/contract';
-import { generateKeyPairSync, randomUUID, sign, type KeyObject } from 'node:crypto';
+import {
+  createPublicKey,
+  generateKeyPairSync,
+  randomUUID,
+  sign,
+  type KeyObject,
+} from 'node:crypto';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 
@@ -125,13 +131,18 @@ export class TestSocket {
 export const signPayload = (privateKey: KeyObject, payload: object): string =>
   sign('sha256', Buffer.from(canonicalForm(payload)), privateKey).toString('base64url');
 
-export function newKeyPair(): { publicKey: string; privateKey: KeyObject } {
-  const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  return {
-    publicKey: publicKey.export({ type: 'spki', format: 'der' }).toString('base64url'),
-    privateKey,
-  };
+export interface KeyPair {
+  publicKey: string;
+  privateKey: KeyObject;
 }
+
+export function keyPairOf(privateKey: KeyObject): KeyPair {
+  const spki = createPublicKey(privateKey).export({ type: 'spki', format: 'der' });
+  return { publicKey: spki.toString('base64url'), privateKey };
+}
+
+export const newKeyPair = (): KeyPair =>
+  keyPairOf(generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey);
 
 export interface DemoOptions {
   country?: Country;
@@ -151,12 +162,15 @@ export class TestMember extends Caller {
     super();
   }
 
-  static async create(url: string, options: DemoOptions = {}): Promise<TestMember> {
+  static async create(
+    url: string,
+    options: DemoOptions = {},
+    { publicKey, privateKey } = newKeyPair(),
+  ): Promise<TestMember> {
     const body = { country: 'MX', balanceUsd: '100', ...options };
     const demo = await call<{ token: string }>(`${url}/demo/members`, 'POST', { body });
     if (demo.status >= 400) throw new Error(`No demo member: ${JSON.stringify(demo.body)}`);
     const { token } = demo.body;
-    const { publicKey, privateKey } = newKeyPair();
     const enrolment = { token, body: { publicKey, method: 'biometric' } };
     const key = await call<{ keyId: string }>(`${url}/devices/keys`, 'POST', enrolment);
     const me = await call<User>(`${url}/me`, 'GET', { token });

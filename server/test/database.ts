@@ -15,16 +15,19 @@ export type TestDatabase = Database & { url?: string };
 /** Creating a cluster takes seconds and loading one does not, so an empty one is kept. */
 const EMPTY_CLUSTER = join(PATHS.root, 'node_modules/.cache/empty-pglite.tar');
 
+export async function keepEmptyCluster(): Promise<void> {
+  if (existsSync(EMPTY_CLUSTER)) return;
+  const client = await PGlite.create();
+  const dump = await client.dumpDataDir('none');
+  await client.close();
+  const partial = `${EMPTY_CLUSTER}.${randomUUID()}`;
+  await mkdir(dirname(partial), { recursive: true });
+  await writeFile(partial, Buffer.from(await dump.arrayBuffer()));
+  await rename(partial, EMPTY_CLUSTER);
+}
+
 async function emptyCluster(): Promise<Blob> {
-  if (!existsSync(EMPTY_CLUSTER)) {
-    const client = await PGlite.create();
-    const dump = await client.dumpDataDir('none');
-    await client.close();
-    const partial = `${EMPTY_CLUSTER}.${randomUUID()}`;
-    await mkdir(dirname(partial), { recursive: true });
-    await writeFile(partial, Buffer.from(await dump.arrayBuffer()));
-    await rename(partial, EMPTY_CLUSTER);
-  }
+  await keepEmptyCluster();
   return new Blob([await readFile(EMPTY_CLUSTER)]);
 }
 

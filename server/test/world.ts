@@ -19,6 +19,8 @@ export interface WorldOptions {
   log?: Logger;
   /** Also runs the features' start-up steps, which seed the sandbox's demo data. */
   isSeeded?: boolean;
+  /** What the two call each other and themselves, for whoever carries their calls without sockets. */
+  addresses?: { server: string; sandbox: string };
 }
 
 /** The real server and the sandbox on loopback, with a clock that moves only when told to. */
@@ -46,11 +48,12 @@ export interface World {
 export async function startWorld(options: WorldOptions = {}): Promise<World> {
   const { model, log = createLogger(process.env.LOG_LEVEL ?? 'error') } = options;
   const port = await freePort();
-  const url = `http://localhost:${port}`;
+  const url = options.addresses?.server ?? `http://localhost:${port}`;
   const network = { toProviders: fetch, toServer: fetch };
   const database = await openTestDatabase(log);
   const sandbox = await startSandbox({
     serverUrl: url,
+    url: options.addresses?.sandbox,
     stoppedAt: WORLD_BEGINS,
     fetch: (...args) => network.toServer(...args),
   });
