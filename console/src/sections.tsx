@@ -14,6 +14,7 @@ import {
   Store,
   Truck,
   Users,
+  UserX,
   type LucideIcon,
 } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -52,6 +53,7 @@ export const SECTIONS: Record<OperatorRole, Section[]> = {
     queue('payment', Hourglass),
     queue('order', PackageSearch),
     queue('topup', CircleHelp),
+    queue('closedAccount', UserX),
     { name: 'members', icon: Users, page: <Members /> },
     { name: 'stores', icon: Store, page: <Stores /> },
     { name: 'rules', icon: ListChecks, page: <FlagRules /> },

@@ -12,11 +12,11 @@ import { Pill } from './ui/Pill';
 const isAdverse = (outcome: string): boolean =>
   ['reject', 'refuse', 'return', 'refund'].includes(outcome);
 
-function factRows({ facts, flags, member, decision }: Case): [string, string][] {
+function factRows({ kind, facts, flags, member, decision }: Case): [string, string][] {
   const rows: [string, string | null | undefined][] = [
     ...CASE_FACTS.map((name): [string, string | undefined] => [t(`fact.${name}`), facts[name]]),
     [t('fact.flags'), flags.map((rule) => t(`rule.${rule}`)).join('\n')],
-    [t('fact.phone'), member?.phone],
+    [t('fact.phone'), kind === 'closedAccount' ? null : member?.phone],
     [t('fact.country'), member && countryName(member.country)],
     [
       t('fact.decidedBy'),
@@ -59,6 +59,7 @@ function Status({ decision }: Case): ReactNode {
 }
 
 export function CasePanel({ item }: { item: Case }): ReactNode {
+  const outcomes: readonly CaseOutcome[] = CASE_OUTCOMES[item.kind];
   const choose = (outcome: CaseOutcome): Choice => ({
     label: t(`outcome.${outcome}`),
     isAdverse: isAdverse(outcome),
@@ -76,10 +77,10 @@ export function CasePanel({ item }: { item: Case }): ReactNode {
       </div>
       {!item.decision && (
         <Decision
-          choices={CASE_OUTCOMES[item.kind].map(choose)}
-          reasonLabel={item.photos.length > 0 ? t('queue.reasonShown') : undefined}
+          choices={outcomes.map(choose)}
+          reasonLabel={outcomes.includes('reject') ? t('queue.reasonShown') : undefined}
         >
-          {item.kind === 'topup' && <Field name="member" label={t('members.query')} />}
+          {outcomes.includes('credit') && <Field name="member" label={t('members.query')} />}
         </Decision>
       )}
     </Panel>

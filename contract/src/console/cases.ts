@@ -12,6 +12,7 @@ export const CASE_OUTCOMES = {
   payment: ['retry'],
   order: ['retry', 'refund'],
   topup: ['credit', 'return'],
+  closedAccount: ['credit'],
 } as const;
 export type CaseKind = keyof typeof CASE_OUTCOMES;
 export type CaseOutcome<Kind extends CaseKind = CaseKind> = (typeof CASE_OUTCOMES)[Kind][number];
@@ -77,7 +78,7 @@ export const casePhotoParamsSchema = z.object({ id: idSchema, photo: z.enum(CASE
 export const caseDecisionSchema = z.object({
   outcome: z.enum(OUTCOMES),
   reason: reasonSchema,
-  /** Whom to credit with unmatched money: a phone number or a handle. */
+  /** Whom to credit with unmatched money, or a deleted account's: a phone number or a handle. */
   member: lineSchema(40).or(z.literal('')).optional(),
 });
 export type CaseDecision = z.infer<typeof caseDecisionSchema>;

@@ -1,4 +1,4 @@
-import { amountSchema, MIN_ORDER_USD, TRADE_SIDES, type TradeSide } from '@ama/contract';
+import { amountSchema, MIN_ORDER_USD, offers, TRADE_SIDES, type TradeSide } from '@ama/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,6 +10,7 @@ import { ErrorNotice } from '@/components/ui/Notice';
 import { Segmented } from '@/components/ui/Segmented';
 import { useCreateCard } from '@/hooks/useCard';
 import { useFormat } from '@/hooks/useFormat';
+import { useMe } from '@/hooks/useMe';
 import { useIsOffline } from '@/store/connection.store';
 
 const formSchema = z.object({ amount: amountSchema });
@@ -20,7 +21,9 @@ export function TradeForm({ symbol, isHeld }: { symbol: string; isHeld: boolean 
   const createCard = useCreateCard();
   const isOffline = useIsOffline();
   const [side, setSide] = useState<TradeSide>('buy');
-  const isSelling = isHeld && side === 'sell';
+  const country = useMe().data?.country;
+  const canBuy = !country || offers(country, 'stocks');
+  const isSelling = isHeld && (side === 'sell' || !canBuy);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { amount: '' },
@@ -30,7 +33,7 @@ export function TradeForm({ symbol, isHeld }: { symbol: string; isHeld: boolean 
   );
   return (
     <>
-      {isHeld && (
+      {isHeld && canBuy && (
         <Segmented
           label={t('invest.side')}
           options={TRADE_SIDES.map((value) => ({ value, label: t(`invest.sides.${value}`) }))}

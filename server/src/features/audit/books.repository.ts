@@ -46,7 +46,7 @@ export const findWalletsOffTheirEntries = (db: Db): Promise<string[]> =>
       where balance_micros <> coalesce(micros, 0)`,
   );
 
-/** A closed account is left out: its last fraction of a cent has no line in Activity. */
+/** A closed account is left out: what is handed over from it has no line in its Activity. */
 export const findWalletsOffTheirActivity = (db: Db): Promise<string[]> =>
   findIds(
     db,
@@ -57,7 +57,10 @@ export const findWalletsOffTheirActivity = (db: Db): Promise<string[]> =>
       where deleted_at is null and balance_micros <> coalesce(micros, 0)`,
   );
 
-/** Money that left a wallet other than as the signed total of one of its owner's cards. */
+/**
+ * Money that left a wallet other than as the signed total of one of its owner's cards or, from a
+ * deleted account, by an operator's decision on its case.
+ */
 export const findUnsignedDebits = (db: Db): Promise<string[]> =>
   findIds(
     db,
@@ -67,7 +70,9 @@ export const findUnsignedDebits = (db: Db): Promise<string[]> =>
       join users on users.id = from_owner
       left join cards c on posting_key = c.id || ':approval' and c.user_id = from_owner and c.proof is not null
       where micros is distinct from (c.terms->>'totalUsd')::numeric * 1000000
-        and not (c.id is null and deleted_at is not null and micros < 1000000)`,
+        and (deleted_at is null or posting_key not in (
+          select id || ':handover' from cases
+          where kind = 'closedAccount' and user_id = from_owner and outcome = 'credit'))`,
   );
 
 export const findUnprovenCards = (db: Db): Promise<string[]> =>

@@ -17,6 +17,7 @@ import { addMs } from '../../platform/clock';
 import { transact, type Db } from '../../platform/db';
 import { toPage } from '../../platform/paging';
 import { logAction, type Actor } from '../operators/log.service';
+import { listOwedLeavers } from '../profile/leftovers.service';
 import { describeMember } from '../profile/profile.service';
 import { stuckPaymentDesk, transferDesk } from './card.desks';
 import {
@@ -29,6 +30,7 @@ import {
   insertCase,
   lockCase,
 } from './cases.repository';
+import { closedAccountDesk } from './closed-account.desk';
 import type { CaseRow } from './compliance.tables';
 import type { Desk } from './desk';
 import { identityDesk, recoveryDesk } from './identity.desks';
@@ -45,6 +47,7 @@ const DESKS: Record<CaseKind, Desk> = {
   payment: stuckPaymentDesk,
   order: stuckOrderDesk,
   topup: topupDesk,
+  closedAccount: closedAccountDesk,
 };
 
 export const openCase = (
@@ -67,6 +70,12 @@ export async function sweepCases(deps: Deps): Promise<void> {
     await openCase(deps, db, { kind: 'payment', refId: id, userId, reason: 'unanswered' });
   }
   await closeCasesOfEndedCards(db, clock.now());
+}
+
+export async function sweepClosedAccounts(deps: Deps): Promise<void> {
+  for (const { userId } of await listOwedLeavers(deps.db)) {
+    await openCase(deps, deps.db, { kind: 'closedAccount', refId: userId, userId, reason: 'owed' });
+  }
 }
 
 async function viewCase(deps: Deps, row: CaseRow): Promise<Case> {

@@ -23,7 +23,7 @@ import { countUndeliveredOrders } from '../store/orders.repository';
 import { updateMember } from './members.repository';
 
 /** One cent to a bank, with its fee. Less than this cannot be taken out. */
-const SMALLEST_PAYOUT_MICROS = toMicros(priceDollars('0.01', FEE_BPS.rail).totalUsd);
+export const SMALLEST_PAYOUT_MICROS = toMicros(priceDollars('0.01', FEE_BPS.rail).totalUsd);
 
 export async function checkDeletion(
   { clock }: Platform,

@@ -7,7 +7,6 @@ import {
   findCompletedPayouts,
   findRecordedReturns,
   findSentPayouts,
-  findStrandedReturns,
   type Movement,
 } from './statement.repository';
 
@@ -59,16 +58,7 @@ async function returnFaults(deps: Deps): Promise<string[]> {
   return [...faults, ...[...recorded.keys()].map((id) => `Return ${id} is not on the statement.`)];
 }
 
-const strandedFaults = async ({ db }: Deps): Promise<string[]> =>
-  (await findStrandedReturns(db)).map(
-    ({ railRef }) => `Return ${railRef} is owed to someone who has deleted their account.`,
-  );
-
 export const statementAudit: AuditCheck = {
   name: 'Payouts and returns match the partner’s statement',
-  run: async (deps) => [
-    ...(await payoutFaults(deps)),
-    ...(await returnFaults(deps)),
-    ...(await strandedFaults(deps)),
-  ],
+  run: async (deps) => [...(await payoutFaults(deps)), ...(await returnFaults(deps))],
 };

@@ -1,8 +1,6 @@
-import { and, eq, gte, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { cards } from '../../cards/cards.tables';
-import { wallets } from '../../ledger/ledger.tables';
 import type { Db } from '../../platform/db';
-import { users } from '../../platform/members.tables';
 import { payoutReturns } from './returns.tables';
 
 export interface Movement {
@@ -48,18 +46,3 @@ export const findRecordedReturns = (db: Db): Promise<(Movement & { isSettled: bo
     })
     .from(payoutReturns)
     .leftJoin(cards, eq(cards.id, payoutReturns.cardId));
-
-/** Returns that lie in the wallet of an account that has been deleted. */
-export const findStrandedReturns = (db: Db): Promise<{ railRef: string }[]> =>
-  db
-    .select({ railRef: payoutReturns.railRef })
-    .from(payoutReturns)
-    .innerJoin(cards, eq(cards.id, payoutReturns.cardId))
-    .innerJoin(users, eq(users.id, cards.userId))
-    .innerJoin(wallets, eq(wallets.userId, users.id))
-    .where(
-      and(
-        isNotNull(users.deletedAt),
-        gte(wallets.balanceMicros, sql`nullif(${payoutReturns.creditedMicros}, 0)`),
-      ),
-    );

@@ -19,9 +19,11 @@ beforeAll(async () => {
 });
 afterAll(() => world.close());
 
-const ONE_IN_EACH = Object.fromEntries(CASE_KINDS.map((kind) => [kind, 1]));
+const ONE_IN_EACH = Object.fromEntries(
+  CASE_KINDS.filter((kind) => kind !== 'closedAccount').map((kind) => [kind, 1]),
+);
 
-it('puts one case in each queue, and keeps it so after a wait and a restart', async () => {
+it('puts one case in each everyday queue, and keeps it so after a wait and a restart', async () => {
   expect(await operator.ok('GET', '/cases/counts')).toEqual(ONE_IN_EACH);
   await world.advance(MINUTE_MS);
   await world.advance(20 * MINUTE_MS);

@@ -18,7 +18,6 @@ import type { CardKindModule } from '../../cards';
 import { credit } from '../../ledger/credits';
 import { post } from '../../ledger/postings';
 import { findFreeUnits, recordSale, reserveUnits } from './holdings.repository';
-import { stocksRefusalFor } from './market.service';
 import {
   holdUntilOpen,
   ISSUER,
@@ -27,6 +26,7 @@ import {
   requireMinimum,
   stockCounterparty,
 } from './orders.service';
+import { requireStocks } from './stocks.service';
 
 /** The most that selling `units` can bring, in cents and after the fee. */
 const proceedsCents = (units: bigint, priceUsd: string): bigint =>
@@ -44,12 +44,12 @@ const tooFew = (symbol: string, freeUnits: bigint, priceUsd: string): Refusal =>
 export const stockSellKind: CardKindModule<StockSellRequest, StockSellTerms> = {
   kind: 'stockSell',
   funding: 'none',
-  refusalFor: stocksRefusalFor,
   hold: holdUntilOpen,
 
-  async prepare(deps, { id: userId }, { symbol, amount, isAll }) {
+  async prepare(deps, member, { symbol, amount, isAll }) {
+    await requireStocks(deps.db, member);
     const quote = await quoteOrder(deps, symbol, 'sell');
-    const freeUnits = await findFreeUnits(deps.db, { userId, symbol });
+    const freeUnits = await findFreeUnits(deps.db, { userId: member.id, symbol });
     const heldCents = proceedsCents(freeUnits, quote.priceUsd);
     const cents = amount ? toMinor(amount) : heldCents;
     if (freeUnits === 0n || cents > heldCents) throw tooFew(symbol, freeUnits, quote.priceUsd);

@@ -23,7 +23,7 @@ import {
 } from '../../cards';
 import type { Db } from '../../platform/db';
 import type { EventMap } from '../../platform/events';
-import { getMember } from '../../platform/members';
+import { getMember, type Member } from '../../platform/members';
 import { callPartner } from '../../providers/partner/partner.client';
 import {
   findHoldings,
@@ -34,10 +34,19 @@ import {
 import { forgetMarket, readMarket, stocksRefusalFor } from './market.service';
 import type { HoldingRow } from './stocks.tables';
 
+/** Someone who has moved to where stocks are not offered may still see and sell what they hold. */
+export async function requireStocks(db: Db, member: Member): Promise<void> {
+  const refusal = stocksRefusalFor(member);
+  if (refusal && !(await hasHoldings(db, member.id))) throw new Refusal(refusal);
+}
+
 export async function getMarket(deps: Deps, userId: string): Promise<Market> {
-  const refusal = stocksRefusalFor(await getMember(deps.db, userId));
-  if (refusal) throw new Refusal(refusal);
-  return readMarket(deps);
+  const member = await getMember(deps.db, userId);
+  await requireStocks(deps.db, member);
+  const market = await readMarket(deps);
+  if (!stocksRefusalFor(member)) return market;
+  const held = (await findHoldings(deps.db, userId)).map(({ symbol }) => symbol);
+  return { ...market, quotes: market.quotes.filter(({ symbol }) => held.includes(symbol)) };
 }
 
 function viewHolding(row: HoldingRow, market: Market | null): Holding {

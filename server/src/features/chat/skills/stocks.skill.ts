@@ -13,7 +13,7 @@ import {
 import type { Deps } from '../../../cards';
 import type { Phrase, Voice } from '../../../platform/phrase';
 import { quoteIn, readMarket, stocksRefusalFor } from '../../stocks/market.service';
-import { getPortfolio } from '../../stocks/stocks.service';
+import { getPortfolio, requireStocks } from '../../stocks/stocks.service';
 import { getWallet } from '../../wallet/wallet.service';
 import { askAmount } from '../asking';
 import type { Answer, Choice, Skill, Turn } from '../skill';
@@ -81,6 +81,7 @@ async function trade(deps: Deps, turn: Turn<Order>): Promise<Answer<Order>> {
   const order = answeredOrder(turn) ?? readOrder(turn.reading);
   const { symbol, isAll } = order;
   const isSale = order.intent === 'stockSell';
+  await requireStocks(deps.db, turn.member);
   const kept = { settled: { ...order, currency: 'USD' }, memory: order } as const;
   if (!symbol) {
     const choices = isSale ? (await getPortfolio(deps, turn.member.id)).holdings : STOCKS;
@@ -101,6 +102,7 @@ function holdingLine({ symbol, units, valueUsd, gainUsd }: Holding, voice: Voice
 }
 
 async function listHoldings(deps: Deps, { member }: Turn): Promise<Answer> {
+  await requireStocks(deps.db, member);
   const { holdings } = await getPortfolio(deps, member.id);
   if (holdings.length === 0) return NOTHING_HELD;
   return {
@@ -145,13 +147,13 @@ const tradeSkill: Skill<Order> = {
   name: 'trade',
   intents: ['stockBuy', 'stockSell'],
   claims: (turn) => answeredOrder(turn) !== null,
-  refusal,
+  refusal: (turn) => (turn.reading.intent === 'stockBuy' ? refusal(turn) : null),
   answer: trade,
 };
 
 export const stocksSkills: Skill[] = [
   tradeSkill,
-  { name: 'holdings', intents: ['holdings'], refusal, answer: listHoldings },
+  { name: 'holdings', intents: ['holdings'], answer: listHoldings },
   {
     name: 'stockPrice',
     intents: [],
