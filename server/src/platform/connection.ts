@@ -44,7 +44,6 @@ function parseJson(data: Buffer): unknown {
 
 /** One socket, from its first frame to its close. A server holds thousands, so it keeps little. */
 export class Connection {
-  private signedIn?: Promise<Session>;
   private timer?: NodeJS.Timeout;
   private framesInFlight = 0;
   private isAlive = true;
@@ -53,7 +52,8 @@ export class Connection {
     private readonly platform: Platform,
     private readonly handlers: SocketHandlers,
     private readonly socket: WebSocket,
-    private readonly caller: Caller,
+    /** The upgrade request until the `auth` frame, and then the session. */
+    private who: Caller | Promise<Session>,
   ) {}
 
   listen(): void {
@@ -96,15 +96,19 @@ export class Connection {
   }
 
   private async answer(frame: ClientFrame): Promise<void> {
-    if (frame.type === 'auth') return void (await (this.signedIn ??= this.signIn(frame.token)));
-    const session = await this.signedIn;
-    const now = this.platform.clock.now();
-    if (!session || session.expiresAt <= now) throw new Refusal('unauthenticated');
+    if (!(this.who instanceof Promise)) {
+      if (frame.type !== 'auth') throw new Refusal('unauthenticated');
+      this.who = this.signIn(this.who, frame.token);
+    }
+    const session = await this.who;
+    if (frame.type === 'auth') return;
+    if (session.expiresAt <= this.platform.clock.now()) throw new Refusal('unauthenticated');
     if (this.framesInFlight > MAX_FRAMES_IN_FLIGHT) throw new Refusal('too_many_messages');
     await this.handlers.handle(session, frame);
   }
 
-  private async signIn(token = this.handlers.tokenOf(this.caller)): Promise<Session> {
+  private async signIn(caller: Caller, sent: string | undefined): Promise<Session> {
+    const token = sent ?? this.handlers.tokenOf(caller);
     const { socket } = this;
     const { realtime, clock } = this.platform;
     const session = await this.handlers.authenticate(token);

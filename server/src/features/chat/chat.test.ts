@@ -85,3 +85,13 @@ test('an answer that ends after the account was deleted is not kept', async () =
   expect(await appendMessages(db, { userId, now: clock.now() }, [late])).toEqual([]);
   expect(await findMessages(db, userId, { limit: 1 })).toEqual([]);
 });
+
+test('stores neither card nor reply under a request id that a form has used', async () => {
+  const member = await world.member();
+  const form = await member.call('POST', '/cards', { kind: 'topup' }, { 'idempotency-key': 'one' });
+  const frame = { type: 'message', requestId: 'one', text: 'send $5 to Ana' };
+  expect(await (await member.socket()).ask(frame)).toMatchObject({ code: 'request_id_reused' });
+  const { cards, messages } = await member.ok('GET', '/sync');
+  expect(cards.map(({ id }) => id)).toEqual([form.body.id]);
+  expect(messages.filter(({ requestId }) => requestId === 'one')).toEqual([]);
+});
