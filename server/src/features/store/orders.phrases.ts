@@ -1,7 +1,10 @@
-import type { StoreOrder, Translated } from '@ama/contract';
+import type { StoreOrder } from '@ama/contract';
 import type { Phrase } from '../../platform/phrase';
 
-export const SEE_ORDERS: Translated = { en: 'See orders', es: 'Ver pedidos', pt: 'Ver pedidos' };
+export const ORDERS_LINK = {
+  label: { en: 'See orders', es: 'Ver pedidos', pt: 'Ver pedidos' },
+  href: '/store/orders',
+};
 
 export function orderNews({ status, seller, totalUsd }: StoreOrder): Phrase {
   if (status === 'refunded') {
@@ -10,6 +13,13 @@ export function orderNews({ status, seller, totalUsd }: StoreOrder): Phrase {
       es: `${seller} canceló tu pedido. Devolvimos ${money(totalUsd)} a tu saldo.`,
       pt: `${seller} cancelou seu pedido. Devolvemos ${money(totalUsd)} ao seu saldo.`,
     });
+  }
+  if (status === 'paid') {
+    return {
+      en: `${seller} is preparing your order.`,
+      es: `${seller} está preparando tu pedido.`,
+      pt: `${seller} está preparando seu pedido.`,
+    };
   }
   return status === 'shipped'
     ? {

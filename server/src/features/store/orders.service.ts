@@ -14,7 +14,7 @@ import { transact, type Db } from '../../platform/db';
 import { toPage } from '../../platform/paging';
 import type { Platform } from '../../platform/platform';
 import { logAction } from '../operators/log.service';
-import { orderNews, SEE_ORDERS } from './orders.phrases';
+import { orderNews, ORDERS_LINK } from './orders.phrases';
 import {
   findOrdersOfMember,
   findOrdersOfStore,
@@ -96,7 +96,7 @@ export const stepOrder = (
     await platform.events.emit(tx, 'announce', {
       userId: order.userId,
       phrase: orderNews(sale),
-      link: { label: SEE_ORDERS, href: '/store/orders' },
+      link: ORDERS_LINK,
     });
     return sale;
   });

@@ -277,3 +277,14 @@ describe('Community', () => {
 it('leaves books that pass the audit', async () => {
   expect(await world.audit()).toEqual([]);
 });
+
+it('leads a member in La Paz from the chat to the stores, and tells of their order', async () => {
+  const member = await buyer();
+  const said = async (text: string) => (await member.say(text)).message;
+  expect((await said('quiero comprar café')).chips).toEqual([
+    { label: 'Abrir la Tienda', href: '/buy' },
+  ]);
+  expect((await said('dónde viene mi pedido')).text).toBe('Aún no tienes pedidos.');
+  await buy(member, await keeper.list());
+  expect((await said('dónde viene mi pedido')).text).toBe('Tienda Uno está preparando tu pedido.');
+});

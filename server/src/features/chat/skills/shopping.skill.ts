@@ -5,13 +5,21 @@ import {
   type ShoppingReading,
   type Wish,
 } from '@ama/assistant';
-import { foldText, MAX_QUANTITY, offers, optionChoices, Refusal } from '@ama/contract';
+import {
+  foldText,
+  isInStoreArea,
+  MAX_QUANTITY,
+  offers,
+  optionChoices,
+  Refusal,
+} from '@ama/contract';
 import { ceilingOf, type Ceiling } from '../../shopping/budget.service';
 import { findOpenOrderCard } from '../../shopping/orders.service';
 import type { Skill, Turn } from '../skill';
 import { startBrowsing, type Browsing, type Errand, type Reply } from './shopping/conversation';
 import { followUp, withCard } from './shopping/follow-ups';
 import { showProducts } from './shopping/listing';
+import { answerForLocalStores } from './shopping/local-stores';
 import { orderAgain, tellHowToUndo, tellOrderStatus } from './shopping/order-questions';
 import { pursueOffer } from './shopping/ordering';
 import { CHIPS, EXAMPLES, SAY, sentences } from './shopping/phrases';
@@ -112,14 +120,15 @@ const shoppingSkill: Skill<Browsing> = {
   name: 'shopping',
   intents: ['shop', 'reorder', 'orderStatus', 'orderCancel', 'orderRefund'],
   claims,
-  refusal: ({ member: { country } }) =>
-    offers(country, 'shopping')
+  refusal: ({ member }) =>
+    offers(member.country, 'shopping') || isInStoreArea(member)
       ? null
       : sentences(
           ({ refusal }) => refusal('shopping_unavailable'),
-          country === 'BO' && SAY.inLaPaz,
+          member.country === 'BO' && SAY.inLaPaz,
         ),
   async answer(deps, turn) {
+    if (isInStoreArea(turn.member)) return answerForLocalStores(deps, turn);
     const errand = { deps, turn, openCard: await findOpenOrderCard(deps, turn.member.id) };
     const { intent } = turn.reading;
     if (claims(turn)) return shop(errand);

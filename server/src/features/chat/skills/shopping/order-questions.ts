@@ -9,7 +9,11 @@ import { CHIPS, SAY, sentences } from './phrases';
 
 const RECENT_ORDERS = 30;
 const ORDERS_TOLD = 3;
-const NO_ORDERS: Reply = { phrase: SAY.noOrders, chips: [CHIPS.orders] };
+
+const noOrders = ({ turn: { text, language } }: Errand): Reply =>
+  readShopping(text, language).wish.kind
+    ? { phrase: SAY.noOrders, chips: [CHIPS.orders] }
+    : { phrase: SAY.noOrdersYet };
 
 /** Newest first. If the message names a product, only the orders of it. */
 async function ordersMeant({ deps, turn }: Errand): Promise<Order[]> {
@@ -38,7 +42,7 @@ export async function tellOrderStatus(errand: Errand): Promise<Reply> {
   const told = coming.length > 0 ? coming.slice(0, ORDERS_TOLD) : orders.slice(0, 1);
   return told[0]
     ? { phrase: sentences(...told.map(latestNews)), chips: chipsFor(told[0]) }
-    : NO_ORDERS;
+    : noOrders(errand);
 }
 
 /** Words only prepare, so this leads to the order's own button. */
@@ -48,7 +52,7 @@ export async function tellHowToUndo(errand: Errand): Promise<Reply> {
   const order =
     orders.find(({ canCancel, canAskRefund }) => (wantsToCancel ? canCancel : canAskRefund)) ??
     orders[0];
-  if (!order) return NO_ORDERS;
+  if (!order) return noOrders(errand);
   return {
     phrase: sentences(
       latestNews(order),
@@ -61,7 +65,7 @@ export async function tellHowToUndo(errand: Errand): Promise<Reply> {
 
 export async function orderAgain(errand: Errand): Promise<Reply> {
   const [order] = await ordersMeant(errand);
-  if (!order) return NO_ORDERS;
+  if (!order) return noOrders(errand);
   const { turn } = errand;
   const { shopId, item, shipping } = order.terms;
   const { wish } = readShopping(turn.text, turn.language);

@@ -28,7 +28,8 @@ export const SAY = {
   ready: { en: 'Here is your order. Nothing is paid until you approve it.', es: 'Aquí está tu pedido. No se paga nada hasta que lo apruebes.', pt: 'Aqui está o seu pedido. Nada é pago até você aprovar.' },
   needAddress: { en: 'Where should it go? Add a delivery address and I will prepare the order.', es: '¿A dónde lo enviamos? Agrega una dirección de entrega y preparo el pedido.', pt: 'Para onde enviamos? Adicione um endereço de entrega e eu preparo o pedido.' },
   addAddress: { en: 'Add an address', es: 'Agregar dirección', pt: 'Adicionar endereço' },
-  inLaPaz: { en: 'In La Paz, the Buy tab sells from verified stores.', es: 'En La Paz, la pestaña Comprar tiene tiendas verificadas.', pt: 'Em La Paz, a aba Comprar tem lojas verificadas.' },
+  inLaPaz: { en: 'In La Paz, the Buy tab sells from verified stores.', es: 'En La Paz, puedes comprar a comercios verificados en la pestaña Tienda.', pt: 'Em La Paz, você compra de comércios verificados na aba Loja.' },
+  noOrdersYet: { en: 'You have no orders yet.', es: 'Aún no tienes pedidos.', pt: 'Você ainda não tem pedidos.' },
   noOrders: { en: 'I found no such order.', es: 'No encontré ningún pedido así.', pt: 'Não encontrei nenhum pedido assim.' },
   howToCancel: { en: 'It has not shipped, so you can cancel it on its page.', es: 'Aún no se envía, así que puedes cancelarlo en su página.', pt: 'Ainda não foi enviado, então você pode cancelar na página dele.' },
   howToRefund: { en: 'It has shipped, so ask the shop for a refund on its page.', es: 'Ya se envió, así que pide el reembolso a la tienda en su página.', pt: 'Já foi enviado, então peça o reembolso à loja na página dele.' },
@@ -39,6 +40,7 @@ export const CHIPS = {
   first: { label: { en: 'The first one', es: 'El primero', pt: 'O primeiro' } },
   cheaper: { label: { en: 'Cheaper', es: 'Más barato', pt: 'Mais barato' } },
   more: { label: { en: 'More options', es: 'Más opciones', pt: 'Mais opções' } },
+  stores: { label: { en: 'Open Buy', es: 'Abrir la Tienda', pt: 'Abrir a Loja' }, href: '/buy' },
   orders: { label: { en: 'My orders', es: 'Mis pedidos', pt: 'Meus pedidos' }, href: '/orders' },
 } satisfies Record<string, Choice>;
 
