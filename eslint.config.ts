@@ -84,6 +84,13 @@ export default defineConfig(
         { property: 'toSorted', message: 'Hermes lacks it.' },
         { object: 'Object', property: 'groupBy', message: 'Hermes lacks it.' },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value="zod"] > ImportSpecifier[imported.name="z"]',
+          message: "Write `import * as z from 'zod'`, or the app ships all of zod.",
+        },
+      ],
     },
   },
   boundary(['contract/src/**'], onlyParts(), NO_NODE),

@@ -38,6 +38,7 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: ACCENT,
   locales: Object.fromEntries(
     Object.entries(PERMISSION_TEXTS).map(([language, ios]) => [language, { ios }]),
   ),
@@ -57,6 +58,7 @@ export default {
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
       'VIBRATE',
+      'ACCESS_WIFI_STATE',
     ].map((name) => `android.permission.${name}`),
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },

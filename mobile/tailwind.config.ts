@@ -15,7 +15,7 @@ const variablesOf = (palette: Palette): Record<string, string> =>
   Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--color-${name}`, color]));
 
 export default {
-  content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
+  content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}', './public/index.html'],
   presets: [nativewind],
   // Colours follow the system through the variables below, so no class needs a `dark:` twin.
   darkMode: 'class',

@@ -1,9 +1,9 @@
 import { spawnSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { PATHS } from '../server/src/platform/paths';
+import { fingerprintOf } from './fingerprint';
 
 interface Target {
   name: string;
@@ -25,33 +25,13 @@ const TARGETS: Target[] = [
   },
 ];
 
-const NOT_SOURCE = /^(node_modules|dist.*|ios|android|\..*|.*\.test\.tsx?|.*-env\.d\.ts)$/;
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|wasm)$/;
-
-function filesUnder(folder: string, skipped = NOT_SOURCE): string[] {
-  return readdirSync(folder, { withFileTypes: true })
-    .filter((entry) => !skipped.test(entry.name))
-    .flatMap((entry) => {
-      const path = join(folder, entry.name);
-      return entry.isDirectory() ? filesUnder(path, skipped) : [path];
-    });
-}
-
-function fingerprintOf({ workspace }: Target): string {
-  const hash = createHash('sha256').update(readFileSync(join(PATHS.root, 'package-lock.json')));
-  for (const file of [workspace, 'contract'].flatMap((part) =>
-    filesUnder(join(PATHS.root, part)),
-  )) {
-    hash.update(relative(PATHS.root, file)).update(readFileSync(file));
-  }
-  return hash.digest('hex');
-}
 
 function buildIfChanged(target: Target): void {
   const folder = join(PATHS.root, target.workspace);
   const [staging, dist] = [join(folder, STAGING), join(folder, 'dist')];
   const stamp = join(dist, '.fingerprint');
-  const fingerprint = fingerprintOf(target);
+  const fingerprint = fingerprintOf(PATHS.root, target.workspace);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
 
   console.log(`Building ${target.name}…`);
@@ -59,8 +39,10 @@ function buildIfChanged(target: Target): void {
   const { status } = spawnSync(target.command, { cwd: folder, env, shell: true, stdio: 'inherit' });
   if (status !== 0) process.exit(status ?? 1);
 
-  for (const file of filesUnder(staging, /^$/).filter((path) => COMPRESSIBLE.test(path))) {
-    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  const built = readdirSync(staging, { recursive: true, encoding: 'utf8' });
+  for (const file of built.map((name) => join(staging, name))) {
+    if (!COMPRESSIBLE.test(file)) continue;
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
   }
   // Laid over the last build, whose chunks an open tab may still ask for.
   cpSync(staging, dist, { recursive: true });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { cardSchema } from './cards/card';
 import { idSchema, instantSchema, pageSchema } from './common';
 import { sourcesAttachmentSchema } from './connections/sources';

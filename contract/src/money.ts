@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const CURRENCIES = ['USD', 'MXN', 'BRL', 'COP', 'VES', 'BOB', 'ARS'] as const;
 export const currencySchema = z.enum(CURRENCIES);

@@ -1,5 +1,5 @@
 import canonicalize from 'canonicalize';
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from './common';
 
 export const KEY_METHODS = ['biometric', 'passcode', 'webauthn', 'browserPasscode'] as const;

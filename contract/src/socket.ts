@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Card } from './cards/card';
 import type { ChatMessage } from './chat';
 import { idSchema, requestIdSchema } from './common';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { counterpartySchema } from './cards/terms';
 import { idSchema, instantSchema } from './common';
 import { decimalSchema } from './money';

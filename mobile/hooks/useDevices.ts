@@ -42,8 +42,9 @@ export function useAddKey(): Action<KeyRole> {
     const key = await signer.createKey(role);
     if (!key) return;
     const intent = { purpose: 'addKey', publicKey: key.publicKey, method: key.method } as const;
+    const device = await describeDevice();
     const signed = await signAndSend(intent, t('devices.addKeyReason'), (signature) =>
-      enrolKey({ ...key, device: describeDevice(), signed: signature }),
+      enrolKey({ ...key, device, signed: signature }),
     );
     toast(signed);
   });

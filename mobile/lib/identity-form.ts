@@ -1,5 +1,5 @@
 import { birthDateSchema, identityDetailsSchema, isAdult } from '@ama/contract';
-import { z } from 'zod';
+import * as z from 'zod';
 
 // Three fields, because 04/05 is April to some members and May to others.
 const typedDateSchema = z

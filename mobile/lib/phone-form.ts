@@ -1,7 +1,7 @@
 import { countrySchema, nationalMobile, type Country } from '@ama/contract';
 import { getLocales } from 'expo-localization';
 import type { MaskArray } from 'react-native-mask-input';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** A mobile number as each country writes it. It is also the field's placeholder. */
 export const PHONE_EXAMPLES: Record<Country, string> = {

@@ -8,7 +8,7 @@ import {
   type Country,
   type PayoutRail,
 } from '@ama/contract';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** A member's handle or anyone's phone, or an account on one rail. */
 export type SendMethod = PayoutRail | 'person';

@@ -1,12 +1,13 @@
 import { deviceLabelSchema, Refusal, type DeviceLabel, type NewDevice } from '@ama/contract';
-import { modelName, osName } from 'expo-device';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 import { signer, UNSUPPORTED_REASON } from './signer';
 
 const MOST_NAME_CHARS = 60;
 
-export function describeDevice(): DeviceLabel {
+export async function describeDevice(): Promise<DeviceLabel> {
+  // In a browser it brings a user-agent parser, which only enrolling a key needs.
+  const { modelName, osName } = await import('expo-device');
   const platform = deviceLabelSchema.shape.platform.catch('other').parse(Platform.OS);
   const name =
     platform === 'web'
@@ -25,5 +26,5 @@ export async function prepareDevice(): Promise<NewDevice | null> {
   const face = roles.includes('face') ? await signer.createKey('face') : null;
   const passcode = await signer.createKey('passcode');
   if (!passcode) return null;
-  return { device: describeDevice(), keys: face ? [passcode, face] : [passcode] };
+  return { device: await describeDevice(), keys: face ? [passcode, face] : [passcode] };
 }

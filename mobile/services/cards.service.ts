@@ -1,5 +1,5 @@
 import type { Card, CardEdit, cardRequestSchema } from '@ama/contract';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { api } from '@/lib/api';
 
 export type CardForm = z.input<typeof cardRequestSchema>;

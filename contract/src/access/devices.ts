@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema } from '../common';
 import { DAY_MS } from '../limits';
 import { base64urlSchema, KEY_METHODS } from '../signing';

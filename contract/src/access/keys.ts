@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema, lineSchema } from '../common';
 import { base64urlSchema, KEY_METHODS, proofSchema, type KeyMethod } from '../signing';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema } from '../common';
 import { errorCodeSchema, errorParamsSchema } from '../errors';
 import { CARD_KINDS, cardRequestSchema, termsSchema } from './kinds';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { outboundRequestSchema, outboundTermsSchema } from '../connections/outbound.card';
 import {
   stockBuyRequestSchema,

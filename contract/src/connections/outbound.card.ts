@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { baseTermsSchema } from '../cards/terms';
 import { idSchema, instantSchema } from '../common';
 import { LIMITS } from '../limits';

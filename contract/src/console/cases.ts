@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema, lineSchema, pageQuerySchema } from '../common';
 import { userSchema } from '../member';
 import { FLAG_RULE_NAMES } from './controls';

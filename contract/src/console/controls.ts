@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema, lineSchema } from '../common';
 import { countrySchema } from '../countries';
 import { apyBpsSchema } from '../invest/interest';

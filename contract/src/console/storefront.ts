@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, lineSchema, pageQuerySchema } from '../common';
 import { amountSchema, decimalSchema } from '../money';
 import {

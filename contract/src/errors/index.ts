@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatInstant, formatMoney, type Reader } from '../format';
 import { ACCESS_ERRORS } from './access';
 import { BACKOFFICE_ERRORS } from './backoffice';

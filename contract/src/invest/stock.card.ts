@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { pricedTermsSchema } from '../cards/terms';
 import { instantSchema } from '../common';
 import { amountSchema, decimalSchema } from '../money';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { parseDecimal, SCALE, toDecimal } from '../money';
 
 export const symbolSchema = z.string().regex(/^[A-Z.]{1,8}$/, 'stock_not_listed');

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 /**
  * One call of the partner API: `POST {PARTNER_URL}{path}` with a bearer key and a JSON body. A

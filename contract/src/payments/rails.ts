@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Country } from '../countries';
 import { checkAccount, PAYEE_MAX_CHARS, type AccountField } from './accounts/fields';
 

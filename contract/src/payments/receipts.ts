@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { cardSchema } from '../cards/card';
 import { instantSchema } from '../common';
 import { currencySchema, decimalSchema } from '../money';

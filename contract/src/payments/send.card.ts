@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { pricedTermsSchema } from '../cards/terms';
 import { idSchema } from '../common';
 import { amountSchema, currencySchema, moneySchema } from '../money';

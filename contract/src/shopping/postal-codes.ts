@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const SHOPPING_COUNTRIES = ['BR', 'MX'] as const;
 export const shoppingCountrySchema = z.enum(SHOPPING_COUNTRIES);

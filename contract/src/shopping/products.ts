@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { currencySchema, decimalSchema } from '../money';
 
 export const MAX_QUANTITY = 99;

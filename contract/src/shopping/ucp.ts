@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The part of the Universal Commerce Protocol that we read. Unknown fields are dropped. */
 export const UCP_VERSION = '2026-04-08';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { instantSchema } from '../common';
 import { fromMicros, toMicros } from '../money';
 import { TRANSACTION_KINDS, TRANSACTION_STATUSES, type Transaction } from '../transactions';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../common';
 import type { Country } from '../countries';
 import { foldText } from '../language';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema } from '../common';
 import { decimalSchema } from '../money';
 import { storeItemSchema } from './store-order.card';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 const field = z.string().min(1).max(200);
 const qrText = z.string().min(1).max(2000);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema, instantSchema } from '../common';
 import { topupRailSchema } from '../countries';
 import { amountSchema, currencySchema, decimalSchema } from '../money';

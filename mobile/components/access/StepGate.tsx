@@ -1,10 +1,9 @@
 import type { SessionStep } from '@ama/contract';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { QueryPending } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
 import { useSessionState } from '@/hooks/useSessionState';
 import { useIsSignedIn } from '@/store/session.store';
+import { SessionPending } from './SessionPending';
 
 /** The screens that each step may show, starting with its first. */
 const SCREENS: Record<SessionStep | 'signedOut', string[]> = {
@@ -26,12 +25,6 @@ export function StepGate({
 }): ReactElement {
   const query = useSessionState();
   const step = useIsSignedIn() ? query.data?.step : 'signedOut';
-  if (!step) {
-    return (
-      <Screen>
-        <QueryPending query={query} />
-      </Screen>
-    );
-  }
+  if (!step) return <SessionPending />;
   return SCREENS[step].includes(name) ? children : <Redirect href={`/${SCREENS[step][0]}`} />;
 }

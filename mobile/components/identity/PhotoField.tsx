@@ -1,7 +1,6 @@
 import type { IdentityPhoto } from '@ama/contract';
 import { useMutation } from '@tanstack/react-query';
 import { Camera } from 'expo-camera';
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ErrorNotice, Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
+import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { useFieldError } from '@/hooks/useFieldError';
 import { toUploadable } from '@/lib/identity-photos';
@@ -51,11 +51,7 @@ export function PhotoField({ control, photo }: PhotoFieldProps): ReactElement {
           className="items-center justify-center overflow-hidden rounded-lg bg-bubble"
         >
           {field.value ? (
-            <Image
-              source={field.value}
-              accessibilityLabel={t('identity.photoAdded')}
-              style={THUMBNAIL}
-            />
+            <Picture uri={field.value} label={t('identity.photoAdded')} />
           ) : (
             <Icon name={ICONS[photo]} size={28} color="muted" />
           )}

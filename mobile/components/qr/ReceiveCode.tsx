@@ -5,7 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type Svg from 'react-native-svg';
-import { z } from 'zod';
+import * as z from 'zod';
 import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
 import { CopyRow } from '@/components/ui/CopyRow';

@@ -1,12 +1,14 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { removeWebSplash } from '@/lib/splash';
 
 export function Crash({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
+  useEffect(() => removeWebSplash(), []);
   // In a browser the usual cause is a screen's code that did not download, and React remembers that.
   const tryAgain = Platform.OS === 'web' ? () => window.location.reload() : retry;
   return (

@@ -1,7 +1,6 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { QueryPending } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
+import { SessionPending } from '@/components/access/SessionPending';
 import { useSessionState } from '@/hooks/useSessionState';
 import { useIsSignedIn } from '@/store/session.store';
 
@@ -16,12 +15,7 @@ export function useAdmission(): 'admitted' | 'refused' | 'unknown' {
 /** Wraps every screen outside sign-in, so that a new route is guarded without being listed. */
 export function Guard({ children }: { children: ReactElement }): ReactElement {
   const admission = useAdmission();
-  const query = useSessionState();
   if (admission === 'admitted') return children;
   if (admission === 'refused') return <Redirect href="/welcome" />;
-  return (
-    <Screen>
-      <QueryPending query={query} />
-    </Screen>
-  );
+  return <SessionPending />;
 }

@@ -9,10 +9,12 @@ const loadSheet = (): Promise<typeof import('@/components/cards/CardSheet')> =>
 const CardSheet = lazy(loadSheet);
 
 /** A browser fetches these ahead, so that cards, tabs and history still open when the network goes. */
-const fetchAhead = (): void =>
-  void Promise.allSettled([
+async function fetchAhead(): Promise<void> {
+  // The chat goes first, so that the rest takes none of its bandwidth.
+  await Promise.allSettled([import('@/app/(tabs)/index')]);
+  await Promise.allSettled([
     loadSheet(),
-    import('@/app/(tabs)/index'),
+    import('react-native-qrcode-svg'),
     import('@/app/(tabs)/invest'),
     import('@/app/(tabs)/buy'),
     import('@/app/(tabs)/community'),
@@ -20,6 +22,7 @@ const fetchAhead = (): void =>
     import('@/app/(tabs)/profile'),
     import('@/app/receipt/[id]'),
   ]);
+}
 
 /** What runs beside every screen once a member is in: the socket, and the card's sheet. */
 export function MemberLayer(): ReactElement {
@@ -27,7 +30,7 @@ export function MemberLayer(): ReactElement {
   const pathname = usePathname();
   useConnection();
   useEffect(closeCard, [pathname]);
-  useEffect(fetchAhead, []);
+  useEffect(() => void fetchAhead(), []);
 
   return <Suspense>{cardId !== null && <CardSheet key={cardId} cardId={cardId} />}</Suspense>;
 }

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Picture } from '@/components/ui/Picture';
 import { serverUrl } from '@/lib/server-url';
 
 /** The icon shows through until the picture has loaded, and stays if it never does. */
@@ -12,17 +12,14 @@ export function ProductPicture({
   path: string | null;
   size: number;
 }): ReactElement {
-  const square = { width: size, height: size };
   return (
     <View
       aria-hidden
-      style={square}
+      style={{ width: size, height: size }}
       className="items-center justify-center overflow-hidden rounded-lg bg-bubble"
     >
       <Icon name="cube-outline" size={size / 3} color="muted" />
-      {path !== null && (
-        <Image source={serverUrl() + path} alt="" style={{ ...square, position: 'absolute' }} />
-      )}
+      {path !== null && <Picture uri={serverUrl() + path} label="" />}
     </View>
   );
 }

@@ -1,8 +1,7 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Button } from './Button';
 import { Divider } from './Group';
 import { QueryPending } from './QueryView';
@@ -14,7 +13,10 @@ interface PagedListProps<Item> {
   header?: ReactElement;
 }
 
-/** Rows on one card that load as they scroll. Its `Screen` must not scroll. */
+/**
+ * Rows on one card that load as they scroll. Its `Screen` must not scroll. It leaves Legend List to
+ * the chat, because a browser downloads whatever two routes share before the first screen.
+ */
 export function PagedList<Item extends { id: string | number }>({
   query,
   renderRow,
@@ -27,16 +29,14 @@ export function PagedList<Item extends { id: string | number }>({
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   };
   return (
-    <LegendList
+    <FlatList
       data={items}
-      extraData={items.length}
       keyExtractor={({ id }) => String(id)}
-      recycleItems={false}
-      estimatedItemSize={68}
       style={{ flex: 1 }}
       contentContainerStyle={{ padding: 16 }}
       keyboardShouldPersistTaps="handled"
       onEndReached={loadMore}
+      onEndReachedThreshold={0.5}
       ListHeaderComponent={header && <View className="gap-4 pb-4">{header}</View>}
       ListEmptyComponent={query.data ? empty : <QueryPending query={query} />}
       ListFooterComponent={

@@ -1,7 +1,8 @@
-import type { ReactElement, Ref } from 'react';
+import { lazy, Suspense, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
+
+const Drawing = lazy(() => import('react-native-qrcode-svg'));
 
 interface QrCodeProps {
   value: string;
@@ -15,7 +16,9 @@ interface QrCodeProps {
 export function QrCode({ value, label, size = 232, ref }: QrCodeProps): ReactElement {
   return (
     <View role="img" aria-label={label} className="self-center overflow-hidden rounded-xl">
-      <QRCode value={value} size={size} quietZone={24} getRef={ref as (drawing: Svg) => void} />
+      <Suspense fallback={<View className="bg-white" style={{ width: size, height: size }} />}>
+        <Drawing value={value} size={size} quietZone={24} getRef={ref as (drawing: Svg) => void} />
+      </Suspense>
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { removeWebSplash } from '@/lib/splash';
 import { IconButton } from './IconButton';
 import { OfflineBanner, SandboxLabel } from './StatusStrips';
 import { Text } from './Text';
@@ -39,6 +40,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useEffect(() => removeWebSplash(), []);
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View className="bg-card" style={{ paddingTop: insets.top }}>
