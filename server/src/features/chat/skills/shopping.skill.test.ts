@@ -21,6 +21,13 @@ async function talk(member, ...texts) {
 }
 
 describe('a search', () => {
+  test.each(['pásale 350 varos a ana', 'pásale 350 varos a ANA', 'pásale 350 varos a mi mama'])(
+    'is not started by "%s", which pays a contact',
+    async (text) => {
+      expect((await talk(await memberIn('MX'), text)).card).toMatchObject({ kind: 'send' });
+    },
+  );
+
   test('shows a few products from several shops, within the budget and in the size', async () => {
     const reply = await talk(await memberIn('BR'), 'tênis de corrida 42 até 300 reais');
     expect(reply.card).toBeUndefined();

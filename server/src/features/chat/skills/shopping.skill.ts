@@ -1,4 +1,5 @@
 import {
+  matchContacts,
   mentionsProduct,
   readShopping,
   refineWish,
@@ -48,8 +49,9 @@ const isUnplaced = ({ reading }: Turn): boolean =>
 /** "Mochila pra faculdade até 200" has the shape of a payment, but it opens with a product. */
 function isBareRequest(turn: Turn): boolean {
   const { reading, contacts, text, language } = turn;
+  const { account, recipient } = reading;
   const hasPayee =
-    reading.account !== null || contacts.some(({ name }) => name === reading.recipient);
+    account !== null || (!!recipient && matchContacts(recipient, contacts).sure.length > 0);
   // "Uma bota 42" is a boot, though "bota" also means "put in".
   const isLookalike =
     reading.intent === 'send'
