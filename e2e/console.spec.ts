@@ -1,7 +1,14 @@
-import type { Page as Rows, Transaction, User } from '@ama/contract';
+import {
+  CONSOLE_API,
+  type AuditReport,
+  type Page as Rows,
+  type Transaction,
+  type User,
+} from '@ama/contract';
 import { Handset, identityForm } from '../server/test/handset';
 import { decide, openConsole } from './console.helpers';
 import { expect, expectAccessible, test } from './fixtures';
+import { SMALL_PHONE } from './member';
 
 test(
   'an operator verifies one identity and rejects another',
@@ -110,5 +117,32 @@ test(
 
     await page.goto('/community');
     await expect(page.getByText(title)).toBeVisible();
+  },
+);
+
+test(
+  'the console is whole in Spanish, on a phone',
+  { tag: '@console' },
+  async ({ browser, product }) => {
+    const context = await browser.newContext({ viewport: SMALL_PHONE, locale: 'es-MX' });
+    const desk = await context.newPage();
+    await desk.goto(`${product.url}/console`);
+    await desk.getByRole('button', { name: 'Probar como cumplimiento' }).click();
+    await desk.getByRole('link', { name: 'Pedidos atascados' }).click();
+    await expect(desk.getByRole('article', { name: 'Otávio Campos' })).toContainText(
+      /R\$34\.80.*Pagado, y la tienda no ha confirmado/s,
+    );
+
+    await desk.getByRole('link', { name: 'Auditoría contable' }).click();
+    await expect(desk.getByText('Los asientos suman cero')).toBeVisible();
+    const answer = await desk.request.get(`${product.url}${CONSOLE_API}/audit`);
+    for (const { name } of ((await answer.json()) as AuditReport).checks) {
+      await expect(desk.getByRole('main')).not.toContainText(name);
+    }
+
+    await desk.getByRole('link', { name: 'Registro de operadores' }).click();
+    await expect(desk.getByRole('table')).toBeVisible();
+    await expectAccessible(desk);
+    await context.close();
   },
 );

@@ -1,6 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 
+export const SMALL_PHONE = { width: 360, height: 640 };
+
 /** A signed-in member's app, driven in any of the three languages. */
 export interface Member {
   token: string;

@@ -1,5 +1,6 @@
 import { CASE_FACTS, CASE_OUTCOMES, type Case, type CaseOutcome } from '@ama/contract';
 import { useState, type ReactNode } from 'react';
+import { wordFact } from '../lib/case-facts';
 import { countryName, moment } from '../lib/format';
 import { t } from '../lib/i18n';
 import { casePhotoUrl, decideCase } from '../services/compliance.service';
@@ -14,7 +15,10 @@ const isAdverse = (outcome: string): boolean =>
 
 function factRows({ kind, facts, flags, member, decision }: Case): [string, string][] {
   const rows: [string, string | null | undefined][] = [
-    ...CASE_FACTS.map((name): [string, string | undefined] => [t(`fact.${name}`), facts[name]]),
+    ...CASE_FACTS.map((name): [string, string | undefined] => [
+      t(`fact.${name}`),
+      wordFact(name, facts[name]),
+    ]),
     [t('fact.flags'), flags.map((rule) => t(`rule.${rule}`)).join('\n')],
     [t('fact.phone'), kind === 'closedAccount' ? null : member?.phone],
     [t('fact.country'), member && countryName(member.country)],

@@ -22,7 +22,7 @@ function Menu({ role }: Operator): ReactNode {
     refetchInterval: 15 * SECOND_MS,
   });
   return (
-    <nav className="flex flex-1 overflow-auto p-3 md:flex-col">
+    <nav className="order-last col-span-2 flex flex-1 overflow-auto p-3 md:order-none md:flex-col">
       {SECTIONS[role].map(({ name, icon: Icon, queue }) => (
         <NavLink
           key={name}
@@ -48,21 +48,21 @@ export function Shell({ operator, current }: { operator: Operator; current: Sect
   });
   return (
     <div className="md:flex">
-      <aside className="top-0 flex shrink-0 flex-col border-r border-hairline bg-card md:sticky md:h-screen md:w-[260px]">
-        <div className="flex h-16 shrink-0 items-center border-b border-hairline px-6">
+      <aside className="top-0 grid shrink-0 grid-cols-[1fr_auto] border-hairline bg-card md:sticky md:flex md:h-screen md:w-[260px] md:flex-col md:border-r">
+        <div className="flex h-16 shrink-0 items-center border-b border-hairline px-4 md:px-6">
           <Brand />
         </div>
         <Menu {...operator} />
-        <div className="grid gap-2 border-t border-hairline p-4">
-          <p className="truncate text-muted">{operator.email}</p>
+        <div className="grid items-center gap-2 border-b border-hairline px-4 md:border-b-0 md:border-t md:py-4">
+          <p className="truncate text-muted max-md:hidden">{operator.email}</p>
           <Button tone="danger" onClick={() => leave.mutate()}>
             <LogOut aria-hidden size={18} />
-            {t('common.signOut')}
+            <span className="max-md:sr-only">{t('common.signOut')}</span>
           </Button>
         </div>
       </aside>
       <div className="min-w-0 flex-1">
-        <header className="flex min-h-16 items-center justify-between gap-4 border-b border-hairline bg-card px-4 md:px-8">
+        <header className="flex min-h-16 flex-wrap items-center justify-between gap-x-4 gap-y-1 border-b border-hairline bg-card px-4 py-2 md:px-8">
           <h1 className="text-xl font-bold">{t(`section.${current.name}.title`)}</h1>
           <ModePills />
         </header>

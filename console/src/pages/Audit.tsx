@@ -5,6 +5,7 @@ import { Loaded } from '../components/ui/Loaded';
 import { Notice } from '../components/ui/Notice';
 import { Panel } from '../components/ui/Panel';
 import { Pill } from '../components/ui/Pill';
+import { finding } from '../lib/findings';
 import { moment } from '../lib/format';
 import { t } from '../lib/i18n';
 import { fetchAudit } from '../services/compliance.service';
@@ -16,9 +17,11 @@ function Report({ ranAt, checks }: AuditReport): ReactNode {
       <ul className="divide-y divide-hairline">
         {checks.map(({ name, faults }) => (
           <li key={name} className="flex items-start justify-between gap-4 py-3">
-            <div lang="en">
-              {name}
-              <p className="whitespace-pre-line text-error">{faults.join('\n')}</p>
+            <div>
+              {finding(name)}
+              <p lang="en" className="whitespace-pre-line text-error">
+                {faults.join('\n')}
+              </p>
             </div>
             <Pill tone={faults.length > 0 ? 'bad' : 'good'}>
               {t(faults.length > 0 ? 'audit.failed' : 'audit.passed')}

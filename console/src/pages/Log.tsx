@@ -9,7 +9,12 @@ const COLUMNS = ['when', 'operator', 'action', 'subject', 'reason'] as const;
 export const Log = (): ReactNode => (
   <Paged queryKey={['log']} fetchPage={fetchLog} empty={t('log.empty')}>
     {(entries) => (
-      <div className="overflow-x-auto rounded-2xl border border-hairline bg-card">
+      <div
+        role="region"
+        aria-label={t('section.log.title')}
+        tabIndex={0}
+        className="overflow-x-auto rounded-2xl border border-hairline bg-card"
+      >
         <table className="w-full text-left [overflow-wrap:break-word] [&_:is(td,th)]:px-4 [&_:is(td,th)]:py-3">
           <thead className="text-muted">
             <tr>
@@ -21,7 +26,7 @@ export const Log = (): ReactNode => (
           <tbody>
             {entries.map((entry) => (
               <tr key={entry.seq} className="border-t border-hairline align-top">
-                <td>{moment(entry.createdAt)}</td>
+                <td className="whitespace-nowrap">{moment(entry.createdAt)}</td>
                 <td>{entry.operator}</td>
                 <td className="font-mono text-xs">{entry.action}</td>
                 <td className="font-mono text-xs">{entry.subject}</td>
