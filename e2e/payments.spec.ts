@@ -68,10 +68,30 @@ test('Send takes a new account from a live quote to a receipt that anyone can op
   await page.getByRole('button', { name: 'Review payment' }).click();
   await product.control('/rates/set', { currency: 'MXN', rate: '18.37' });
   await member.approve(member.sheet);
-  await member.sheet.getByRole('button', { name: 'View and share the receipt' }).click();
+  await member.sheet.getByRole('button', { name: 'View the receipt' }).click();
   await expect(page.getByTestId('receipt-status')).toContainText('Completed');
   await expectAccessible(page);
 
   const { link } = await member.get<{ link: string }>(`/receipts/${page.url().split('/').pop()}`);
   expect(await (await request.get(link)).text()).toContain('MX$1,000.00');
+});
+
+test('Contacts renames and removes, and the chat follows', async ({ page, demoMember }) => {
+  const member = await demoMember();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByRole('button', { name: 'Orders' })).toBeHidden();
+  await page.getByRole('button', { name: 'Contacts' }).click();
+  await page.getByRole('button', { name: 'Remove Ana' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  await expect(page.getByRole('button', { name: 'Remove Ana' })).toBeHidden();
+  await page.getByRole('button', { name: 'Rename Beatriz' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Bea');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Chat' }).click();
+  await page.getByRole('button', { name: 'Send $50 to Bea', exact: true }).click();
+  await expect(member.card).toContainText('Beatriz Romero');
 });

@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { SMALL_PHONE } from './member';
 
 test('a card asks for its missing amount, in either decimal mark', async ({ demoMember }) => {
   const member = await demoMember();
@@ -52,4 +53,21 @@ test('a long chat opens at its end from the cache, and pages back to its start',
   }).toPass();
   await page.getByRole('button', { name: 'Go to the latest message' }).click();
   await expect(page.getByText('what is my balance now?')).toBeInViewport();
+});
+
+test('a card too tall for the thread arrives at its top, unless it is blocked', async ({
+  page,
+  demoMember,
+}) => {
+  await page.setViewportSize(SMALL_PHONE);
+  const member = await demoMember({ country: 'MX' });
+  await member.say('buy a pillow');
+  await member.say('the first one');
+  await expect(member.card.getByRole('heading')).toBeInViewport();
+  await expect(member.card.getByTestId('order-item')).toBeInViewport();
+  await page.getByRole('button', { name: 'Go to the latest message' }).click();
+  await expect(member.card.getByTestId('card-approve')).toBeInViewport({ ratio: 1 });
+
+  await member.say('send 900 dollars to Ana');
+  await expect(member.card.getByRole('button', { name: 'Top up' })).toBeInViewport({ ratio: 1 });
 });

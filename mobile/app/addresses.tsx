@@ -7,6 +7,7 @@ import { ShoppingUnavailable } from '@/components/shopping/ShoppingUnavailable';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useAddresses } from '@/hooks/useAddresses';
 import { useMe } from '@/hooks/useMe';
 import { useWaitingPurchase } from '@/hooks/useWaitingPurchase';
@@ -26,6 +27,7 @@ function AddressBook({ addresses }: { addresses: Address[] }): ReactElement {
 
   return (
     <>
+      {purchase && <Text variant="headline">{t('shopping.whereTo')}</Text>}
       {addresses.length > 0 && <AddressList addresses={addresses} onChosen={choose} />}
       {isAdding || addresses.length === 0 ? (
         <AddressFields country={country} recipient={me?.name ?? ''} onSaved={choose} />

@@ -55,6 +55,9 @@ export const TYPE_SCALE = {
   '4xl': [34, 40],
 } as const;
 
+/** How far large text grows what never scrolls, so that the content keeps its room. */
+export const CHROME_FONT_SCALE = 1.3;
+
 export const RADII = { sm: 6, md: 8, lg: 12, xl: 16, '2xl': 20, '3xl': 24 } as const;
 
 /** On a wide window the app is a centred column of this width. */

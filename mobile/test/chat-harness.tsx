@@ -49,6 +49,7 @@ beforeEach(async () => {
     'GET /health': () => ({ status: 'ok', mode: 'sandbox' }),
     'GET /me': () => ME,
     'GET /wallet': () => walletOf('100.000000'),
+    'GET /recipients': () => [],
     'GET /sync': () => ({ cursor: 'first', messages: [], cards: [], hasGap: false }),
     'GET /messages': () => ({ items: [], cards: [], next: null }),
   });

@@ -14,7 +14,10 @@ export default function SendToBankScreen(): ReactElement {
     <RecipientForm key={rail} title={t('send.toBank')} method={rail}>
       <ChipChoice
         label={t('send.country')}
-        options={PAYOUT_RAILS.map((value) => ({ value, label: t(`send.countries.${value}`) }))}
+        options={PAYOUT_RAILS.map((value) => ({
+          value,
+          label: t(`countries.${RAILS[value].country}`),
+        }))}
         value={rail}
         onChange={setChosen}
       />

@@ -2,16 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecipientList } from '@/components/send/RecipientList';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { RecipientRow } from '@/components/send/RecipientRow';
 import { Group } from '@/components/ui/Group';
-import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { useRecipients } from '@/hooks/useRecipients';
 
 export default function SendScreen(): ReactElement {
   const { t } = useTranslation();
-  const recipients = useRecipients();
   return (
     <Screen title={t('send.title')}>
       <Group>
@@ -28,18 +25,15 @@ export default function SendScreen(): ReactElement {
           onPress={() => router.push('/send/bank')}
         />
       </Group>
-      <QueryView
-        query={recipients}
-        empty={
-          <EmptyState
-            icon="people-outline"
-            title={t('send.emptyTitle')}
-            message={t('send.emptyMessage')}
+      <RecipientList
+        title={t('send.saved')}
+        renderRow={(recipient) => (
+          <RecipientRow
+            recipient={recipient}
+            onPress={() => router.push(`/send/${recipient.id}`)}
           />
-        }
-      >
-        {(saved) => <RecipientList recipients={saved} />}
-      </QueryView>
+        )}
+      />
     </Screen>
   );
 }

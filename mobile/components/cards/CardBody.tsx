@@ -25,7 +25,7 @@ export function CardBody({ card, state }: { card: Card; state: CardState }): Rea
     );
   }
   return (
-    <View className="gap-3">
+    <View className="gap-2">
       <CounterpartyLine card={card} />
       {terms ? <CardTerms card={card} terms={terms} /> : state.isOpen && <Editor card={card} />}
       {state.isOpen ? (

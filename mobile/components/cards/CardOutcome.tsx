@@ -28,7 +28,7 @@ export function CardOutcome({ card }: { card: Card }): ReactElement {
         <Notice tone="error" text={format.code(failureCode ?? 'internal_error')} />
       )}
       {!!(endedAt ?? railRef) && (
-        <View testID="card-receipt" className="gap-1 border-t border-hairline pt-3">
+        <View testID="card-receipt" className="gap-0.5 border-t border-hairline pt-2">
           {!!endedAt && <Figure label={t('card.date')} value={format.dateTime(endedAt)} />}
           {!!railRef && <Figure label={t('card.reference')} value={railRef} />}
         </View>

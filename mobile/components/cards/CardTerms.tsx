@@ -20,19 +20,15 @@ export function CardTerms({ card, terms }: KindProps): ReactElement {
   const lines: FigureName[] = isConverted
     ? ['amount', 'rate', 'fee', 'total']
     : ['amount', 'fee', 'total'];
-  const receives =
-    card.status === 'completed' && !viewOf(card).labels?.receives
-      ? 'card.received'
-      : labelOf(card, 'receives');
   return (
     <>
       {OwnHeadline ? (
         <OwnHeadline card={card} terms={terms} />
       ) : (
-        figures && <Headline label={t(receives)} value={figures.receives} />
+        figures && <Headline label={t(labelOf(card, 'receives'))} value={figures.receives} />
       )}
       {!!(Rows ?? figures) && (
-        <View className="gap-1 border-t border-hairline pt-3">
+        <View className="gap-0.5 border-t border-hairline pt-2">
           {Rows && <Rows card={card} terms={terms} />}
           {figures &&
             lines.map((name) => (

@@ -1,6 +1,7 @@
 import type { CardWarning } from '@ama/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 
 export function CardWarnings({ warnings }: { warnings: CardWarning[] }): ReactElement[] {
@@ -14,11 +15,11 @@ export function CardWarnings({ warnings }: { warnings: CardWarning[] }): ReactEl
     });
   }
 
-  return warnings.map((warning) => (
-    <Notice
-      key={warning.code}
-      tone={warning.code === 'firstPayment' ? 'neutral' : 'warning'}
-      text={textOf(warning)}
-    />
-  ));
+  return warnings.map((warning) =>
+    warning.code === 'firstPayment' ? (
+      <Footnote key={warning.code} text={textOf(warning)} />
+    ) : (
+      <Notice key={warning.code} tone="warning" text={textOf(warning)} />
+    ),
+  );
 }

@@ -1,25 +1,44 @@
 import type { Card } from '@ama/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { useCard } from '@/hooks/useCard';
 import { useCardState } from '@/hooks/useCardState';
+import type { ThreadScroll } from '@/hooks/useThreadScroll';
 import { openCard } from '@/store/sheet.store';
 import { CardBody } from './CardBody';
 import { CardDecision } from './CardDecision';
 import { CardHeader } from './CardHeader';
 
-/** The chat's header, quick actions, composer and tabs. */
-const CHROME_HEIGHT = 240;
+/** A card's title row, less the space under the card. It alone may be scrolled away. */
+const SPARE_HEIGHT = 40;
 
-function ActionCard({ card }: { card: Card }): ReactElement {
+export interface ThreadPlace {
+  viewportHeight: number;
+  /** Given only in the last row. */
+  onPresent?: ThreadScroll['present'];
+}
+
+function ActionCard({
+  card,
+  viewportHeight,
+  onPresent,
+}: ThreadPlace & { card: Card }): ReactElement {
   const { t } = useTranslation();
   const state = useCardState(card);
   const [height, setHeight] = useState(0);
-  const isTall = height > useWindowDimensions().height - CHROME_HEIGHT;
+  const isTall = (cardHeight: number): boolean => cardHeight - SPARE_HEIGHT > viewportHeight;
   const isVoid = state.status === 'withdrawn' || state.status === 'expired';
+
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setHeight(layout.height);
+    // A blocked card stays at its foot, where the reason and the way out are.
+    if (state.status === 'awaitingApproval' && !card.blockedBy)
+      onPresent?.(layout.y, isTall(layout.height));
+  }
+
   const expand = (
     <View className="-ml-2 -mr-3">
       <IconButton
@@ -34,18 +53,20 @@ function ActionCard({ card }: { card: Card }): ReactElement {
   return (
     <View
       testID="action-card"
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      className={`rounded-2xl border bg-card px-4 pb-4 pt-1 ${state.isOpen ? 'border-accent' : 'border-hairline'}`}
+      onLayout={onLayout}
+      className={`rounded-2xl border bg-card px-4 pb-3 ${state.isOpen ? 'border-accent' : 'border-hairline'}`}
     >
       <CardHeader card={card} state={state} trailing={!isVoid && expand} />
-      <View className="gap-3">
+      <View className="gap-2">
         <CardBody card={card} state={state} />
-        {state.isOpen && <CardDecision card={card} state={state} isTall={isTall} />}
+        {state.isOpen && <CardDecision card={card} state={state} isTall={isTall(height)} />}
       </View>
     </View>
   );
 }
 
-export function ThreadCard({ cardId }: { cardId: string }): ReactElement {
-  return <QueryView query={useCard(cardId)}>{(card) => <ActionCard card={card} />}</QueryView>;
+export function ThreadCard({ cardId, ...place }: ThreadPlace & { cardId: string }): ReactElement {
+  return (
+    <QueryView query={useCard(cardId)}>{(card) => <ActionCard card={card} {...place} />}</QueryView>
+  );
 }

@@ -1,12 +1,13 @@
 import { toDecimal } from '@ama/contract';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { CHROME_FONT_SCALE } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useWallet } from '@/hooks/useWallet';
 import { askToConfirm } from '@/store/overlay.store';
-import { router } from 'expo-router';
 
 const INTEREST_PLACES = 4;
 
@@ -33,16 +34,22 @@ export function BalanceChip(): ReactElement {
       className="min-h-11 flex-row flex-wrap items-end gap-x-2 py-1 active:opacity-70"
     >
       <View>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={CHROME_FONT_SCALE}>
           {t(isError && !wallet ? 'chat.balanceFailed' : 'chat.balance')}
         </Text>
-        <Text variant="title" isTabular testID="balance">
+        <Text variant="title" maxFontSizeMultiplier={CHROME_FONT_SCALE} isTabular testID="balance">
           {wallet ? format.usd(wallet.balanceUsd) : '—'}
         </Text>
       </View>
       {wallet && (
         <View className="mb-1 rounded-full bg-success-tint px-2 py-1">
-          <Text variant="caption" tone="success" isTabular testID="interest-today">
+          <Text
+            variant="caption"
+            tone="success"
+            maxFontSizeMultiplier={CHROME_FONT_SCALE}
+            isTabular
+            testID="interest-today"
+          >
             {t('chat.interestToday', {
               amount: format.usd(wallet.accruedTodayUsd, INTEREST_PLACES),
             })}

@@ -1,22 +1,26 @@
-import { offers } from '@ama/contract';
+import { offers, toMicros } from '@ama/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useIsSandbox } from '@/hooks/useHealth';
 import { useMe } from '@/hooks/useMe';
+import { useRecipients } from '@/hooks/useRecipients';
+import { useWallet } from '@/hooks/useWallet';
 import { ChipRow } from './ChipRow';
 
 export function EmptyChat(): ReactElement {
   const { t } = useTranslation();
   const country = useMe().data?.country ?? 'US';
-  // Only a demo member is sure to know an Ana.
+  const wallet = useWallet().data;
+  const name = useRecipients().data?.[0]?.name;
+  const isEmpty = !!wallet && toMicros(wallet.balanceUsd) === 0n;
   const examples = [
-    useIsSandbox() ? 'sendToAna' : 'send',
-    'balance',
-    ...(offers(country, 'stocks') ? ['stock'] : []),
-    offers(country, 'shopping') ? 'shop' : 'topUp',
-  ].map((name) => t(`chat.examples.${name}`));
+    isEmpty && 'topUp',
+    name ? 'sendTo' : 'send',
+    !isEmpty && 'balance',
+    offers(country, 'stocks') && 'stock',
+    offers(country, 'shopping') ? 'shop' : !isEmpty && 'topUp',
+  ].flatMap((example) => (example ? t(`chat.examples.${example}`, { name }) : []));
   return (
     <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
       <EmptyState

@@ -1,12 +1,13 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { LegendList } from '@legendapp/list/react-native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type NativeScrollEvent } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useThreadScroll, type ThreadScroll } from '@/hooks/useThreadScroll';
 import { loadOlderMessages } from '@/lib/thread';
 import type { Thread } from '@/lib/thread-data';
 import { threadRows, type ThreadRow } from '@/lib/thread-rows';
@@ -15,7 +16,7 @@ import { EmptyChat } from './EmptyChat';
 import { MessageRow } from './MessageRow';
 import { TurnRow } from './TurnRow';
 
-function Row({ row }: { row: ThreadRow }): ReactElement {
+function Row({ row, scroll }: { row: ThreadRow; scroll: ThreadScroll }): ReactElement {
   const format = useFormat();
   return (
     <View className="px-4 py-1">
@@ -25,38 +26,29 @@ function Row({ row }: { row: ThreadRow }): ReactElement {
         </Text>
       )}
       {row.type === 'message' && (
-        <MessageRow message={row.message} hasCard={row.hasCard} isLatest={row.isLatest} />
+        <MessageRow
+          message={row.message}
+          hasCard={row.hasCard}
+          isLatest={row.isLatest}
+          viewportHeight={scroll.viewportHeight}
+          onPresent={row.isLatest ? scroll.present : undefined}
+        />
       )}
       {row.type === 'turn' && <TurnRow turn={row.turn} />}
     </View>
   );
 }
 
-const isScreensAway = ({
-  contentSize,
-  contentOffset,
-  layoutMeasurement,
-}: NativeScrollEvent): boolean =>
-  contentSize.height - contentOffset.y > 2.5 * layoutMeasurement.height;
-
-/** Not animated: rows measured on the way would stop a smooth scroll short. */
-const jumpToEnd = (list: LegendListRef | null): void => void list?.scrollToEnd({ animated: false });
-
 export function MessageList({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();
-  const list = useRef<LegendListRef>(null);
-  const [isAway, setIsAway] = useState(false);
   const turns = useTurnsStore((state) => state.turns);
   const rows = useMemo(() => threadRows(thread.messages, turns), [thread.messages, turns]);
+  const scroll = useThreadScroll(rows);
+  const { list, viewportHeight, isAway, onLayout, onScroll, jumpToEnd } = scroll;
   const older = useMutation({ mutationFn: loadOlderMessages });
   const loadOlder = (): void => {
     if (thread.next !== null && !older.isPending) older.mutate();
   };
-
-  const lastSentId = turns.at(-1)?.requestId;
-  useEffect(() => {
-    if (lastSentId) jumpToEnd(list.current);
-  }, [lastSentId]);
 
   if (rows.length === 0) return <EmptyChat />;
   return (
@@ -64,23 +56,25 @@ export function MessageList({ thread }: { thread: Thread }): ReactElement {
       role="log"
       aria-busy={turns.some(({ error }) => !error)}
       aria-label={t('chat.thread')}
+      onLayout={onLayout}
       className="flex-1"
     >
       <LegendList
         ref={list}
         data={rows}
         keyExtractor={({ key }) => key}
-        renderItem={({ item }) => <Row row={item} />}
+        renderItem={({ item }) => <Row row={item} scroll={scroll} />}
+        extraData={viewportHeight}
         recycleItems={false}
         estimatedItemSize={72}
         initialScrollAtEnd
         alignItemsAtEnd
         maintainScrollAtEnd
-        maintainScrollAtEndThreshold={0.3}
+        maintainScrollAtEndThreshold={0.06}
         maintainVisibleContentPosition
         keyboardShouldPersistTaps="handled"
         onStartReached={loadOlder}
-        onScroll={({ nativeEvent }) => setIsAway(isScreensAway(nativeEvent))}
+        onScroll={onScroll}
         style={{ flex: 1 }}
         contentContainerStyle={{ paddingVertical: 4 }}
         ListHeaderComponent={
@@ -95,12 +89,12 @@ export function MessageList({ thread }: { thread: Thread }): ReactElement {
         }
       />
       {isAway && (
-        <View className="absolute bottom-2 right-4 rounded-full border border-line bg-card">
+        <View className="absolute bottom-2 self-center rounded-full border border-line bg-card">
           <IconButton
             icon="chevron-down"
             color="link"
             label={t('chat.toLatest')}
-            onPress={() => jumpToEnd(list.current)}
+            onPress={jumpToEnd}
           />
         </View>
       )}

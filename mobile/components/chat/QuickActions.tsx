@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { CHROME_FONT_SCALE } from '@/constants/theme';
 import { useMe } from '@/hooks/useMe';
 import { sendMessage } from '@/lib/chat';
 
@@ -46,7 +47,12 @@ export function QuickActions(): ReactElement {
           className="min-h-[52px] shrink grow items-center justify-center gap-0.5 px-1 active:opacity-60"
         >
           <Icon name={icon} color="link" />
-          <Text variant="caption" tone="link" maxFontSizeMultiplier={1.3} className="text-center">
+          <Text
+            variant="caption"
+            tone="link"
+            maxFontSizeMultiplier={CHROME_FONT_SCALE}
+            className="text-center"
+          >
             {label}
           </Text>
         </Pressable>

@@ -5,7 +5,8 @@ import { Headline } from '@/components/cards/Headline';
 import type { KindProps, KindView } from '@/components/cards/kinds/kind-view';
 import { Button } from '@/components/ui/Button';
 import { Figure } from '@/components/ui/Figure';
-import { ErrorNotice, Notice } from '@/components/ui/Notice';
+import { Footnote } from '@/components/ui/Footnote';
+import { ErrorNotice } from '@/components/ui/Notice';
 import { useFormat } from '@/hooks/useFormat';
 import { useCancelStockOrder } from '@/hooks/useInvest';
 import { MarketClosed } from './MarketClosed';
@@ -51,7 +52,7 @@ function StockNotice({ terms }: StockProps): ReactElement {
   return (
     <>
       <MarketClosed opensAt={terms.opensAt} />
-      <Notice text={t('invest.risk')} />
+      <Footnote text={t('invest.risk')} />
     </>
   );
 }

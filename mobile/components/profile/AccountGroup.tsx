@@ -20,7 +20,7 @@ export function AccountGroup({ me }: { me: User }): ReactElement {
         <Row
           leading={<Avatar name={name} icon={name ? undefined : 'person-outline'} />}
           title={name ?? formatPhone(phone)}
-          detail={handle && `@${handle} · ${formatPhone(phone)}`}
+          detail={handle && `@${handle}\n${formatPhone(phone)}`}
         />
         <Row
           icon="id-card-outline"

@@ -35,7 +35,7 @@ export function ReceiptView({ receipt }: { receipt: Receipt }): ReactElement {
           {format.usd(transaction.amountUsd, 6)}
         </Text>
         <Text variant="strong" className="text-center" testID="receipt-status">
-          {t(`receipt.kinds.${kind}`)} · {t(`receipt.statuses.${status}`)}
+          {t(`activity.kind.${kind}`)} · {t(`receipt.statuses.${status}`)}
         </Text>
         <Text variant="detail" tone="muted">
           {format.dateTime(completedAt ?? createdAt)}

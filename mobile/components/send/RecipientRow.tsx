@@ -1,5 +1,5 @@
 import { formatPhone, maskAccount, RAILS, type Recipient } from '@ama/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
 
@@ -15,15 +15,18 @@ function detailOf(recipient: Recipient): string {
 
 interface RecipientRowProps {
   recipient: Recipient;
-  onPress: () => void;
+  onPress?: () => void;
+  /** Replace the currency, in a row that cannot be pressed. */
+  actions?: ReactNode;
 }
 
-export const RecipientRow = ({ recipient, onPress }: RecipientRowProps): ReactElement => (
+export const RecipientRow = ({ recipient, onPress, actions }: RecipientRowProps): ReactElement => (
   <Row
     leading={<Avatar name={recipient.name} />}
     title={recipient.name}
     detail={detailOf(recipient)}
-    value={recipient.currency}
+    value={actions ? null : recipient.currency}
+    trailing={actions}
     onPress={onPress}
   />
 );

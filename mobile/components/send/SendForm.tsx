@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Group } from '@/components/ui/Group';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { Screen } from '@/components/ui/Screen';
+import { goBack, Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Spinner } from '@/components/ui/Spinner';
 import { useCreateCard } from '@/hooks/useCard';
@@ -42,7 +42,7 @@ export function SendForm({ recipient }: { recipient: Recipient }): ReactElement 
   return (
     <Screen
       title={recipient.name}
-      actions={<RecipientActions recipient={recipient} />}
+      actions={<RecipientActions recipient={recipient} onRemoved={goBack} />}
       footer={
         <>
           <ErrorNotice error={quote.error ?? create.error} />

@@ -2,6 +2,7 @@ import { COUNTRIES, RAILS, type Currency, type QrPayTerms, type SendTerms } from
 import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Headline } from '@/components/cards/Headline';
 import type { KindProps } from '@/components/cards/kinds/kind-view';
 import { Button } from '@/components/ui/Button';
 import { Figure } from '@/components/ui/Figure';
@@ -16,16 +17,23 @@ type TransferProps = KindProps<SendTerms | QrPayTerms>;
 /** The currencies that are also written with a dollar sign. */
 const PESOS: readonly Currency[] = ['MXN', 'COP', 'ARS'];
 
-export function TransferRows({ card, terms }: TransferProps): ReactElement {
+/** What arrives and, until it has, when. */
+export function TransferHeadline({ card, terms }: TransferProps): ReactElement {
+  const { t } = useTranslation();
+  const { arrival, route, receiveAmount, receiveCurrency } = terms;
+  const value = useFormat().money(receiveAmount, receiveCurrency);
+  const rail = 'rail' in route ? ` · ${RAILS[route.rail].label}` : '';
+  const promise = t(`send.receives.${arrival}`) + rail;
+  const outcome = t(card.status === 'completed' ? 'card.received' : 'card.labels.receives');
+  return <Headline label={card.endedAt ? outcome : promise} value={value} />;
+}
+
+export function TransferRows({ terms }: TransferProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { arrival, route, askedAs } = terms;
-  const rail = 'rail' in route ? RAILS[route.rail].label : '';
+  const { askedAs } = terms;
   return (
     <>
-      {!card.endedAt && (
-        <Figure label={t('send.arrives')} value={t(`send.arrivals.${arrival}`, { rail })} />
-      )}
       {terms.kind === 'qrPay' && !!terms.reference && (
         <Figure label={t('scan.reference')} value={terms.reference} />
       )}

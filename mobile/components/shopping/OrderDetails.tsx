@@ -39,7 +39,6 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
           <Notice tone="warning" text={t('orders.unconfirmedHelp')} />
         )}
       </Panel>
-      <OrderActions order={order} />
       <Group>
         {tracking && (
           <CopyRow
@@ -73,6 +72,7 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
         <Figure label={t('orders.fee')} value={format.usd(terms.feeUsd)} />
         <Figure isStrong label={t('orders.total')} value={format.usd(terms.totalUsd)} />
       </Panel>
+      <OrderActions order={order} />
     </>
   );
 }

@@ -30,9 +30,12 @@ export function Instructions({ topup, instructions }: InstructionsProps): ReactE
     label: t(`topup.fields.${name}`),
   }));
   const lines = [{ label: t('topup.fields.amount'), value: amount }, ...fields];
+  const qr = 'qr' in instructions && <QrCode value={instructions.qr} label={t('topup.qr')} />;
+  const isPaidOnlyByQr = instructions.rail === 'boQr';
 
   return (
     <>
+      {isPaidOnlyByQr && qr}
       <Group>
         {fields.map(({ name, label, value }) => (
           <CopyRow key={name} label={label} value={value} testID={`topup-${name}`} />
@@ -43,7 +46,7 @@ export function Instructions({ topup, instructions }: InstructionsProps): ReactE
           shown={amount}
         />
       </Group>
-      {'qr' in instructions && <QrCode value={instructions.qr} label={t('topup.qr')} />}
+      {!isPaidOnlyByQr && qr}
       <Panel>
         {STEPS.map((step) => (
           <View key={step} className="flex-row gap-3">

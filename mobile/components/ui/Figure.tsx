@@ -10,12 +10,12 @@ interface FigureProps {
   testID?: string;
 }
 
-/** One line of a card or receipt. A long value wraps and is never cut. */
+/** One line of a card or receipt. A value that does not fit drops below its label, whole. */
 export function Figure({ label, value, isStrong, tone, testID }: FigureProps): ReactElement {
   const variant = isStrong ? 'strong' : 'body';
   return (
-    <View className="flex-row justify-between gap-4">
-      <Text variant={variant} tone={isStrong ? 'ink' : 'muted'} className="max-w-[55%]">
+    <View className="flex-row flex-wrap justify-between gap-x-4">
+      <Text variant={variant} tone={isStrong ? 'ink' : 'muted'} className="max-w-full">
         {label}
       </Text>
       <Text
@@ -23,7 +23,7 @@ export function Figure({ label, value, isStrong, tone, testID }: FigureProps): R
         tone={tone}
         isTabular
         testID={testID}
-        className="min-w-0 flex-1 text-right"
+        className="max-w-full grow text-right"
       >
         {value}
       </Text>

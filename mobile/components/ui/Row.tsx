@@ -35,22 +35,26 @@ export function Row({
     <>
       {leading ??
         (icon && <Avatar icon={icon} size="small" tone={isDestructive ? 'error' : 'accent'} />)}
-      <View className="flex-1">
-        <Text variant="strong" tone={isDestructive ? 'error' : 'ink'} numberOfLines={2}>
-          {title}
-        </Text>
-        {!!detail && (
-          <Text variant="detail" tone="muted" numberOfLines={3}>
-            {detail}
+      {/* Under large text, a figure that leaves the title no room drops below it. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className={`max-w-full grow ${value && !detail ? '' : 'basis-[124px]'}`}>
+          <Text variant="strong" tone={isDestructive ? 'error' : 'ink'} numberOfLines={4}>
+            {title}
+          </Text>
+          {!!detail && (
+            <Text variant="detail" tone="muted" numberOfLines={5}>
+              {detail}
+            </Text>
+          )}
+        </View>
+        {!!value && (
+          <Text tone="muted" isTabular className="max-w-full">
+            {value}
           </Text>
         )}
+        {!!trailing && <View className="ml-auto">{trailing}</View>}
       </View>
-      {!!value && (
-        <Text tone="muted" isTabular className="min-w-0 max-w-[55%] text-right">
-          {value}
-        </Text>
-      )}
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="muted" />)}
+      {!trailing && onPress && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   );
   return onPress ? (

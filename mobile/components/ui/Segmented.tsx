@@ -26,7 +26,7 @@ export function Segmented<Value extends string>({
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 flex-1 items-center justify-center rounded-[10px] px-2 active:opacity-70 ${isChosen ? 'bg-card' : ''}`}
+            className={`min-h-11 shrink grow items-center justify-center rounded-[10px] px-1 active:opacity-70 ${isChosen ? 'bg-card' : ''}`}
           >
             <Text variant="label" tone={isChosen ? 'ink' : 'muted'} className="text-center">
               {option.label}

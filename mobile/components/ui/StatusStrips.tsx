@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CHROME_FONT_SCALE } from '@/constants/theme';
 import { useIsSandbox } from '@/hooks/useHealth';
 import { useConnectionStore, useIsOffline } from '@/store/connection.store';
 import { Icon } from './Icon';
@@ -9,7 +10,12 @@ import { Text } from './Text';
 export function SandboxLabel(): ReactElement | null {
   const { t } = useTranslation();
   return useIsSandbox() ? (
-    <Text variant="caption" tone="warning" className="bg-warning-tint py-0.5 text-center">
+    <Text
+      variant="caption"
+      tone="warning"
+      maxFontSizeMultiplier={CHROME_FONT_SCALE}
+      className="bg-warning-tint py-0.5 text-center"
+    >
       {t('ui.sandbox')}
     </Text>
   ) : null;

@@ -18,7 +18,7 @@ function Rows({ card, terms }: KindProps<ShopOrderTerms>): ReactElement {
       <PurchaseItem terms={terms} />
       <PurchaseDelivery terms={terms} />
       <Divider />
-      <View className="gap-1">
+      <View className="gap-0.5">
         <PurchaseFigures terms={terms} />
       </View>
       <Divider />

@@ -22,7 +22,7 @@ function OrdersLink(): ReactElement {
 export const storeOrderView: KindView<StoreOrderTerms> = {
   icon: 'storefront-outline',
   title: 'card.kinds.order',
-  labels: { counterparty: 'buy.store', receives: 'buy.storeGets' },
+  labels: { counterparty: 'shopping.seller', receives: 'buy.storeGets' },
   Rows: ({ terms }) => <ItemFigures {...terms} />,
   After: OrdersLink,
   onApproved: emptyCart,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Headline } from '@/components/cards/Headline';
 import { Button } from '@/components/ui/Button';
 import { Figure } from '@/components/ui/Figure';
-import { Notice } from '@/components/ui/Notice';
+import { Footnote } from '@/components/ui/Footnote';
 import { useFormat } from '@/hooks/useFormat';
 import type { KindProps, KindView } from './kind-view';
 
@@ -29,7 +29,7 @@ function Cost({ terms }: KindProps<TopupTerms>): ReactElement {
 function NextStep({ card }: KindProps<TopupTerms>): ReactElement {
   const { t } = useTranslation();
   const openId = card.blockedParams?.topupId;
-  if (!openId) return <Notice text={t('topup.card.next')} />;
+  if (!openId) return <Footnote text={t('topup.card.next')} />;
   return (
     <Button variant="tinted" label={t('topup.card.seeOpen')} onPress={() => showTopup(openId)} />
   );
@@ -39,6 +39,7 @@ function InstructionsLink({ card }: KindProps<TopupTerms>): ReactElement {
   const { t } = useTranslation();
   return (
     <Button
+      isSmall
       variant={card.endedAt ? 'tinted' : 'filled'}
       label={t(card.endedAt ? 'topup.card.details' : 'topup.card.howToPay')}
       onPress={() => showTopup(card.id)}
