@@ -1,10 +1,8 @@
 import { MINUTE_MS, payableCode, readQr, Refusal, type QrPicture } from '@ama/contract';
-import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import type { Deps } from '../../cards';
 import { readImage } from '../../platform/images';
 import { takeTry } from '../../platform/throttle';
+import { readCodes } from './decoder';
 
 const PICTURES = { max: 20, windowMs: MINUTE_MS };
 
@@ -14,35 +12,18 @@ const SIDES_PX = [1400, 4100];
 /** Behind a transparent picture, this shows both a black code and a white one. */
 const GREY = '#909090';
 
-let decoderLoaded: Promise<unknown> | undefined;
-
-/** Left alone, the decoder would fetch its WebAssembly from a CDN. */
-async function loadDecoder(): Promise<unknown> {
-  const path = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
-  const wasmBinary = new Uint8Array(await readFile(path)).buffer;
-  return prepareZXingModule({ overrides: { wasmBinary }, fireImmediately: true });
-}
-
 async function textsIn(upload: Buffer): Promise<string[]> {
-  await (decoderLoaded ??= loadDecoder());
   for (const side of SIDES_PX) {
-    const { data, info } = await readImage(upload, (image) =>
+    const picture = await readImage(upload, (image) =>
       image
         .resize(side, side, { fit: 'inside', withoutEnlargement: true })
         .flatten({ background: GREY })
-        .toColourspace('srgb')
-        .ensureAlpha()
+        .toColourspace('b-w')
         .raw()
         .toBuffer({ resolveWithObject: true }),
     );
-    const { width, height } = info;
-    const pixels = {
-      data: new Uint8ClampedArray(data.buffer, data.byteOffset, data.length),
-      width,
-      height,
-    };
-    const codes = await readBarcodes(pixels, { formats: ['QRCode'], textMode: 'Plain' });
-    if (codes.length > 0 || Math.max(width, height) < side) return codes.map(({ text }) => text);
+    const texts = await readCodes(picture);
+    if (texts.length > 0 || Math.max(picture.info.width, picture.info.height) < side) return texts;
   }
   return [];
 }
