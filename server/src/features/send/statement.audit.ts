@@ -4,7 +4,8 @@ import type { AuditCheck } from '../../feature';
 import { addMs } from '../../platform/clock';
 import { readStatement } from './returns.service';
 import {
-  findCompletedPayouts,
+  checksumPayouts,
+  findCompletedPayoutIds,
   findRecordedReturns,
   findSentPayouts,
   type Movement,
@@ -19,25 +20,41 @@ const byId = <Row extends Movement>(rows: Row[]): Map<string, Row> =>
 const agrees = (ours: Movement, line: StatementLine): boolean =>
   toMinor(ours.amount) === toMinor(line.amount) && ours.currency === line.currency;
 
-/** Ours are read first: whatever had completed by then must be on any later statement. */
-async function payoutFaults(deps: Deps): Promise<string[]> {
-  const completed = await findCompletedPayouts(deps.db);
+/** Names them, at the price of holding every payout's id in memory. */
+async function repeatedAndMissing(deps: Deps): Promise<string[]> {
+  const missing = new Set(await findCompletedPayoutIds(deps.db));
   const seen = new Set<string>();
   const faults: string[] = [];
   for await (const lines of readStatement(deps, 0, 'payout')) {
-    const keys = lines.map(({ key }) => key).filter((key) => idSchema.safeParse(key).success);
-    const sent = byId(await findSentPayouts(deps.db, keys));
-    for (const line of lines) {
-      const ours = sent.get(line.key);
-      if (seen.has(line.key)) faults.push(`Payout ${line.key} is on the statement twice.`);
-      else if (!ours) faults.push(`The partner paid ${line.key}, which no member was charged for.`);
-      else if (!agrees(ours, line))
-        faults.push(`Payout ${line.key} differs from its signed terms.`);
-      seen.add(line.key);
+    for (const { key } of lines) {
+      if (seen.has(key)) faults.push(`Payout ${key} is on the statement twice.`);
+      seen.add(key);
+      missing.delete(key);
     }
   }
-  const missing = completed.filter(({ id }) => !seen.has(id));
-  return [...faults, ...missing.map(({ id }) => `Completed card ${id} is not on the statement.`)];
+  return [...faults, ...[...missing].map((id) => `Completed card ${id} is not on the statement.`)];
+}
+
+/**
+ * Ours are read first: whatever had completed by then must be on any later statement, once. Equal
+ * checksums show that with one page in memory, however long the history.
+ */
+async function payoutFaults(deps: Deps): Promise<string[]> {
+  const completedBy = deps.clock.now();
+  let checksum = await checksumPayouts(deps.db, completedBy);
+  const faults: string[] = [];
+  for await (const lines of readStatement(deps, 0, 'payout')) {
+    const keys = lines.map(({ key }) => key).filter((key) => idSchema.safeParse(key).success);
+    const sent = byId(await findSentPayouts(deps.db, keys, completedBy));
+    for (const line of lines) {
+      const ours = sent.get(line.key);
+      if (!ours) faults.push(`The partner paid ${line.key}, which no member was charged for.`);
+      else if (!agrees(ours, line))
+        faults.push(`Payout ${line.key} differs from its signed terms.`);
+      checksum -= ours?.share ?? 0n;
+    }
+  }
+  return checksum === 0n ? faults : [...faults, ...(await repeatedAndMissing(deps))];
 }
 
 async function returnFaults(deps: Deps): Promise<string[]> {

@@ -1,6 +1,6 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { cards } from '../../cards/cards.tables';
-import type { Db } from '../../platform/db';
+import { only, type Db } from '../../platform/db';
 import { payoutReturns } from './returns.tables';
 
 export interface Movement {
@@ -21,16 +21,31 @@ const PAYOUT = {
   currency: sql<string>`${cards.terms}->>'receiveCurrency'`,
 };
 
-export const findCompletedPayouts = (db: Db): Promise<Movement[]> =>
-  db
-    .select(PAYOUT)
-    .from(cards)
-    .where(and(isPayout, eq(cards.status, 'completed')));
+const isCompleted = eq(cards.status, 'completed');
+
+/** What a payout adds to the checksum of those that had completed by then. */
+const shareOf = (completedBy: Date): SQL =>
+  sql`case when ${and(isCompleted, lte(cards.endedAt, completedBy))}
+    then hashtextextended(${cards.id}::text, 0) else 0 end`;
+
+export async function checksumPayouts(db: Db, completedBy: Date): Promise<bigint> {
+  const checksum = sql`coalesce(sum(${shareOf(completedBy)}), 0)`.mapWith(BigInt);
+  return only(await db.select({ checksum }).from(cards).where(isPayout)).checksum;
+}
+
+export const findCompletedPayoutIds = async (db: Db): Promise<string[]> =>
+  (await db.select({ id: cards.id }).from(cards).where(and(isPayout, isCompleted))).map(
+    ({ id }) => id,
+  );
 
 /** Of these cards, the ones that the partner may rightly have paid. */
-export const findSentPayouts = (db: Db, ids: string[]): Promise<Movement[]> =>
+export const findSentPayouts = (
+  db: Db,
+  ids: string[],
+  completedBy: Date,
+): Promise<(Movement & { share: bigint })[]> =>
   db
-    .select(PAYOUT)
+    .select({ ...PAYOUT, share: shareOf(completedBy).mapWith(BigInt) })
     .from(cards)
     .where(
       and(isPayout, inArray(cards.id, ids), inArray(cards.status, ['executing', 'completed'])),
