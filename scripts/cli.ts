@@ -5,6 +5,7 @@ const USAGE = `Usage:
   ai-money-assistant             Serves the app, the console and, with play money, the sandbox
   ai-money-assistant audit       Checks the books
   ai-money-assistant operator …  Adds or removes a console operator
+  ai-money-assistant model       Downloads a language model once, and serves it
 
 Settings, such as PORT and DATA_DIR, come from the environment.`;
 
@@ -14,5 +15,6 @@ const [command] = process.argv.splice(2, 1);
 if (command === undefined) await launch(process.env);
 else if (command === 'audit') await import('./audit');
 else if (command === 'operator') await import('./operator');
+else if (command === 'model') await import('./model');
 else if (command === '--help' || command === '-h') console.log(USAGE);
 else fail(USAGE);

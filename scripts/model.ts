@@ -2,12 +2,13 @@ import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { isListening, LOCAL_MODEL_URL } from '@ama/assistant';
 import { z } from 'zod';
+import { invocationOf } from './invocation';
 import { startEngine } from './model/engine';
 import { DEFAULT_MODEL, MODEL_DIR } from './model/files';
 import { loadRuntime } from './model/runtime';
 import { createModelServer } from './model/serve';
 
-const USAGE = `Usage: npm run model -- [--threads N] [hf:owner/repository/file.gguf | path.gguf]
+const USAGE = `Usage: ${invocationOf('model')} [--threads N] [hf:owner/repository/file.gguf | path.gguf]
 Downloads a model once (${DEFAULT_MODEL.name} unless you name one) and serves it at ${LOCAL_MODEL_URL}.`;
 
 async function main(): Promise<void> {

@@ -4,13 +4,15 @@ import type { Deps } from '../server/src/cards';
 import { addOperator, removeOperator } from '../server/src/features/operators/operators.service';
 import { ensureStore } from '../server/src/features/store/stores.service';
 import { transact } from '../server/src/platform/db';
+import { invocationOf } from './invocation';
 import { fail } from './launch';
 import { withDeps } from './with-deps';
 
+const COMMAND = invocationOf('operator');
 const USAGE = `Usage:
-  npm run operator -- add EMAIL --compliance
-  npm run operator -- add EMAIL --store "Name of the store"
-  npm run operator -- remove EMAIL`;
+  ${COMMAND} add EMAIL --compliance
+  ${COMMAND} add EMAIL --store "Name of the store"
+  ${COMMAND} remove EMAIL`;
 
 const add = (deps: Deps, email: string, storeName?: string): Promise<string> =>
   transact(deps.db, async (tx) => {

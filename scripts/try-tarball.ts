@@ -1,3 +1,4 @@
+import { writePixCode } from '@ama/contract';
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -7,8 +8,9 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
+import { toBuffer } from 'qrcode';
 import { PATHS } from '../server/src/platform/paths';
-import { TestMember } from '../server/test/client';
+import { pictureForm, TestMember } from '../server/test/client';
 import { freePort } from './ports';
 
 const LOOK_EVERY_MS = 250;
@@ -60,6 +62,26 @@ async function checkPayment(url: string): Promise<void> {
   assert.equal(await member.balance(), '49.870000');
 }
 
+/** The packed decoder runs in a thread, which finds its WebAssembly among the installed packages. */
+async function checkPicture(url: string): Promise<void> {
+  const payload = writePixCode({ key: 'pao@example.com', name: 'Padaria', city: 'Recife' });
+  const member = await TestMember.create(url);
+  const picture = pictureForm(await toBuffer(payload));
+  assert.deepEqual(await member.ok('POST', '/qr/pictures', picture), { payload });
+}
+
+/** Run once the server has stopped, since the embedded database takes one process at a time. */
+function checkCommands(folder: string): void {
+  const run = (...args: string[]): string =>
+    execFileSync('npx', ['--no', '--', 'ai-money-assistant', ...args], {
+      ...{ cwd: folder, env: { PATH: process.env.PATH }, encoding: 'utf8' },
+    });
+  assert.match(run('audit'), /^ok +Every payment out was signed$/m);
+  assert.match(run('operator', 'add', 'ana@example.com', '--compliance'), /otpauth:\/\//);
+  assert.match(run('operator', 'remove', 'ana@example.com'), /^Removed/);
+  assert.match(run('model', '--help'), /^Usage: npx ai-money-assistant model/);
+}
+
 async function checkInstalled(folder: string): Promise<void> {
   const port = await freePort();
   const url = `http://localhost:${port}`;
@@ -76,6 +98,7 @@ async function checkInstalled(folder: string): Promise<void> {
     child.stdout.pipe(process.stdout);
     for (const page of [url, `${url}/console/`, sandboxUrl]) await checkPage(page);
     await checkPayment(url);
+    await checkPicture(url);
   } finally {
     if (child.pid && child.exitCode === null) process.kill(-child.pid);
     await closed;
@@ -86,7 +109,8 @@ const folder = await mkdtemp(join(tmpdir(), 'wallet-install-'));
 try {
   await install(folder);
   await checkInstalled(folder);
-  console.log('The installed package serves all three sites and completes a payment.');
+  checkCommands(folder);
+  console.log('The installed package serves all three sites, pays, and runs its commands.');
 } finally {
   await rm(folder, { recursive: true, force: true });
 }

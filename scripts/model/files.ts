@@ -2,9 +2,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
 /** Apart from DATA_DIR, so that a fresh sandbox does not download the model again. */
-export const MODEL_DIR = path.resolve(
-  process.env.MODEL_DIR ?? path.join(import.meta.dirname, '../../.data/model'),
-);
+export const MODEL_DIR = path.resolve(process.env.MODEL_DIR || '.data/model');
 
 export const DEFAULT_MODEL = {
   name: 'Qwen3-4B-Instruct',

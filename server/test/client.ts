@@ -47,6 +47,12 @@ export async function call<Body = unknown>(
   return { status: response.status, body: (hasJson ? JSON.parse(text) : text) as Body };
 }
 
+export function pictureForm(picture: Buffer): FormData {
+  const form = new FormData();
+  form.append('picture', new Blob([new Uint8Array(picture)]));
+  return form;
+}
+
 /** Someone who calls the API under one address, with the headers that say who they are. */
 export abstract class Caller {
   protected abstract get access(): Access;
