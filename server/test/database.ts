@@ -41,8 +41,10 @@ export async function createDatabase(serverUrl: string): Promise<string> {
 }
 
 /** A migrated, empty database: on `TEST_DATABASE_URL`'s server if that is set, else in memory. */
-export async function openTestDatabase(log: Logger): Promise<TestDatabase> {
-  const serverUrl = process.env.TEST_DATABASE_URL;
+export async function openTestDatabase(
+  log: Logger,
+  serverUrl = process.env.TEST_DATABASE_URL,
+): Promise<TestDatabase> {
   if (!serverUrl)
     return migrateEmbedded(await PGlite.create({ loadDataDir: await emptyCluster() }));
   const url = await createDatabase(serverUrl);

@@ -14,12 +14,14 @@ import { ensureStore } from '../src/features/store/stores.service';
 import { Caller, type Access } from './client';
 import type { World } from './world';
 
+type Venue = Pick<World, 'url' | 'deps'> & Partial<Pick<World, 'idle'>>;
+
 /** An operator made as the command makes one, who acts only through the console's API. */
 export class TestOperator extends Caller {
   cookie = '';
 
   constructor(
-    private readonly world: World,
+    private readonly world: Venue,
     readonly email: string,
     readonly password: string,
     readonly authenticator: TOTP,
@@ -29,7 +31,7 @@ export class TestOperator extends Caller {
   }
 
   /** Of the store with this name, or else of compliance. Not signed in yet. */
-  static async add(world: World, storeName?: string): Promise<TestOperator> {
+  static async add(world: Venue, storeName?: string): Promise<TestOperator> {
     const { deps } = world;
     const email = `${randomUUID()}@example.com`;
     const storeId = storeName ? await ensureStore(deps.db, storeName) : null;
@@ -48,7 +50,7 @@ export class TestOperator extends Caller {
     );
   }
 
-  static async signedIn(world: World, storeName?: string): Promise<TestOperator> {
+  static async signedIn(world: Venue, storeName?: string): Promise<TestOperator> {
     const operator = await TestOperator.add(world, storeName);
     await operator.signIn();
     return operator;
@@ -82,7 +84,7 @@ export class TestOperator extends Caller {
   async decide(item: Case | undefined, outcome: string, more: object = {}): Promise<string> {
     const decision = { outcome, reason: 'Looked into it', ...more };
     const result = await this.outcome('POST', `/cases/${item?.id}/decision`, decision);
-    await this.world.idle();
+    await this.world.idle?.();
     return result;
   }
 

@@ -19,6 +19,8 @@ export interface WorldOptions {
   log?: Logger;
   /** Also runs the features' start-up steps, which seed the sandbox's demo data. */
   isSeeded?: boolean;
+  /** A PostgreSQL server to use in place of `TEST_DATABASE_URL`'s. */
+  postgresUrl?: string;
   /** What the two call each other and themselves, for whoever carries their calls without sockets. */
   addresses?: { server: string; sandbox: string };
 }
@@ -50,7 +52,7 @@ export async function startWorld(options: WorldOptions = {}): Promise<World> {
   const port = await freePort();
   const url = options.addresses?.server ?? `http://localhost:${port}`;
   const network = { toProviders: fetch, toServer: fetch };
-  const database = await openTestDatabase(log);
+  const database = await openTestDatabase(log, options.postgresUrl);
   const sandbox = await startSandbox({
     serverUrl: url,
     url: options.addresses?.sandbox,

@@ -21,6 +21,16 @@ export interface Linked {
 
 const CONTROLS = { messaging: 'message', email: 'email', calendar: 'event' };
 
+/** Links e-mail or a calendar by the provider's consent screen. */
+export async function consentTo(
+  member: Caller,
+  consentUrl: string,
+  account: string,
+): Promise<void> {
+  const answer = await consentInSandbox(consentUrl, account);
+  await member.ok('POST', '/connections/consent', Object.fromEntries(answer.searchParams));
+}
+
 export async function link(world: World, member: Caller, kind: ConnectionKind): Promise<Linked> {
   const account = newAddress();
   const { connection, consentUrl } = await member.ok<LinkStarted>(
@@ -29,8 +39,7 @@ export async function link(world: World, member: Caller, kind: ConnectionKind): 
     {},
   );
   if (consentUrl) {
-    const answer = await consentInSandbox(consentUrl, account);
-    await member.ok('POST', '/connections/consent', Object.fromEntries(answer.searchParams));
+    await consentTo(member, consentUrl, account);
   } else {
     await world.control('/inboxes/pair', { account, code: connection.pairingCode });
   }
