@@ -1,10 +1,12 @@
 import { classify } from './classifier/classify';
 import { isAccountedFor } from './grammar/account-for';
-import { UNSETTLING, type Parse } from './grammar/parse';
-import { moodOf } from './grammar/verbs';
+import type { Parse } from './grammar/parse';
+import { UNSETTLING } from './grammar/word-classes';
+import { isFinite } from './grammar/clauses';
+import { moodOf } from './grammar/mood';
 import { makesCard, movesMoney, type Intent } from './reading';
 import type { Sentence } from './sentence';
-import { GLUE, has, is } from './text/token';
+import { from, GLUE, has, is, type Token } from './text/token';
 
 export interface Decision {
   intent: Intent;
@@ -18,7 +20,21 @@ const PLAUSIBLE = 0.2;
 const CONVINCING = 0.6;
 /** And this much if it moves money. */
 const CERTAIN = 0.72;
+/** With this much it overrules a payment that the grammar found no payee for. */
+const BEYOND_DOUBT = 0.88;
 const LIKELY = 0.45;
+
+/** "Out of my wallet" and "to my bank" take money the other way. */
+const leavesWallet = (tokens: readonly Token[]): boolean =>
+  tokens.some((token, at) => {
+    const place = tokens[from(tokens, at + 1, 'my', 'the')];
+    const isOut = is(token, 'of') && is(place, 'wallet') && !is(place, 'money');
+    return (
+      isOut ||
+      (is(token, 'to') && is(place, 'bank')) ||
+      (is(token, 'withdraw') && !is(token, 'put'))
+    );
+  });
 
 /** What a message must hold for the classifier alone to make a card of it. */
 const EVIDENCE: Partial<Record<Intent, (sentence: Sentence, parse: Parse) => boolean>> = {
@@ -29,11 +45,12 @@ const EVIDENCE: Partial<Record<Intent, (sentence: Sentence, parse: Parse) => boo
       .some((token, at) => !roles[at] && !is(token, ...GLUE, 'rail', 'transfer')) &&
     slots.amounts.length > 0 &&
     slots.people.some(({ isAddressed, isGuess }) => isAddressed && !isGuess) &&
-    !has(tokens, 'subject', 'not', 'report', 'saying', 'copula'),
+    !has(tokens, 'subject', 'not', 'report', 'saying', 'copula', 'get', 'withdraw', 'collect'),
   topup: ({ tokens }, { slots }) =>
     slots.people.length === 0 &&
     has(tokens, 'load', 'wallet', 'put', 'bank') &&
-    !has(tokens, 'phone', 'object') &&
+    !has(tokens, 'phone', 'object', 'company') &&
+    !leavesWallet(tokens) &&
     !tokens.some((token, at) => is(token, 'to') && is(tokens[at + 1], 'this', 'pronoun', 'kin')),
   qrPay: ({ tokens }) => has(tokens, 'qr', 'scan'),
   stockBuy: ({ tokens }, { slots }) =>
@@ -43,7 +60,8 @@ const EVIDENCE: Partial<Record<Intent, (sentence: Sentence, parse: Parse) => boo
   stockSell: ({ tokens }) =>
     has(tokens, 'sell', 'withdraw') || (has(tokens, 'stock') && !has(tokens, 'show', 'copula')),
   shop: ({ tokens }) =>
-    has(tokens, 'product', 'buy', 'need', 'get') ||
+    has(tokens, 'buy', 'need', 'get') ||
+    (has(tokens, 'product') && (has(tokens, 'want', 'search') || !tokens.some(isFinite))) ||
     (has(tokens, 'want') && has(tokens, 'label', 'budget')),
   reply: ({ tokens }) =>
     has(tokens, 'message', 'email') || (has(tokens, 'write') && !has(tokens, 'object', 'for')),
@@ -107,6 +125,9 @@ function weigh(sentence: Sentence, parse: Parse): Decision {
       parse.slots.companies.length === 0
     );
   const [intent, odd] = ranked.find(([each]) => !isRuledOut(each)) ?? ['none', 0];
+  // The grammar sees a payment and the classifier sees nothing better, so the member is asked.
+  if (asked && movesMoney(asked) && !isUnsettled && (intent === 'none' || odd < LIKELY))
+    return { intent: asked, isDoubtful: true };
   if (!makesCard(intent)) return { intent, isDoubtful: odd < LIKELY };
   const tellsOfThePast = sentence.tokens.some(
     (token) => moodOf(token) === 'past' && token.senses.size === 1,
@@ -114,6 +135,7 @@ function weigh(sentence: Sentence, parse: Parse): Decision {
   const isStory =
     movesMoney(intent) &&
     (isUnsettled ||
+      /^(?:is|are|was|were|does|can)$/.test(sentence.tokens[0]?.word ?? '') ||
       has(
         sentence.tokens,
         'price',
@@ -125,7 +147,11 @@ function weigh(sentence: Sentence, parse: Parse): Decision {
         'already',
       ) ||
       (tellsOfThePast && intent !== 'qrPay'));
-  const isDisputed = movesMoney(intent) && asked !== null && asked !== intent;
+  const isDisputed =
+    movesMoney(intent) &&
+    asked !== null &&
+    asked !== intent &&
+    !(asked === 'send' && parse.slots.people.length === 0 && odd > BEYOND_DOUBT);
   const hasEvidence = !isStory && !isDisputed && (EVIDENCE[intent]?.(sentence, parse) ?? true);
   return {
     intent,

@@ -1,10 +1,11 @@
 import { topupRailSchema } from '@ama/contract';
 import type { Parse } from './grammar/parse';
+import { isForLater } from './grammar/time';
 import { BLANK_READING, movesMoney, type Doubt, type Intent, type Reading } from './reading';
 import type { Sentence } from './sentence';
+import { isPutRight } from './slots/choose';
 import { settleMoney } from './slots/money';
 import { draftQuery, periodIn, productQuery, searchQuery, translationQuery } from './slots/query';
-import { isForLater } from './slots/time';
 import { has, is, valueIn } from './text/token';
 
 const TAKES_MONEY: readonly Intent[] = [
@@ -48,14 +49,15 @@ function queryOf(sentence: Sentence, intent: Intent, personEnd: number): string 
 /** What stands between a request for money and its card, most basic first. */
 function doubtOf(
   sentence: Sentence,
-  { slots }: Parse,
+  { slots, verb }: Parse,
   reading: Reading,
 ): Omit<Doubt, 'about'> | null {
   const { tokens, roles } = sentence;
   const { intent } = reading;
   const isTrade = intent === 'stockBuy' || intent === 'stockSell';
   const accounts = new Set(tokens.flatMap((token) => token.senses.get('account') || []));
-  if (movesMoney(intent) && isForLater(sentence)) return { kind: 'whichTime', options: [intent] };
+  if (movesMoney(intent) && isForLater(sentence, verb?.at ?? -1))
+    return { kind: 'whichTime', options: [intent] };
   if (intent === 'send' && slots.people.length > 1)
     return { kind: 'whichPayee', options: slots.people.slice(0, 4).map(({ name }) => name) };
   if (intent === 'send' && accounts.size > 1)
@@ -66,6 +68,10 @@ function doubtOf(
     return { kind: 'whichStock', options: slots.companies.slice(0, 4).map(({ symbol }) => symbol) };
   const { doubt } = settleMoney(sentence, slots.amounts);
   if (doubt) return doubt;
+  // In "dinner was 84, send Ana my share" the figure is not what is asked for.
+  const part = tokens.findIndex((token) => is(token, 'part'));
+  if (part >= 0 && slots.amounts.some(({ from }) => from < Math.min(part, verb?.at ?? 0)))
+    return { kind: 'whichAmount', options: [] };
   if (has(tokens, 'hedge')) return { kind: 'whichIntent', options: [intent] };
   // "Buy 10 Tesla" may count shares, and "all my balance" has to be looked up.
   const [amount] = slots.amounts;
@@ -76,6 +82,14 @@ function doubtOf(
     !reading.hasDollarSign &&
     is(tokens[amount.to], 'company') &&
     !roles[amount.to];
+  // In "buy Apple at 150" the figure is a price.
+  if (
+    isTrade &&
+    amount &&
+    /^(?:at|a)$/.test(tokens[amount.from - 1]?.word ?? '') &&
+    is(tokens[amount.from - 2], 'company', 'stock')
+  )
+    return { kind: 'whichAmount', options: [] };
   if (mayCountShares)
     return { kind: 'whichAmount', options: reading.amount ? [reading.amount] : [] };
   return intent === 'send' && (reading.isAll || reading.isRepeat)
@@ -92,7 +106,8 @@ export function fill(sentence: Sentence, parse: Parse, intent: Intent): Reading 
     sentence,
     intent === 'shop' ? budget : slots.amounts,
   );
-  const addressee = people.find(({ from }) => from > (parse.verb?.at ?? -1)) ?? people[0];
+  const named = people.filter(({ from }) => from > (parse.verb?.at ?? -1));
+  const addressee = (isPutRight(tokens, named[0], named[1]) ? named[1] : named[0]) ?? people[0];
   const sole = slots.people.length === 1 ? slots.people[0] : undefined;
   const person =
     TAKES_MONEY.includes(intent) || intent === 'clarify'

@@ -4,6 +4,7 @@ import type { Sentence } from '../sentence';
 import { featuresOf } from './features';
 import { createClassifier, type Classifier } from './softmax';
 import { loadWeights } from './stored';
+import { keepOnTopic } from './topics';
 import stored from './weights.json';
 
 let loaded: Classifier<Intent> | undefined;
@@ -12,4 +13,4 @@ export const getClassifier = (): Classifier<Intent> =>
   (loaded ??= createClassifier(loadWeights(stored)));
 
 export const classify = (sentence: Sentence, parsed: Parse): Map<Intent, number> =>
-  getClassifier()(featuresOf(sentence, parsed));
+  keepOnTopic(getClassifier()(featuresOf(sentence, parsed)), sentence.tokens);

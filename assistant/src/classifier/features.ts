@@ -1,5 +1,5 @@
 import type { Parse } from '../grammar/parse';
-import { moodOf } from '../grammar/verbs';
+import { moodOf } from '../grammar/mood';
 import type { Sentence } from '../sentence';
 import { has, is, type Token } from '../text/token';
 import { VERB_TAGS, type Tag } from '../vocabulary/tags';

@@ -1,13 +1,16 @@
 import type { Intent } from '../reading';
 import type { Sentence } from '../sentence';
-import { before, from, GLUE, has, is, isUnknown, type Token } from '../text/token';
+import { before, from, GLUE, has, is, isPlainWord, isUnknown, type Token } from '../text/token';
 import type { Tag } from '../vocabulary/tags';
+import { isFinite } from './clauses';
 import type { Slots } from './slots';
 import type { Verb } from './verbs';
 
 /** What a frame may ask about a verb and its slots. */
 interface Clause {
   verb: (...tags: Tag[]) => boolean;
+  /** Whether the verb is spelt so, where its tag says too little. */
+  says: (spelling: RegExp) => boolean;
   /** Whether the request, after its verb, holds such a word outside any name or amount. */
   holds: (...tags: Tag[]) => boolean;
   /** The same, for what stands where the verb's object would. */
@@ -17,6 +20,8 @@ interface Clause {
   hasUnknownWord: boolean;
   hasAmount: boolean;
   hasPayee: boolean;
+  /** "Him" or "that guy": somebody whom we have to ask about. */
+  isForSomebody: boolean;
   goesToOwnWallet: boolean;
   /** Throwing money "at" shares buys them, where throwing the shares sells them. */
   goesToStock: boolean;
@@ -24,14 +29,25 @@ interface Clause {
   isOwnCode: boolean;
 }
 
+const THEIRS = /^(?:su|sus|his|her|their|dele|dela|deles|delas)$/;
+
 /** "A mi cuenta" and "na carteira", but neither "from my account" nor "la cuenta de Ana". */
 function isOwnWallet({ tokens, roles }: Sentence, at: number): boolean {
-  if (
-    !is(tokens[at], 'wallet') ||
-    (is(tokens[at + 1], 'of') && roles[from(tokens, at + 2, 'my')] === 'person')
-  )
+  if (!is(tokens[at], 'wallet')) return false;
+  const owner = is(tokens[at + 1], 'of') ? from(tokens, at + 2, 'my', 'the') : -1;
+  const isAnothers = isUnknown(tokens[owner]) || is(tokens[owner], 'pronoun', 'bill', 'word');
+  if (roles[owner] === 'person' || (isAnothers && !is(tokens[at - 1], 'my'))) return false;
+  if (THEIRS.test(tokens[at - 1]?.word ?? '') || THEIRS.test(tokens[at + 1]?.word ?? ''))
     return false;
   const lead = tokens[before(tokens, at, 'my', 'the', 'this')];
+  // "Regáleme el saldo" asks for it, and puts nothing in it.
+  if (
+    is(tokens[at], 'balance') &&
+    is(tokens[at - 1], 'the', 'my') &&
+    !is(lead, 'to', 'in', 'put', 'load') &&
+    !is(tokens[at - 1], 'to')
+  )
+    return false;
   const isOwned = is(tokens[at - 1], 'my') || !is(tokens[at + 1], 'account', 'digits');
   return isOwned && !is(lead, 'owns', 'with') && (!is(lead, 'of') || is(tokens[at], 'money'));
 }
@@ -42,13 +58,20 @@ function namesStock({ tokens, roles }: Sentence, slots: Slots, verbAt: number): 
   if (!company) return false;
   if (has(tokens, 'stock')) return true;
   const previous = tokens[company.from - 1];
-  const isOneItem = is(previous, 'a') && is(previous, 'number');
+  const isOneItem = is(previous, 'a') && (is(previous, 'number') || previous?.word === 'an');
   const isThing = (token: Token, at: number): boolean =>
     at > verbAt &&
     at <= company.to &&
     !roles[at] &&
     (token.senses.size === 0 || is(token, 'product', 'phone', 'bill'));
-  return !isOneItem && !tokens.some(isThing) && !has(tokens, 'product');
+  const isCard = is(tokens[company.to], 'bank', 'wallet', 'bill', 'parcel');
+  // "We're out of Starbucks pods, order more" names a brand.
+  const isBrand =
+    has(tokens, 'need') ||
+    (slots.amounts.length === 0 &&
+      isPlainWord(tokens[company.to]) &&
+      !isFinite(tokens[company.to] as Token));
+  return !isOneItem && !isCard && !isBrand && !tokens.some(isThing) && !has(tokens, 'product');
 }
 
 export function describeClause(sentence: Sentence, verb: Verb | null, slots: Slots): Clause {
@@ -64,12 +87,17 @@ export function describeClause(sentence: Sentence, verb: Verb | null, slots: Slo
   const code = tokens.findIndex((token) => is(token, 'qr'));
   return {
     verb: (...tags) => is(verb?.token, ...tags),
+    says: (spelling) => spelling.test(verb?.token.word ?? ''),
     holds: (...tags) => has(inCore, ...tags),
     object: (...tags) => has(asObject, ...tags),
     mentions: (...tags) => tokens.some((token, at) => !roles[at] && is(token, ...tags)),
     hasUnknownWord: inCore.some(isUnknown),
     hasAmount: slots.amounts.length > 0,
     hasPayee: slots.people.length > 0 || has(tokens, 'account'),
+    isForSomebody: inCore.some(
+      (token) =>
+        /^(?:him|her|them|el[ae]s?|ell[ao]s?)$/.test(token.word) || is(token, 'this', 'hedge'),
+    ),
     // "A las" is one token, a label, because it so often leads a time.
     goesToStock: tokens.some(
       (token, at) =>
@@ -123,7 +151,7 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
       (c.verb('withdraw') && c.namesStock) ||
       (c.verb('pay', 'give') &&
         c.namesStock &&
-        c.holds('stock', 'my') &&
+        (c.holds('stock') || (c.verb('give', 'sell') && c.holds('my'))) &&
         !c.hasPayee &&
         !c.goesToStock),
   ],
@@ -140,7 +168,7 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
   [
     'topup',
     (c) =>
-      (c.verb('put', 'send', 'give') || (c.verb('pay') && c.hasAmount)) &&
+      (c.verb('put', 'send', 'give') || (c.verb('pay', 'get') && c.hasAmount)) &&
       !c.hasPayee &&
       !c.holds('phone') &&
       !c.mentions('object') &&
@@ -154,12 +182,35 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
       !c.holds('phone', 'pronoun') &&
       (c.holds('money') || (c.hasAmount && c.holds('rail', 'bank'))),
   ],
+  [
+    'topup',
+    (c) =>
+      c.says(/^(?:deposit|coloc|meter)/) &&
+      !c.hasPayee &&
+      c.mentions('rail') &&
+      !c.mentions('phone', 'object'),
+  ],
+  ['stockSell', (c) => c.says(/^liquid/) && c.namesStock && !c.hasPayee],
+  [
+    'topup',
+    (c) => c.verb('make', 'give') && c.object('load') && !c.hasPayee && !c.mentions('phone'),
+  ],
   ['cancel', (c) => c.verb('cancel') && c.verb('pay') && c.object('transfer')],
   [
     'send',
     (c) => moves(c) && isMoney(c) && !c.holds('phone') && (c.hasPayee || c.verb('send', 'pay')),
   ],
-  ['send', (c) => moves(c) && c.hasAmount && c.hasPayee],
+  ['send', (c) => c.verb('give') && c.hasAmount && c.isForSomebody],
+  [
+    'send',
+    (c) =>
+      (moves(c) ||
+        ((c.verb('make') || c.says(/^get/)) &&
+          c.holds('to') &&
+          !c.mentions('qr', 'product', 'event'))) &&
+      c.hasAmount &&
+      c.hasPayee,
+  ],
   [
     'actOnAlert',
     (c) => c.verb('pay') && !c.hasPayee && !c.hasUnknownWord && c.holds('this', 'pronoun'),
@@ -174,16 +225,36 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
   ],
   ['send', (c) => c.verb('get') && c.object('money') && c.holds('to') && c.hasPayee],
   ['reply', (c) => c.verb('send') && c.holds('message', 'email')],
-  ['send', (c) => c.verb('make', 'get') && c.object('transfer', 'rail')],
+  [
+    'send',
+    (c) =>
+      c.verb('make', 'get') &&
+      c.object('transfer', 'rail') &&
+      (c.hasPayee || !c.mentions('put', 'load')),
+  ],
   ['reply', (c) => c.verb('write') && c.hasPayee],
+  [
+    'reply',
+    (c) =>
+      c.says(/^(?:ping|hit|shoot)$/) && c.hasPayee && !c.hasAmount && c.mentions('that', 'saying'),
+  ],
   [
     'send',
     (c) =>
       c.hasPayee &&
-      (c.verb('pay') || (c.verb('send') && !c.hasUnknownWord && !c.holds('word'))) &&
+      (c.verb('pay') ||
+        ((c.verb('send') || c.says(/^(?:deposit|consign)/)) &&
+          !c.hasUnknownWord &&
+          !c.holds('word', 'label'))) &&
       !c.holds('object', 'product', 'message', 'email'),
   ],
-  ['shop', (c) => c.verb('buy') || (c.verb('get') && c.mentions('product'))],
+  [
+    'shop',
+    (c) =>
+      c.verb('buy') ||
+      (c.verb('get', 'give') && !c.hasPayee && c.holds('product')) ||
+      (c.verb('get') && c.mentions('product')),
+  ],
 ];
 
 /** A request with no verb: "2k a Lucía", "pix pro Carlos 35,90". */

@@ -4,8 +4,8 @@ import { isMarked, type AmountMention } from '../slots/amounts';
 import { choose } from '../slots/choose';
 import { ONE } from '../slots/digits';
 import type { PersonMention } from '../slots/people';
-import { before, covers, from, has, is, type Run } from '../text/token';
-import { moodOf } from './verbs';
+import { before, covers, from, has, is, isPlainWord, type Run } from '../text/token';
+import { moodOf } from './mood';
 
 export interface CompanyMention extends Run {
   symbol: string;
@@ -71,6 +71,15 @@ function correctAmount(earlier: AmountMention, later: AmountMention): AmountMent
   };
 }
 
+/** The 4 of "900 pesos, pump 4" is too small to be the amount, and follows what it numbers. */
+function isSerial(
+  { tokens, amounts }: Sentence,
+  { from, values: [value = 0n] }: AmountMention,
+): boolean {
+  const isDwarfed = amounts.some(({ values }) => values.some((other) => other > value * 10n));
+  return isPlainWord(tokens[from - 1]) && value < 20n * ONE && isDwarfed;
+}
+
 const distinct = <Item>(items: Item[], key: (item: Item) => string): Item[] => [
   ...new Map(items.map((item) => [key(item), item])).values(),
 ];
@@ -82,9 +91,17 @@ export function findSlots(sentence: Sentence, verbAt: number): Slots {
   const rankAmount = (amount: AmountMention): number => {
     const isAside =
       !isMarked(amount) &&
-      is(tokens[amount.from - 1], 'the', 'in', 'this') &&
-      !is(tokens[amount.from - 1], 'to');
+      ((is(tokens[amount.from - 1], 'the', 'in', 'this') && !is(tokens[amount.from - 1], 'to')) ||
+        isSerial(sentence, amount));
     if (isInCore(amount)) return isAside ? 2 : amount.from < verbAt && core.to > verbAt + 1 ? 3 : 4;
+    // "20 to Ana for lunch, 30 to Carlos" goes on with a second payment.
+    const opensAnother =
+      is(tokens[amount.from - 1], 'stop') ||
+      sentence.people.some(
+        ({ from, to, isAddressed }) =>
+          to === amount.from || (isAddressed && from > amount.from && from - amount.to < 3),
+      );
+    if (amount.from >= core.to && opensAnother) return 4;
     return isMarked(amount) ? 3 : isAside ? -1 : 1;
   };
   // "Carlos covered my ride, pay him back" names the payee before the request.
@@ -92,10 +109,24 @@ export function findSlots(sentence: Sentence, verbAt: number): Slots {
     has(tokens.slice(core.from, core.to), 'pronoun') ||
     /(?:le|les|selos?)$/.test(tokens[verbAt]?.word ?? '');
   const rankPerson = (person: PersonMention): number => {
+    const isSignature =
+      person.from > verbAt &&
+      is(tokens[before(tokens, person.from, 'stop')], 'thanks', 'hello') &&
+      person.to >= tokens.length - 1;
+    const isPlaceName = is(tokens[person.from - 1], 'place');
+    if (isSignature || isPlaceName) return 0;
     if (person.isGuess) return isInCore(person) ? 1 : -1;
     if (isInCore(person)) return person.from < verbAt && !person.isAddressed ? 2 : 3;
-    if (person.from < core.from) return pointsBack || person.isAddressed ? 2 : -1;
-    return person.isAddressed || is(tokens[before(tokens, person.from, 'my')], 'for') ? 2 : -1;
+    // So does "Ana needs her 240, please send", where the verb is left with nothing of its own.
+    const isOwed =
+      !sentence.roles.includes('amount', verbAt) &&
+      sentence.roles.includes('amount', person.to) &&
+      !is(tokens[person.to], 'pronoun');
+    if (person.from < core.from) return pointsBack || isOwed || person.isAddressed ? 2 : -1;
+    if (!person.isAddressed && !is(tokens[before(tokens, person.from, 'my')], 'for')) return -1;
+    return has(tokens.slice(Math.max(core.to, person.from - 4), person.from), 'and', 'repeat')
+      ? 3
+      : 2;
   };
   const named = tokens.flatMap((token, at) => {
     const symbol = token.senses.get('company');

@@ -1,7 +1,8 @@
 import { foldText } from '@ama/contract';
 import type { Sentence } from '../sentence';
-import { GLUE, has, is, REACH, type Token } from '../text/token';
-import { VERB_TAGS, type Mood } from '../vocabulary/tags';
+import { before, GLUE, has, is, REACH, type Token } from '../text/token';
+import { VERB_TAGS, type Tag } from '../vocabulary/tags';
+import { isCopula, moodOf } from './mood';
 
 /** Why a verb is not the member asking for something now. */
 export type Veto = 'negated' | 'past' | 'unreal' | 'asked' | 'reported' | 'stated' | 'retracted';
@@ -13,16 +14,6 @@ export interface Verb {
   /** Nothing but courtesies comes before it in its clause. */
   opensClause: boolean;
 }
-
-export function moodOf(token: Token | undefined): Mood | undefined {
-  const moods = VERB_TAGS.map((tag) => token?.senses.get(tag));
-  return (['command', 'open', 'either', 'past', 'unreal'] as const).find((mood) =>
-    moods.includes(mood),
-  );
-}
-
-/** Folded, the Portuguese "é" would be "and". */
-export const isCopula = (token: Token): boolean => is(token, 'copula') || token.text === 'é';
 
 const isInfinitive = (token: Token | undefined): boolean =>
   /[aei]r(?:l[aeo]s?|me)?$/.test(token?.word ?? '') && !is(token, 'transfer', 'label');
@@ -40,7 +31,8 @@ function isVerbAt({ tokens, roles }: Sentence, at: number): boolean {
     return false;
   if (moodOf(token) === 'command') return true;
   if (is(token, 'of', 'in')) return !previous && roles[at + 1] === 'amount';
-  const article = is(previous, 'word') && previous?.senses.size === 1 ? tokens[at - 2] : previous;
+  const mayBeAdjective = is(previous, 'word') && previous?.senses.size === 1 && !roles[at + 1];
+  const article = mayBeAdjective ? tokens[at - 2] : previous;
   // "Na" holds an article too, and "no" may be the Spanish negation.
   const holdsArticle =
     is(article, 'my', 'the', 'a', 'this') ||
@@ -51,8 +43,15 @@ function isVerbAt({ tokens, roles }: Sentence, at: number): boolean {
 }
 
 /** "Mande" and "transferi" are past tenses unless nothing else can be meant. */
-function isPastTense({ tokens, writer }: Sentence, at: number): boolean {
+function isPastTense({ tokens, roles, writer }: Sentence, at: number): boolean {
   const token = tokens[at] as Token;
+  // "I would like $45 sent to Ana" asks for it.
+  if (
+    roles[at - 1] === 'amount' &&
+    has(tokens.slice(Math.max(0, roles.indexOf('amount') - 2), at), 'want')
+  )
+    return false;
+  if (is(tokens[at - 1], 'want') && /que$/.test(tokens[at - 1]?.word ?? '')) return false;
   // Brazilians drop the infinitive's last letter, as in "quero investi".
   if (is(tokens[at - 1], 'want') && /[iê]$/.test(token.text)) return false;
   const mood = moodOf(token);
@@ -62,7 +61,9 @@ function isPastTense({ tokens, writer }: Sentence, at: number): boolean {
   if (mood !== 'either') return mood === 'past' || (token.word === 'put' && hasPastTime);
   if (is(tokens[at - 1], 'that') || is(tokens[at - 2], 'that'))
     return !has(tokens.slice(0, at), 'want');
-  const isVoseo = writer.country === 'AR' && token.word.endsWith('i');
+  const isVoseo =
+    token.word.endsWith('i') &&
+    (writer.country === 'AR' || (writer.country === 'BO' && token.text.endsWith('i')));
   return (
     hasPastTime ||
     is(tokens[at - 1], 'pronoun') ||
@@ -94,17 +95,21 @@ function readLead(sentence: Sentence, at: number): Pick<Verb, 'veto' | 'opensCla
   for (let index = at - 1; index >= 0 && at - index <= 2 * REACH; index--) {
     const token = tokens[index] as Token;
     if (is(token, 'stop', 'so')) break;
-    if (is(token, 'not', 'insteadOf') || token.word === 'no') return refuse('negated');
+    // The Portuguese "no" is "in the", as in "tô no bar".
+    const isNo = token.word === 'no' && (sentence.language !== 'pt' || index === at - 1);
+    if (is(token, 'not', 'insteadOf') || isNo) return refuse('negated');
     if (is(token, 'want')) [isWanted, isLinked] = [true, false];
     else if (is(token, 'will')) {
       if (has(tokens, 'later')) return refuse('unreal');
       [isWanted, isLinked] = [true, false];
     } else if (is(token, 'thanks') && isLinked) return refuse('past');
     else if (is(token, 'filler', 'hello') && !roles[index]) continue;
-    else if (is(token, 'question', 'howMuch')) return refuse('asked');
+    else if (is(token, 'question', 'howMuch') || /qu[éê]$/i.test(token.text))
+      return refuse('asked');
     else if (is(token, 'unreal', 'if', 'trouble')) return refuse('unreal');
     else if (is(token, 'report')) return refuse('reported');
-    else if (is(token, 'subject') && !isWanted) return refuse('stated');
+    else if (is(token, 'subject') && !isWanted && !is(tokens[index - 1], 'want'))
+      return refuse('stated');
     else if (is(token, 'to', 'for', 'of', 'that', 'because')) isLinked = true;
     else if (!is(token, 'pronoun', 'subject', 'thanks', 'yes', 'correct', 'already', 'later')) {
       const person = sentence.people.find(({ to }) => to === index + 1);
@@ -123,13 +128,37 @@ function readLead(sentence: Sentence, at: number): Pick<Verb, 'veto' | 'opensCla
   return { veto: null, opensClause: true };
 }
 
+// prettier-ignore
+const QUOTING: readonly Tag[] = [
+  'report', 'got', 'saying', 'message', 'email', 'write', 'translate', 'language', 'this', 'question',
+  'if', 'not', 'unreal', 'spend', 'history', 'already', 'event', 'object', 'search', 'scam', 'trouble',
+];
+
+/** "Rent for June:" heads the member's own words, where "she wrote:" and "Carlos:" head another's. */
+function quotes({ tokens, roles }: Sentence, colon: number): boolean {
+  const isSpeaker = roles[colon - 1] === 'person' || is(tokens[colon - 1], 'kin', 'name');
+  const heading = tokens.slice(0, colon);
+  return (
+    (isSpeaker && !has(heading, 'to')) ||
+    heading.some((token) => is(token, ...QUOTING) && !is(token, 'filler'))
+  );
+}
+
+/** Whether a colon before `at` introduces a text to translate, a note or a quotation. */
+export const followsQuoting = (sentence: Sentence, at: number): boolean =>
+  quotes(
+    sentence,
+    Math.max(
+      0,
+      sentence.tokens.slice(0, at).findLastIndex((token) => is(token, 'colon')),
+    ),
+  );
+
 /** Whether the verb is inside what somebody else said or sent. */
-function isReported({ tokens }: Sentence, at: number): boolean {
+function isReported(sentence: Sentence, at: number): boolean {
+  const { tokens } = sentence;
   const earlier = tokens.slice(0, at);
-  // Whatever a colon introduces may be a text to translate, a note or a quotation.
-  const colon = earlier.findLastIndex((token) => is(token, 'colon'));
-  if (earlier.some((token, index) => index < colon && (!is(token, ...GLUE) || is(token, 'this'))))
-    return true;
+  if (followsQuoting(sentence, at)) return true;
   const isIncoming = (token: Token, index: number): boolean =>
     is(token, 'got') &&
     has(tokens.slice(index + 1, index + 4), 'message', 'email', 'this', 'colon');
@@ -155,12 +184,21 @@ function isReported({ tokens }: Sentence, at: number): boolean {
 }
 
 function vetoFromAfar(sentence: Sentence, at: number): Veto | null {
-  const { tokens, roles } = sentence;
+  const { tokens, roles, language } = sentence;
   if (isReported(sentence, at)) return 'reported';
   const later = tokens.slice(at + 1);
   if (isInfinitive(tokens[at]) && !has(tokens.slice(0, at), 'want', 'will') && later.some(isCopula))
     return 'stated';
-  const retraction = tokens.findLastIndex((token) => is(token, 'retract'));
+  const retraction = tokens.findLastIndex(
+    // "Que ya no hay" goes on to give a reason.
+    (token, index) =>
+      is(token, 'retract') &&
+      !(
+        is(tokens[index - 1], 'that', 'because') &&
+        tokens[index + 1] &&
+        !is(tokens[index + 1], ...GLUE)
+      ),
+  );
   const isReplaced =
     roles.slice(retraction).some(Boolean) || has(tokens.slice(retraction + 1), 'company');
   if (retraction > at && !isReplaced) return 'retracted';
@@ -171,7 +209,9 @@ function vetoFromAfar(sentence: Sentence, at: number): Veto | null {
     is(token, 'if') &&
     index < tokens.length - 1 &&
     !is(tokens[index + 1], 'stop') &&
-    !is(token, 'number');
+    !is(token, 'number') &&
+    // After the verb, "before the bank closes" is a deadline.
+    !(index > at && is(token, 'because'));
   const isCommand = moodOf(tokens[at]) === 'command';
   // In "send it and tell me when it lands" the condition belongs to the second verb.
   const nextVerb = tokens.findIndex(
@@ -184,7 +224,8 @@ function vetoFromAfar(sentence: Sentence, at: number): Veto | null {
       (token, index) =>
         isConditional(token, index) &&
         !(isCommand && index < at && at - index < 3) &&
-        token.word !== 'se',
+        (token.word !== 'se' ||
+          (language === 'pt' && is(tokens[index + 1], 'subject', 'the', 'my', 'not'))),
     );
   if (
     hasCondition &&
@@ -199,14 +240,30 @@ const MAX_VERBS = 8;
 
 /** The message's verbs in order, each with the reason why it is not a request, if there is one. */
 export function findVerbs(sentence: Sentence): Verb[] {
-  const places = [...sentence.tokens.keys()].filter((at) => isVerbAt(sentence, at));
+  const { tokens } = sentence;
+  // In "eche cuadro, tírale 30" the first two only look like verbs.
+  const isUpstaged = (at: number): boolean =>
+    moodOf(tokens[at]) === 'either' &&
+    tokens.slice(at + 1, at + 3).some((next) => moodOf(next) === 'command');
+  // "Me ayudas enviándole 50" and "help me by sending 50".
+  const isHelpedWith = (at: number): boolean =>
+    /(?:ndo|ndole|ing)$/.test(tokens[at]?.word ?? '') &&
+    /ayud|ajud|colabor|favor|help|mind|about/.test(
+      tokens[before(tokens, at, 'with')]?.word ?? '',
+    ) &&
+    is(tokens[before(tokens, at, 'with')], 'want');
+  const places = [...tokens.keys()].filter((at) => isVerbAt(sentence, at) && !isUpstaged(at));
   return places.slice(0, MAX_VERBS).map((at) => {
     const token = sentence.tokens[at] as Token;
     const lead = readLead(sentence, at);
     const mood = moodOf(token);
     // Spanish cannot negate or subordinate "mándale", so what precedes it is another clause.
     const near = mood === 'command' && lead.veto !== 'reported' ? null : lead.veto;
-    const tense = isPastTense(sentence, at) ? 'past' : mood === 'unreal' ? 'unreal' : null;
+    const tense = isPastTense(sentence, at)
+      ? 'past'
+      : mood === 'unreal' && !isHelpedWith(at)
+        ? 'unreal'
+        : null;
     return {
       at,
       token,

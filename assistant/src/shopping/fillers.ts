@@ -1,3 +1,7 @@
+import type { Language } from '@ama/contract';
+import { lookUp } from '../text/lexicon';
+import type { Tag } from '../vocabulary/tags';
+
 /** Words that say nothing about which product is wanted. */
 export const FILLERS = new Set(
   `a an the some any i im id me my we us you your it its is are be to of for in on at by and or but
@@ -22,3 +26,21 @@ export const FILLERS = new Set(
     /\s+/,
   ),
 );
+
+const hasSense = (word: string, language: Language, tags: readonly Tag[]): boolean =>
+  tags.some((tag) => lookUp(word, language)?.has(tag));
+
+/** "Arruma", "consígame": any way of asking that the reader of requests knows. */
+export const isAsking = (word: string, language: Language): boolean =>
+  FILLERS.has(word) ||
+  (!hasSense(word, language, ['product']) &&
+    (hasSense(word, language, ['want', 'hello']) ||
+      (['buy', 'get', 'give', 'search'] as const).some((tag) =>
+        ['open', 'command'].includes(lookUp(word, language)?.get(tag) ?? ''),
+      )));
+
+/** "Pásale" is a verb, however like "pañales" it looks. */
+export function meansSomethingElse(word: string, language: Language): boolean {
+  const senses = lookUp(word, language);
+  return !!senses && !senses.has('product') && !(senses.size === 1 && senses.has('word'));
+}

@@ -1,6 +1,6 @@
 import { LANGUAGES, type Language } from '@ama/contract';
 import { BED_SIZES, COLOURS, FEATURES, findValue, LETTER_SIZES } from './attributes';
-import { FILLERS } from './fillers';
+import { FILLERS, meansSomethingElse } from './fillers';
 import { isDiminutiveOf, isSlipOf, soundOf } from './likeness';
 import { Phrase } from './phrase';
 import { VOCABULARY } from './vocabulary';
@@ -43,6 +43,8 @@ interface Heard {
   word: string;
   sound: string;
   isKnown: boolean;
+  /** It is a verb, money or a relative to the reader of requests. */
+  isOther: boolean;
 }
 
 function locate(heard: Heard[], { spelling, sound }: Name['words'][number]): number {
@@ -52,10 +54,8 @@ function locate(heard: Heard[], { spelling, sound }: Name['words'][number]): num
   if (exact >= 0) return exact;
   return heard.findIndex(
     (each) =>
-      !each.isKnown &&
-      (isSlipOf(each.word, spelling) ||
-        isSlipOf(each.sound, sound) ||
-        isDiminutiveOf(each.word, spelling)),
+      (!each.isKnown && (isSlipOf(each.word, spelling) || isSlipOf(each.sound, sound))) ||
+      (!each.isOther && isDiminutiveOf(each.word, spelling)),
   );
 }
 
@@ -87,7 +87,10 @@ const isHeadBeside = (other: Match, qualifier: Match): boolean =>
 
 /** The product that the words name, in any order and any of our languages. Longer names win. */
 export function findKind(words: string[], language: Language): NamedKind | null {
-  const heard = words.map((word) => ({ word, sound: soundOf(word), isKnown: isKnown(word) }));
+  const heard = words.map((word) => {
+    const isOther = meansSomethingElse(word, language);
+    return { word, sound: soundOf(word), isKnown: isOther || isKnown(word), isOther };
+  });
   const found = NAMES.flatMap((name) => match(heard, name) ?? []).sort((a, b) => b.score - a.score);
   const [longest] = found;
   if (!longest) return null;

@@ -1,7 +1,7 @@
 import type { Language } from '@ama/contract';
 import { BED_SIZES, COLOURS, FEATURES, findValue, LETTER_SIZES } from './attributes';
 import { SMALL_NUMBERS, takeBudget, type Budget } from './budget';
-import { FILLERS } from './fillers';
+import { isAsking } from './fillers';
 import { takeMeasures } from './measures';
 import type { Phrase } from './phrase';
 import { findKind } from './product-kind';
@@ -61,8 +61,8 @@ function takeQuantity(phrase: Phrase, productWords: string[]): number | null {
   return found?.count ? toCount(found.count) || null : null;
 }
 
-const isTelling = (word: string): boolean =>
-  !FILLERS.has(word) && (word.length > 1 || /\d/.test(word));
+const isTelling = (word: string, language: Language): boolean =>
+  !isAsking(word, language) && (word.length > 1 || /\d/.test(word));
 
 /** `knownKind` is what the conversation is already about: it says how a bare "42" or "G" reads. */
 export function takeWish(phrase: Phrase, language: Language, knownKind: string | null): Wish {
@@ -79,7 +79,10 @@ export function takeWish(phrase: Phrase, language: Language, knownKind: string |
   const colour = isBrown ? 'brown' : phrase.takeValue(COLOURS);
   const wantsCheapest =
     phrase.take('cheap(?:est)?|(?:mas |mais )?(?:barat|economic)\\w+|em conta') !== null;
-  const keywords = [...takeFeatures(phrase), ...phrase.words.filter(isTelling)];
+  const keywords = [
+    ...takeFeatures(phrase),
+    ...phrase.words.filter((word) => isTelling(word, language)),
+  ];
   return {
     kind: named?.kind ?? null,
     keywords,

@@ -62,6 +62,7 @@ function readSuffix(
     second !== null &&
     ['peso', 'sign', 'bs', currency].includes(currency) &&
     !is(tokens[at + 2], 'digits');
+  if (second === 'foreign') return { currency: second, to: at + 2 };
   return isNarrowed && second !== 'sign'
     ? { currency: second, to: at + 2 }
     : { currency, to: at + 1 };
@@ -123,16 +124,13 @@ function isOtherFigure(tokens: readonly Token[], amount: AmountMention): boolean
   const isYear =
     /^20[12]\d$/.test(tokens[amount.from]?.word ?? '') &&
     is(tokens[before(tokens, amount.from, 'of')], 'in', 'month');
-  // A model number, or the "2" that stands for "to" in "20 bucks 2 Ana".
-  const isTo =
-    tokens[amount.from]?.word === '2' &&
-    is(previous, 'currency') &&
-    is(tokens[amount.to], 'contact', 'name');
-  const isModel = is(previous, 'product') || isTo;
+  const isModel = is(previous, 'product');
+  const isHour = previous?.word === 'at' && !is(tokens[amount.from - 2], 'company', 'stock');
   return (
     (is(previous, 'label', 'month') && !is(previous, 'name', 'contact')) ||
     isYear ||
     isModel ||
+    isHour ||
     countsThings(tokens, amount.to)
   );
 }

@@ -1,7 +1,24 @@
-import { before, is, REACH, type Run, type Token } from '../text/token';
+import { before, GLUE, has, is, REACH, type Run, type Token } from '../text/token';
+import { VERB_TAGS, type Tag } from '../vocabulary/tags';
 
 /** How a mention stands to the one of its kind before it. */
 type Link = 'ruledOut' | 'corrects' | 'rivals' | 'none';
+
+/** "Ana, I mean Carlos": nothing but a correction stands between the two. */
+export function isPutRight(tokens: readonly Token[], first?: Run, second?: Run): boolean {
+  const gap = first && second ? tokens.slice(first.to, second.from) : [];
+  return (
+    gap.length > 1 &&
+    has(gap, 'correct') &&
+    gap.every((token) => is(token, ...GLUE, 'correct', 'not'))
+  );
+}
+
+/** What may stand between a correcting word and the new value. */
+// prettier-ignore
+const RESTATING: readonly Tag[] = [
+  ...GLUE, ...VERB_TAGS, 'correct', 'not', 'copula', 'digits', 'number', 'scale', 'note', 'currency', 'contact', 'name', 'kin', 'title', 'label', 'money', 'stock', 'all',
+];
 
 function linkOf(tokens: readonly Token[], mention: Run, previous: Run | undefined): Link {
   let leadAt = mention.from - 1;
@@ -15,7 +32,11 @@ function linkOf(tokens: readonly Token[], mention: Run, previous: Run | undefine
   const gapFrom = Math.max(previous.to, mention.from - REACH);
   const corrects = (at: number): boolean =>
     is(tokens[at], 'correct') || (is(tokens[at], 'not') && is(tokens[at + 1], 'stop', 'that'));
-  for (let at = gapFrom; at < mention.from; at++) if (corrects(at)) return 'corrects';
+  for (let at = mention.from - 1; at >= gapFrom; at--) {
+    if (!corrects(at)) continue;
+    const isRestated = tokens.slice(at + 1, mention.from).every((token) => is(token, ...RESTATING));
+    return isRestated ? 'corrects' : 'rivals';
+  }
   const joiner =
     tokens[
       before(

@@ -1,7 +1,7 @@
-import { fromMinor } from '@ama/contract';
+import { fromMinor, type Currency } from '@ama/contract';
 import type { Doubt, Reading } from '../reading';
 import type { Sentence } from '../sentence';
-import { has, is } from '../text/token';
+import { from, has, is, type Token } from '../text/token';
 import { findLooseCurrency, type AmountMention } from './amounts';
 import { currenciesMeant } from './currency';
 import { ONE } from './digits';
@@ -37,8 +37,23 @@ function amountDoubt(sentence: Sentence, amounts: readonly AmountMention[]): Mon
   const hasStrayUnit = sentence.tokens.some(
     (token, at) => is(token, 'note') && !sentence.roles[at] && !is(token, 'name'),
   );
-  if (has(sentence.tokens, 'math') || hasStrayUnit) return { kind: 'whichAmount', options: [] };
+  // "Esqueci do racha, manda 42" has done its sums before it gives the figure.
+  const first = amounts[0]?.from ?? 0;
+  const pause = sentence.tokens.slice(0, first).findLastIndex((token) => is(token, 'stop', 'so'));
+  if (has(sentence.tokens.slice(pause + 1), 'math') || hasStrayUnit)
+    return { kind: 'whichAmount', options: [] };
   return amounts.length === 1 && options.length === 0 ? { kind: 'badAmount', options } : null;
+}
+
+/** Local money that the message names away from the figure, and that the figure may be in. */
+function unreadCurrencies({ tokens, roles, writer }: Sentence): Currency[] {
+  const isPlainCurrency = (token: Token, at: number): boolean =>
+    roles[at] !== 'person' && token.senses.size === 1 && token.word.length > 4;
+  const senses = tokens
+    .filter(isPlainCurrency)
+    .flatMap(({ senses }) => senses.get('currency') ?? []);
+  const meant = senses.flatMap((sense) => currenciesMeant(sense, writer.country));
+  return [...new Set(meant)].filter((currency) => currency !== 'USD');
 }
 
 /** The amount and currency that the standing mentions come to, or the question that they raise. */
@@ -56,13 +71,15 @@ export function settleMoney(sentence: Sentence, amounts: readonly AmountMention[
   const doubt = amountDoubt(sentence, amounts);
   const [value] = amounts[0]?.values ?? [];
   const isCurrencyOpen = sense !== undefined && currencies.length !== 1;
+  const unread = sense === undefined && amounts.length > 0 ? unreadCurrencies(sentence) : [];
+  const isForeign = amounts.some(
+    ({ to }) => tokens[from(tokens, to, 'of', 'in')]?.senses.get('currency') === 'foreign',
+  );
+  const open = isForeign ? [] : isCurrencyOpen ? currencies : unread.length > 0 ? unread : null;
   return {
     amount: doubt || value === undefined ? null : fromMinor(value / CENT),
     currency: isCurrencyOpen ? null : (currencies[0] ?? null),
     hasDollarSign: !sense && amounts.some((amount) => amount.hasDollarSign),
-    doubt:
-      isCurrencyOpen && doubt?.kind !== 'badAmount' && !doubt
-        ? { kind: 'whichCurrency', options: [...currencies] }
-        : doubt,
+    doubt: doubt ?? (open && { kind: 'whichCurrency', options: [...open] }),
   };
 }

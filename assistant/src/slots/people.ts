@@ -22,6 +22,7 @@ export interface PersonMention extends Run {
 const ADDRESSING = ['to', 'send', 'pay', 'give', 'write', 'put'] as const;
 const DESTINATIONS = [
   'wallet',
+  'account',
   'bank',
   'rail',
   'phone',
@@ -34,7 +35,7 @@ const DESTINATIONS = [
 const isNamed = (token: Token | undefined): boolean => is(token, 'contact', 'name');
 
 function isAddressed(tokens: readonly Token[], at: number): boolean {
-  const leadAt = before(tokens, at, 'my', 'title', 'kin', 'the');
+  const leadAt = before(tokens, at, 'my', 'title', 'kin', 'the', 'colon');
   const between = tokens.slice(leadAt + 1, at);
   return is(tokens[leadAt], ...ADDRESSING) || between.some((token) => is(token, 'to'));
 }
@@ -44,8 +45,8 @@ function isBystander(tokens: readonly Token[], { from, to }: Run): boolean {
   if (is(tokens[to], 'owns')) return !is(tokens[to + 1], ...DESTINATIONS, 'word');
   const leadAt = before(tokens, from, 'my', 'title');
   const lead = tokens[leadAt];
-  if (is(lead, 'to', ...ADDRESSING)) return false;
   if (is(lead, 'of')) return !is(tokens[leadAt - 1], ...DESTINATIONS);
+  if (is(lead, ...ADDRESSING)) return false;
   return (
     is(lead, 'with') &&
     !has(tokens.slice(Math.max(0, leadAt - REACH), leadAt), 'pay', 'transfer') &&
@@ -56,7 +57,7 @@ function isBystander(tokens: readonly Token[], { from, to }: Run): boolean {
 function startsPerson(tokens: readonly Token[], at: number): boolean {
   const [previous, token] = [tokens[at - 1], tokens[at]];
   if (is(token, 'contact')) return true;
-  if (is(token, 'name')) return !is(token, 'place') && !is(previous, 'in');
+  if (is(token, 'name')) return !is(token, 'place') && !is(tokens[before(tokens, at, 'the')], 'in');
   if (!is(token, 'kin')) return false;
   // "My aunt Rosa" and "Rosa, my aunt" are Rosa, while "Aunt Rosa" is a name in itself.
   if (isNamed(tokens[at + 1]))
@@ -80,7 +81,15 @@ function couldBePerson(tokens: readonly Token[], at: number): boolean {
     return true;
   if (is(previous, 'the') && is(tokens[at - 2], 'to') && /^[oa]$/.test(previous?.word ?? ''))
     return true;
-  return is(previous, 'send', 'pay', 'give', 'write') && !is(next, 'to', 'of', 'money', 'transfer');
+  // "A mi ahijado", but not "para mi renta".
+  if (is(previous, 'my'))
+    return is(tokens[at - 2], 'to') && !is(tokens[at - 2], 'for') && !is(next, 'wallet', 'bank');
+  const isVerb = !is(tokens[at - 2], 'my', 'the') && !is(previous, 'money', 'wallet');
+  return (
+    isVerb &&
+    is(previous, 'send', 'pay', 'give', 'write') &&
+    !is(next, 'to', 'of', 'money', 'transfer')
+  );
 }
 
 /** Everybody whom the message names: saved contacts, relatives, and names that we do not know. */

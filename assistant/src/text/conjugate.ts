@@ -5,7 +5,7 @@ import { expand } from './expand';
 type Endings = Partial<Record<Mood, string>>;
 type Forms = [Mood, string[]];
 
-const ES_CLITICS = '{le|les|me|lo|los|la|selo|selos|sela|mele|melo}';
+const ES_CLITICS = '{le|les|me|lo|los|la|las|selo|selos|sela|selas|mele|melo|melos|melas}';
 
 /** Earlier moods win where two forms are spelt alike. Accents are already folded away. */
 const ES_ENDINGS: Record<string, Endings> = {
@@ -14,7 +14,7 @@ const ES_ENDINGS: Record<string, Endings> = {
     open: `{a|as|es|emos|arias|ar|ar${ES_CLITICS}}`,
     either: '{e|o}',
     past: '{aste|aron|ado|aba}',
-    unreal: '{aria|ara|are|ando}',
+    unreal: '{aria|ara|are|ando|andole}',
   },
   er: {
     command: `{e|a}${ES_CLITICS}`,
@@ -28,7 +28,7 @@ const ES_ENDINGS: Record<string, Endings> = {
     open: `{e|es|is|a|as|irias|ir|ir${ES_CLITICS}}`,
     either: '{i|o}',
     past: '{io|iste|ieron|ido}',
-    unreal: '{iria|iera|ire|iendo}',
+    unreal: '{iria|iera|ire|iendo|iendole}',
   },
 };
 

@@ -45,6 +45,8 @@ const AFTER_TO: readonly Tag[] = [...VALUED, ...VERB_TAGS, 'wallet', 'language',
 /** A word in a name's place is left alone, unless it is close to something else that stands there. */
 function mayMend(tokens: Token[], index: number, meant: string, language: Language): boolean {
   const senses = lookUp(meant, language);
+  // These outweigh all else in a message, and short words are too often one slip from another.
+  if (meant.length < 8 && (senses?.has('scam') || senses?.has('report'))) return false;
   if (index > 0 && /^\p{Lu}\p{Ll}/u.test(tokens[index]?.text ?? ''))
     return !!senses?.has('company');
   const lead = lookUp(tokens[index - 1]?.word ?? '', language);
@@ -60,6 +62,9 @@ export function mend(tokens: Token[], language: Language, keep: ReadonlySet<stri
     const isFine =
       token.senses.size > 0 || keep.has(word) || names.has(word) || lookUp(word, language);
     if (isFine || word.length > 30) return [token];
+    // "Graciaaas" and "plzzz" are drawn out.
+    const short = word.replace(/(\p{L})\1{2,}|(\p{L})\2$/gu, '$1$2');
+    if (short !== word && lookUp(short, language)) return [{ ...token, word: short }];
     const parts = unglue(word, language);
     if (parts) return parts.map((part) => ({ ...token, word: part }));
     const meant = bestOf(word, spell(word), language);

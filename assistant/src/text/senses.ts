@@ -5,6 +5,8 @@ export type Senses = ReadonlyMap<Tag, string>;
 
 export const NO_SENSES: Senses = new Map();
 
+export const only = (tag: Tag, value = ''): Senses => new Map([[tag, value]]);
+
 /** Gives a function that adds one sense. Words that mean the same then share one map. */
 export function addingSense(tag: Tag, value: string): (senses?: Senses) => Senses {
   const made = new Map<Senses, Senses>();

@@ -20,6 +20,7 @@ const soundOf = (word: string): string =>
 const MIN_SOUND_CHARS = 3;
 const MIN_SWAP_CHARS = 4;
 const MIN_EDIT_CHARS = 5;
+const MIN_FAR_KEY_CHARS = 8;
 const MAX_CHARS = 20;
 
 /** Whether two words differ by one added, dropped or changed letter, or by two swapped ones. */
@@ -35,6 +36,18 @@ export function isOneSlipApart(a: string, b: string): boolean {
 }
 
 const isAnagram = (a: string, b: string): boolean => [...a].sort().join() === [...b].sort().join();
+
+/** Neighbours on the keyboard, across and down, and vowels that are mistaken for each other. */
+const NEIGHBOURS =
+  'qwertyuiop asdfghjkl zxcvbnm qaz wsx edc rfv tgb yhn ujm ik ol wa es rd tf yg uh ij ok pl aei ou ao';
+
+/** A far key in a short word makes another word: "estufa" is no slip for "estafa". */
+function isLikelyChange(typed: string, word: string): boolean {
+  if (typed.length !== word.length || word.length >= MIN_FAR_KEY_CHARS) return true;
+  const at = [...typed].findIndex((letter, index) => letter !== word[index]);
+  const [a, b] = [typed.charAt(at), word.charAt(at)];
+  return NEIGHBOURS.includes(a + b) || NEIGHBOURS.includes(b + a);
+}
 
 export type Speller = (typed: string) => string[];
 
@@ -75,7 +88,8 @@ export function createSpeller(words: ReadonlySet<string>): Speller {
     const isSlip = (word: string): boolean =>
       word.length >= MIN_SWAP_CHARS &&
       isOneSlipApart(typed, word) &&
-      (Math.max(word.length, typed.length) >= MIN_EDIT_CHARS || isAnagram(typed, word));
+      (isAnagram(typed, word) ||
+        (Math.max(word.length, typed.length) >= MIN_EDIT_CHARS && isLikelyChange(typed, word)));
     const swapped = typed.charAt(1) + typed.charAt(0) + typed.slice(2);
     return [
       ...[1, -1, 0].flatMap(

@@ -10,17 +10,20 @@ const SHAPES: readonly (readonly [RegExp, Tag[]])[] = [
   [/\d{1,2}(?::\d{2}|h\d{2}|\/\d{1,4}(?:\/\d{2,4})?)|\d{4}-\d\d-\d\d/, ['when']],
   [/\d{1,3}(?:st|nd|rd|th|ro|er|do|to|º|ª|°)(?!\p{L})/u, ['when']],
   [/\d{7,}/, ['account']],
+  [/\dx\ds?(?![\p{L}\d])/u, ['product']],
   [
     /[1-9]\d{0,2}(?:[ \u00a0\u202f]\d00)(?:[ \u00a0\u202f]000)?(?:[.,]\d\d)?(?![.,]?\d)/,
     ['digits'],
   ],
   [/(?:(?<![\p{L}\d.,])[.,])?\d+(?:[.,'’´]\d+)*(?:k(?!\p{L}))?/u, ['digits']],
-  [/(?<!\b(?:what|it|that|let|how|where|who|there|mcdonald))['’]s(?!\p{L})/u, ['owns']],
+  [/(?<!\b(?:what|it|he|she|here|that|let|how|where|who|there|mcdonald))['’]s(?!\p{L})/u, ['owns']],
   [/\p{L}[\p{L}\p{M}]*(?:['’](?!s(?!\p{L}))\p{L}+)?/u, []],
   [/[?¿]+/, ['stop', 'asks']],
   [/:/, ['stop', 'colon']],
   [/[,.;!¡\n…()—]+|(?<= )[-–](?= )/, ['stop']],
   [/[$€£¥&+%*×#>→➡👉💸💰💵💲👍]/u, []],
+  // People set emoji where they would a comma.
+  [/\p{Extended_Pictographic}/u, ['stop', 'emoji']],
 ];
 const PATTERN = new RegExp(SHAPES.map(([shape]) => `(${shape.source})`).join('|'), 'giu');
 const SENSES: Senses[] = SHAPES.map(([, tags]) => new Map(tags.map((tag) => [tag, ''])));
@@ -30,7 +33,7 @@ const CONTRACTED = /^['’]s(?!\p{L})/iu;
 
 const PLAIN_WORDS = /^[a-z]+(?: [a-z]+)*$/;
 
-/** Cuts text into words, figures and marks. Anything else, such as most emoji, is dropped. */
+/** Cuts text into words, figures and marks. Anything else is dropped. */
 export function split(text: string): Token[] {
   const tokens: Token[] = [];
   // `matchAll` would copy this long pattern for every message.

@@ -19,6 +19,10 @@ export function is(token: Token | undefined, ...tags: readonly Tag[]): boolean {
 
 export const isUnknown = (token: Token | undefined): boolean => token?.senses.size === 0;
 
+/** Unknown, or known only to be a word. */
+export const isPlainWord = (token: Token | undefined): boolean =>
+  isUnknown(token) || (token?.senses.size === 1 && token.senses.has('word'));
+
 export const has = (tokens: readonly Token[], ...tags: readonly Tag[]): boolean =>
   tokens.some((token) => is(token, ...tags));
 

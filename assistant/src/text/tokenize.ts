@@ -2,9 +2,10 @@ import { spotPayees, type Language } from '@ama/contract';
 import type { Writer } from '../reading';
 import { WORD_LIKE_SYMBOLS } from '../vocabulary/companies';
 import type { Tag } from '../vocabulary/tags';
+import { readInPlace } from './in-place';
 import { detectLanguage, getLexicon, lookUp, openingsOf } from './lexicon';
 import { mend } from './mend';
-import { NO_SENSES, type Senses } from './senses';
+import { NO_SENSES, only, type Senses } from './senses';
 import { keyOf, split } from './split';
 import { GLUE, is, type Token } from './token';
 
@@ -13,7 +14,6 @@ const QUOTED =
   /["“«][^"“”«»\s]*(?:\s+[^"“”«»\s]+){2,200}\s*(?:["”»]|$)|(?<![\p{L}\d])['‘][^'‘’\s]+(?:\s+\S+?){2,80}?['’](?![\p{L}\d])/gu;
 const MAY_HOLD_ACCOUNT = /@|\d(?:[ .)-]{0,2}\d){5}/;
 
-const only = (tag: Tag, value = ''): Senses => new Map([[tag, value]]);
 const withSense = (token: Token, tag: Tag, value = ''): Token => ({
   ...token,
   senses: new Map([...token.senses, [tag, value]]),
@@ -101,6 +101,13 @@ function markNames(token: Token, index: number, tokens: Token[], nameWords: Set<
   return isName ? withSense(token, 'name') : token;
 }
 
+/** An emoji is a pause only after words that can end a clause: "no 🙅 mandes" has none. */
+const isKept = (token: Token, index: number, tokens: Token[]): boolean =>
+  !is(token, 'emoji') ||
+  (index > 0 &&
+    index < tokens.length - 1 &&
+    !is(tokens[index - 1], 'not', 'stop', 'to', 'if', 'unreal', 'digits'));
+
 export interface Tokenized {
   tokens: Token[];
   /** Null when the words show no language. */
@@ -114,9 +121,13 @@ export function tokenize(text: string, writer: Writer): Tokenized {
   const spoken = words.map(({ word }) => word).filter((word) => !nameWords.has(word));
   const language = detectLanguage(spoken, writer.language);
   const assumed = language ?? writer.language;
-  const joined = joinPhrases(text, mend(words, assumed, nameWords), assumed, contacts);
+  const joined = joinPhrases(text, mend(words, assumed, nameWords), assumed, contacts).filter(
+    isKept,
+  );
   return {
-    tokens: joined.map((token, index) => markNames(token, index, joined, nameWords)),
+    tokens: joined
+      .map((token, index) => markNames(token, index, joined, nameWords))
+      .map(readInPlace),
     language,
   };
 }

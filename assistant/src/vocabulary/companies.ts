@@ -27,14 +27,52 @@ const NICKNAMES: Record<string, string> = {
   VOO: 'vanguard {s&p|sp} 500',
 };
 
+/** Well-known shares that are not on offer. They are read so that the member can be told so. */
+const NOT_OFFERED: Record<string, string> = {
+  ABBV: 'abbvie',
+  AXP: 'american express',
+  BLK: 'blackrock',
+  CAT: 'caterpillar',
+  CMCSA: 'comcast',
+  CMG: 'chipotle',
+  DAL: 'delta {airlines|air lines}',
+  DE: 'john deere, deere',
+  DELL: 'dell',
+  EBAY: 'ebay',
+  EC: 'ecopetrol',
+  FDX: 'fedex',
+  GE: 'general electric',
+  GLOB: 'globant',
+  GM: 'general motors',
+  GME: 'gamestop, gme',
+  HD: 'home depot',
+  LMT: 'lockheed {|martin}',
+  LYFT: 'lyft',
+  MRK: 'merck',
+  MS: 'morgan stanley',
+  MU: 'micron',
+  PBR: 'petrobras',
+  RBLX: 'roblox',
+  RDDT: 'reddit',
+  RIVN: 'rivian',
+  SNAP: 'snapchat',
+  T: 'at&t',
+  TM: 'toyota',
+  UNH: 'unitedhealth, united health',
+  VZ: 'verizon',
+  YPF: 'ypf',
+};
+
 /** Symbols that are also everyday words. They count only in capitals. */
 export const WORD_LIKE_SYMBOLS = new Set(
   'V F MA BA GS PG DIS PEP COST COIN HOOD SHOP SPOT BABA'.split(' '),
 );
 
-export const COMPANY_NAMES: Record<string, string> = Object.fromEntries(
+const OFFERED: Record<string, string> = Object.fromEntries(
   STOCKS.map(({ symbol, name, aliases }) => [
     symbol,
     [WORD_LIKE_SYMBOLS.has(symbol) ? '' : symbol, name, ...aliases, NICKNAMES[symbol] ?? ''].join(),
   ]),
 );
+
+export const COMPANY_NAMES = { ...OFFERED, ...NOT_OFFERED };

@@ -28,4 +28,5 @@ export const SHARED_WORDS: Words = {
     cdmx, guadalajara, monterrey, cancún, oaxaca, puebla, tijuana, mérida, tulum, acapulco, querétaro, bogotá, medellín, cali, cartagena, barranquilla, santa marta, san andrés, bucaramanga, cúcuta, caracas, maracaibo, valencia, barquisimeto, los roques,
     la paz, el alto, santa cruz, cochabamba, sucre, uyuni, tarija, oruro, potosí, buenos aires, córdoba, mendoza, bariloche, mar del plata, salta, ushuaia, iguazú, lima, cusco, quito, montevideo,
     são paulo, sampa, sp, rio, rio de janeiro, rj, bh, belo horizonte, brasília, recife, fortaleza, curitiba, porto alegre, floripa, florianópolis, manaus, natal, maceió, gramado, bahia`,
+  filler: `siri, hey siri, ok google`,
 };

@@ -40,18 +40,20 @@ export type Mood =
 export type Tag =
   | VerbTag
   // Made by the tokenizer
-  | 'digits' | 'account' | 'when' | 'quote' | 'stop' | 'colon' | 'asks' | 'owns' | 'contact'
+  | 'digits' | 'account' | 'when' | 'quote' | 'stop' | 'colon' | 'emoji' | 'asks' | 'owns' | 'contact'
   // Words that hold a sentence together
   | 'filler' | 'want' | 'will' | 'pronoun' | 'subject' | 'my' | 'the' | 'a' | 'this'
   | 'to' | 'for' | 'of' | 'with' | 'in' | 'and' | 'or' | 'so' | 'that' | 'because' | 'copula'
+  // Any other everyday verb with a subject of its own, which shows that a clause is whole
+  | 'finite'
   // Words that make a sentence something other than a request
   | 'not' | 'if' | 'question' | 'howMuch' | 'report' | 'got' | 'already' | 'unreal' | 'later'
   | 'hedge' | 'retract' | 'scam' | 'trouble'
   // Words that change what was just said
-  | 'correct' | 'insteadOf'
+  | 'correct' | 'insteadOf' | 'wait'
   // Amounts
   | 'number' | 'scale' | 'half' | 'point' | 'cents' | 'currency' | 'note' | 'sum' | 'vague'
-  | 'math' | 'more' | 'all' | 'repeat' | 'budget' | 'unit' | 'label' | 'ordinal'
+  | 'math' | 'part' | 'more' | 'all' | 'repeat' | 'budget' | 'unit' | 'label' | 'ordinal'
   // People and things
   | 'name' | 'kin' | 'title' | 'company' | 'product' | 'place' | 'language' | 'month' | 'period'
   | 'money' | 'transfer' | 'wallet' | 'bank' | 'rail' | 'qr' | 'message' | 'email' | 'saying'
@@ -59,7 +61,7 @@ export type Tag =
   // Topics, which only the classifier weighs
   | 'balance' | 'left' | 'history' | 'spend' | 'paidMe' | 'fee' | 'limit' | 'yield' | 'price'
   | 'rate' | 'weather' | 'travel' | 'news' | 'parcel' | 'event' | 'need' | 'hello' | 'thanks'
-  | 'yes';
+  | 'yes' | 'again';
 
 /**
  * Phrases apart by commas, where `{a|b}` stands for either. A record gives each list a value: a
@@ -67,5 +69,5 @@ export type Tag =
  */
 export type Words = Partial<Record<Tag, string | Record<string, string>>>;
 
-/** Infinitives apart by spaces. `transferir/transfier` adds the stem that takes the stress. */
+/** Infinitives apart by spaces. `transferir/transfier` adds a stem that differs. */
 export type Verbs = Partial<Record<VerbTag, string>>;

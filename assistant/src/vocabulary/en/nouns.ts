@@ -36,41 +36,47 @@ export const EN_NOUNS: Words = {
   point: 'point, dot',
   cents: 'cent, cents',
   currency: {
-    USD: 'dollar, dollars, {us|american} dollars, dolla, dollas, dollaz, buck, bucks, bux, buckaroos, greenbacks, smackers, smackeroos, clams, bones',
+    USD: `dollar, dollars, {us|american} dollars, dolla, dollas, dollaz, buck, bucks, bux, buckaroos, greenbacks, smackers, smackeroos, clams, bones,
+    dollers, dlrs, bucks american, simoleons, smackaroos, buckeroos, buckos`,
     MXN: 'mexican pesos',
     COP: 'colombian pesos',
     ARS: '{argentine|argentinian} pesos',
     BRL: 'reals, brazilian {reais|reals}',
     VES: 'bolivars',
     local: 'local currency',
-    foreign:
-      'euro, euros, pound, pounds, quid, yen, rupees, francs, yuan, {canadian|australian} dollars',
+    foreign: `euro, euros, pound, pounds, quid, yen, rupees, francs, yuan, {canadian|australian} dollars,
+    {chilean|philippine|dominican} pesos, {singapore|hong kong|new zealand} dollars, loonies, soles, naira, rubles, sterling, krona, shekels, dirhams,
+    canadian, aussie`,
   },
   note: {
     '100 USD': 'benjamin, benjamins, benjis, c note, c notes, hundos',
-    '1000 USD': 'grand, stack, stacks, rack, racks, gs',
+    '1000 USD': 'grand, stack, stacks, rack, racks, gs, bands, gees',
   },
   sum: {
     '5 USD': 'fiver, five spot',
     '10 USD': 'tenner, ten spot, sawbuck',
     '100 USD': 'hundo, hundy',
   },
-  money: 'money, cash, funds, dough, bread, moolah, cheddar, coin, credit, amount, sum',
-  transfer: 'transfer, transfers, payment, payments, wire, remittance, deposit, transaction',
+  money: 'money, cash, funds, dough, bread, moolah, cheddar, coin, credit, amount, sum, loot, guap',
+  transfer:
+    'transfer, transfers, payment, payments, wire, remittance, deposit, transaction, payout',
   wallet: 'wallet, account, accounts, acct, accnt, acc, balance, app',
-  bank: 'bank, checking, savings, chase, wells fargo, card, debit, {bank|checking|savings} account',
+  bank: `bank, checking, savings, chase, wells fargo, card, debit, {bank|checking|savings} account,
+    citi, capital one, credit union, debit card`,
   rail: { bankTransfer: 'ach' },
   qr: '{|pix} copy {and|} paste, code, codes, barcode, cue are, camera, scanner',
-  message: 'message, messages, msg, text, texts, note, dm, reply, response, line, reminder',
+  message:
+    'message, messages, msg, text, texts, note, dm, reply, response, line, reminder, my {thanks|regards|apologies|congratulations|best}, a thank you',
   email: 'inbox',
   stock:
     'stock, stocks, share, shares, equity, position, positions, holding, holdings, portfolio, investment, investments, etf, ticker',
-  bill: 'rent, bill, bills, utilities, electric, electricity, water, gas, groceries, dinner, lunch, brunch, breakfast, drinks, beers, tickets, ticket, gift, birthday, bday, party, tuition, loan, debt, mortgage, insurance, taxes, tab, ride, cab, babysitting, allowance, paycheck, food, credit card',
+  bill: `rent, bill, bills, utilities, electric, electricity, water, gas, groceries, dinner, lunch, brunch, breakfast, drinks, beers, tickets, ticket, gift, birthday, bday, party, tuition, loan, debt, mortgage, insurance, taxes, tab, ride, cab, babysitting, allowance, paycheck, food, credit card,
+    wifi, cable bill, daycare, childcare, lessons, haircut, repairs, parking, toll, pizza night, wings, boba, tacos, takeout, bet, dues, prescriptions, medicine, wages, salary, tip jar, carpool, gas money`,
   phone: 'phone, cell, mobile, airtime, data, battery',
   object:
     'photo, photos, pic, pics, picture, video, location, address, file, document, receipt, link, love, hug, kiss, regards, song, music, invite, recipe, password, alarm, lights, volume, list, joke, timer, call, ring, break, attention, visit, respects, compliment, hell',
   kin: {
-    mother: 'mom, mum, mother, mommy, momma, moms, ma',
+    mother: 'mom, mum, mother, mommy, momma, moms, ma, mama, mam, mummy',
     father: 'dad, father, daddy, pops',
     brother: 'brother',
     sister: 'sister, sis',
@@ -80,8 +86,8 @@ export const EN_NOUNS: Words = {
     grandfather: 'grandpa, grandfather',
     wife: 'wife, wifey',
     husband: 'husband, hubby',
-    other:
-      'family, uncle, aunt, auntie, cousin, nephew, niece, boyfriend, girlfriend, bf, gf, partner, friend, neighbor, neighbour, landlord, landlady, boss, roommate, roomie, coworker, colleague, plumber, dentist, babysitter, nanny, barber, client, parents',
+    other: `family, uncle, aunt, auntie, cousin, nephew, niece, boyfriend, girlfriend, bf, gf, partner, friend, neighbor, neighbour, landlord, landlady, boss, roommate, roomie, coworker, colleague, plumber, dentist, babysitter, nanny, barber, client, parents,
+    grandson, granddaughter, grandkid, grandchild, godson, goddaughter, godmother, godfather, stepson, stepdaughter, stepmom, stepdad, {mother|father|brother|sister|son|daughter} in law, fiance, fiancee, ex, kid, folks, spouse, housemate, flatmate, tenant, gardener, cleaner, maid, housekeeper, handyman, electrician, mechanic, contractor, painter, driver, tutor, teacher, trainer, therapist, lawyer, accountant, hairdresser, stylist, sitter, dog walker, caregiver, supplier, vendor, employee, manager`,
   },
   language: {
     English: 'english',
@@ -109,7 +115,8 @@ export const EN_NOUNS: Words = {
     Swahili: 'swahili',
   },
   balance: 'balance, balances, bal, available',
-  left: 'left, {do|have} i {have|got}, i have, remaining, sitting {on|at|in}, working with, broke',
+  left: `left, {do|have} i {have|got}, i have, remaining, sitting {on|at|in}, working with, broke,
+    am i {rich|poor|good|in the red}, how {rich|poor}, afford, in there, saved up`,
   history:
     'history, transactions, txns, activity, statement, statements, purchases, expenses, charges, spending, recent, recently, lately',
   spend: 'spend, spent, blow, blew, blown, burned',
@@ -127,5 +134,6 @@ export const EN_NOUNS: Words = {
   parcel: 'package, parcel, orders, delivery, shipment, tracking, shipped, delivered',
   event: 'appointment, meeting, meetings, reservation, event, agenda, calendar',
   need: 'shopping, {im|i am|were|we are|i ran|ran|running|we ran|all} {out of|low on}, {im|i am} {looking|shopping} for, in the market for, could use',
-  word: `nothing, anything, good, bad, very, much, is, are, was, were, be, been, am, im, its, has, have, had, can, will, would, could, should, there, here, thing, things, stuff, way, new, old, work, school, store, shop, home, abroad, overseas, another country, else, other, same, sand, seed, sense, tend, sending, bend, spot, part, play, pray, paying, wide, wife, wise, while, lead, land, sale, seal, self, sells, tell, best, order, older, cover, owe, owed, make, take, keep, use, cheap, cheaper, black, white, red, blue, gray, green, big, small, large, medium`,
+  word: `nothing, anything, good, bad, very, much, is, are, was, were, be, been, am, im, its, has, have, had, can, will, would, could, should, there, here, thing, things, stuff, way, new, old, work, school, store, shop, home, abroad, overseas, another country, else, other, same, sand, seed, sense, tend, sending, bend, spot, part, play, pray, paying, wide, wife, wise, while, lead, land, sale, seal, self, sells, tell, best, order, older, cover, owe, owed, make, take, keep, use, cheap, cheaper, black, white, red, blue, gray, green, big, small, large, medium,
+    still, even, really, nice, young, poor, sweet, happy, sad, sick, tired, late, early, low, short, tight, busy, ready, next, own, both, such, life, world, town, city, church, office, hospital, car, house, dog, cat, baby, lady, guy, person, name, idea, reason, moment, time, come, going, coming, waiting, doing, getting, being, live, sleep, eat, bother, think, feel, mean, lawn, roof, dent, sender, paint, pain, pair, loaf`,
 };

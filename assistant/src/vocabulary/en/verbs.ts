@@ -1,9 +1,9 @@
 import type { Verbs, Words } from '../tags';
 
 export const EN_VERBS: Verbs = {
-  send: 'send transfer wire remit venmo zelle cashapp lend loan reimburse repay refund forward donate',
+  send: 'send transfer wire remit venmo zelle cashapp lend loan reimburse repay refund forward donate paypal disburse',
   pay: 'pay tip compensate',
-  give: 'give shoot spot slide toss flick hit hand pass float front sling fling chuck kick bless gift zap beam ping push drop move slip fire flip bung yeet',
+  give: `give shoot spot slide toss flick hit hand pass float front sling fling chuck kick bless gift zap beam ping push drop move slip fire flip bung yeet lob`,
   put: 'put add deposit throw stick park dump pump chuck drop stash plop pop bring pull',
   load: 'load reload recharge refill fund replenish topup',
   buy: 'buy purchase order reorder acquire',
@@ -26,20 +26,26 @@ export const EN_VERBS: Verbs = {
 /** Forms that the regular endings do not give. */
 export const EN_IRREGULAR_VERBS: Words = {
   send: {
-    open: 'snd, xfer, trf, cash app, {send|shoot|wire|fire} {over|off|out}, mind {sending|transferring|wiring}',
+    open: `snd, xfer, trf, cash app, {send|shoot|wire|fire} {over|off|out}, mind {sending|transferring|wiring},
+    {|would you|do you} mind {sending|sendin|transferring|wiring|getting|shooting}, {fork|cough} {over|up}, shell out`,
     past: 'sent, lent, repaid, transferred',
     unreal: 'transferring',
   },
-  pay: { open: '{settle|square} up {|with}, payback, mind paying', past: 'paid' },
-  give: { open: 'hook up, hook, break off', past: 'gave, given, shot, slid' },
+  pay: {
+    open: `{settle|square} up {|with}, payback, mind paying,
+    {would|do} you mind paying, pay to the order of, square me {|up} with, square me up w, {settle|square} with, make good with`,
+    past: 'paid',
+  },
+  give: { open: 'run, hook up, hook, break off', past: 'gave, given, shot, slid' },
   load: {
     open: 'top {up|off}, top {me|it|my wallet|my account|my balance} {up|off}, {load|fill|juice|beef} up, cash in, re up',
     past: 'topped up',
   },
-  buy: { open: 'shop for, place an order {|for}', past: 'bought' },
+  buy: { open: 'shop for, place an order {|for}, buy the dip {|on|in|with}', past: 'bought' },
   get: { open: 'pick up, gimme, {load|stock} up on' },
   sell: {
-    open: 'cash out {|of}, get {rid|out|me out} of, sell off, {close|exit} {|out} my, take profits {on|from}',
+    open: `cash out {|of}, get {rid|out|me out} of, sell off, {close|exit} {|out} my, take profits {on|from},
+    {bail|bail out} {on|of}, {pull|take} me out of, lock in {|my} {gains|profits} {on|from}, divest {|from}, part with`,
     past: 'sold',
   },
   invest: { open: 'go long {|on}, buy into, get {into|in on}, go all in on' },

@@ -54,32 +54,36 @@ export const ES_NOUNS: Words = {
   point: 'punto, coma',
   cents: 'centavo, centavos, céntimos, ctvs, cts',
   currency: {
-    USD: `dólar, dólares, dolaritos, dolarucos, dolarillos, dolaretes, dls, dlls, dll, dlrs, dol, verde, verdes, verdecitos, verdolagas, lechuga, lechugas, washingtons, {dólares} {americanos|gringos|estadounidenses}, de los verdes, cueros de rana, divisas`,
-    MXN: 'pesos {mexicanos|mx}, mn',
+    USD: `dólar, dólares, dolaritos, dolarucos, dolarillos, dolaretes, dls, dlls, dll, dlrs, dol, verde, verdes, verdecitos, verdolagas, lechuga, lechugas, washingtons, {dólares} {americanos|gringos|estadounidenses}, de los verdes, cueros de rana, divisas,
+    dolarines, dolarcitos, dólar americano, dólares {usa|us}, usds, dlr, dolas, dólars, verdecito, verdolaga, lechuguitas, cocos, gringos`,
+    MXN: 'pesos {mexicanos|mx}, mn, m.n, m n, peso mexicano',
     COP: 'pesos colombianos',
     ARS: 'pesos argentinos',
-    VES: 'bolívar, bolívares, bolivaritos, bolívares {soberanos|digitales|fuertes}, soberanos, bss, bsf, bsd',
+    VES: 'bolívar, bolívares, bolivaritos, bolívares {soberanos|digitales|fuertes}, soberanos, bss, bsf, bsd, bolívares venezolanos, bs {s|f|d}',
     BOB: 'boliviano, bolivianos, bolivianitos, pesos bolivianos',
     BRL: 'reales, reales brasileños',
-    peso: 'peso, pesos, pesitos, pesito, pesotes, pesillos, pe, mangos, mango, manguitos, sopes, sope, varo, varos, baro, baros, varitos, varitas, morlacos, del águila',
+    peso: `peso, pesos, pesitos, pesito, pesotes, pesillos, pe, mangos, mango, manguitos, sopes, sope, varo, varos, baro, baros, varitos, varitas, morlacos, del águila,
+    pesucos, pesetes, pesacos, pezos, psos, varotes, baritos, varillas, bolitas`,
     bs: 'bs, bolos, bolo, bolis, bolitos',
     local: 'bolas, lanas, quivos, moneda local, moneda nacional',
-    foreign:
-      'euro, euros, soles, libras, yenes, quetzales, guaraníes, lempiras, colones, pesos {chilenos|uruguayos|dominicanos|cubanos}, dólares canadienses',
+    foreign: `euro, euros, soles, libras, yenes, quetzales, guaraníes, lempiras, colones, pesos {chilenos|uruguayos|dominicanos|cubanos}, dólares canadienses,
+    sol, lucas chilenas, pesos {filipinos|de chile}, dólares {australianos|de canadá}, córdobas, balboas, yuanes, francos, rublos, rupias, pesetas, libras esterlinas`,
   },
   note: {
     '100 local': 'gamba, gambas',
-    '1000 local': 'luca, lucas, luquita, luquitas, lukas, luka, lks, barras, milanesa, milanesas',
+    '1000 local':
+      'luca, lucas, luquita, luquitas, lukas, luka, lks, barras, milanesa, milanesas, luquis, luquillas, lukitas, lucrecias, lukeles',
     '1000000 local': 'palo, palos, palito, palitos, melón, melones',
   },
   sum: { '50 peso': 'tostón', '100 peso': 'cienón', '500 peso': 'quinientón, quiñón, quina' },
-  money:
-    'dinero, dinerito, dinerillo, plata, platica, platita, lana, lanita, feria, guita, billete, billetico, billullo, biyuyo, billuyo, pasta, efectivo, fondos, mosca, marmaja, quivo, teca, cobres, real, realitos, saldo, crédito, monto, valor, cantidad',
+  money: `dinero, dinerito, dinerillo, plata, platica, platita, lana, lanita, feria, guita, billete, billetico, billullo, biyuyo, billuyo, pasta, efectivo, fondos, mosca, marmaja, quivo, teca, cobres, real, realitos, saldo, crédito, monto, valor, cantidad,
+    platita, platiquita, lanilla, varito, chavos, morlaco, guitita, billetes, billetito, pisto, suma, importe`,
   transfer:
     'transferencia, transferencias, transfe, transfer, envío, envíos, giro, giros, pago, pagos, depósito, consignación, remesa, abono, traspaso',
   wallet:
     'cuenta, cuentita, cta, billetera, cartera, monedero, saldo, wallet, app, aplicación, balance',
-  bank: 'banco, bbva, bancomer, banamex, banorte, santander, azteca, oxxo, bancolombia, nequi, daviplata, davivienda, banesco, mercantil, provincial, bdv, mercado pago, mercadopago, ualá, galicia, brubank, yape, tigo money, bnb, bcp, tarjeta, débito, llave, alias, cuenta {bancaria|de ahorros|corriente}',
+  bank: `banco, bbva, bancomer, banamex, banorte, santander, azteca, oxxo, bancolombia, nequi, daviplata, davivienda, banesco, mercantil, provincial, bdv, mercado pago, mercadopago, ualá, galicia, brubank, yape, tigo money, bnb, bcp, tarjeta, débito, llave, alias, cuenta {bancaria|de ahorros|corriente},
+    bancoppel, coppel, spin, hsbc, scotiabank, inbursa, banco {unión|nación|de venezuela|de bogotá|provincia}, bancamiga, bnc, macro, naranja x, cuenta dni, pse, efecty, movii, transfiya, bisa, caja de ahorro`,
   rail: {
     clabe: 'spei, clabe, espei',
     breb: 'bre b, breb, bre be, brebe',
@@ -87,19 +91,21 @@ export const ES_NOUNS: Words = {
     boQr: 'qr simple',
     bankTransfer: 'cbu, cvu',
   },
-  qr: 'código, códigos, código qr, cu erre, cuerre, qr simple, cámara, escáner, lector',
+  qr: 'código, códigos, código qr, cu erre, cuerre, qr simple, cámara, escáner, lector, cuadrito, cuadradito, código de barras, qrcito, kiu ar, cu ere, codi',
   message:
     'mensaje, mensajes, mensajito, msj, msje, texto, whats, wasap, guasap, wsp, wpp, audio, recado, nota, respuesta, chat, saludo, saludos',
   email: 'correo, correos, correo electrónico, meil, imeil, bandeja',
   stock:
     'acción, acciones, axiones, accioncitas, título, títulos, papeles, cedear, cedears, bolsa, posición, participación, portafolio, inversión, inversiones, tenencia, fondo',
-  bill: 'renta, alquiler, arriendo, expensas, luz, agua, gas, internet, deuda, colegiatura, pensión, mensualidad, tanda, cena, comida, almuerzo, desayuno, asado, taxi, gasolina, nafta, mercado, súper, mandado, regalo, cumple, cumpleaños, fiesta, vaquita, vaca, propina, sueldo, quincena, préstamo, pasaje, entradas, boletos, boletas, chelas, birras, polas, tacos, medicinas, remedios, gastos, servicios',
+  bill: `renta, alquiler, arriendo, expensas, luz, agua, gas, internet, deuda, colegiatura, pensión, mensualidad, tanda, cena, comida, almuerzo, desayuno, asado, taxi, gasolina, nafta, mercado, súper, mandado, regalo, cumple, cumpleaños, fiesta, vaquita, vaca, propina, sueldo, quincena, préstamo, pasaje, entradas, boletos, boletas, chelas, birras, polas, tacos, medicinas, remedios, gastos, servicios,
+    pasanaku, anticrético, cundina, natillera, san, rifa, matrícula, colegio, escuela, cuota, hipoteca, seguro, consulta, uniforme, útiles, mudanza, arreglo, reparación, limpieza, corte, clases, flete, mercancía, peda, carrete, previa, rumba, parche, fulbito, cancha, bondi, colectivo, pasajes, empanadas, tamales, arepas, salteñas, pizzas, copias, apuesta, cooperación, colecta, diezmo, aguinaldo, nómina, anticipo, adelanto, honorarios`,
   phone:
     'celular, cel, celu, teléfono, tel, móvil, telcel, movistar, digitel, entel, tiempo aire, datos, megas, sube, batería',
   object:
     'canciones, lista de reproducción, foto, fotos, video, ubicación, dirección, archivo, documento, comprobante, link, enlace, beso, besos, abrazo, canción, música, invitación, receta, tarea, contraseña, alarma, luces, volumen, lista, chiste, ganas, bola, mierda, carajo, diablo',
   kin: {
-    mother: 'mamá, mami, madre, mamita, vieja, viejita, jefa, jefita, amá, ma, cucha',
+    mother:
+      'mamá, mami, madre, mamita, vieja, viejita, jefa, jefita, amá, ma, cucha, mamacita, madrecita, mamaíta, amá',
     father: 'papá, papi, padre, viejo, apá, cucho',
     brother: 'hermano, hermanito, carnal, manito',
     sister: 'hermana, hermanita, carnala',
@@ -109,8 +115,9 @@ export const ES_NOUNS: Words = {
     grandfather: 'abuelo, abuelito, nono',
     wife: 'esposa, mujer',
     husband: 'esposo, marido',
-    other:
-      'familia, tío, tía, primo, prima, sobrino, sobrina, novio, novia, suegra, suegro, cuñado, cuñada, amigo, amiga, vecino, vecina, casero, casera, jefe, socio, compadre, comadre, nieto, nieta, madrina, padrino, roomie, pareja, plomero, contador, dentista, niñera, cliente, colega, compañero, compañera',
+    other: `familia, tío, tía, primo, prima, sobrino, sobrina, novio, novia, suegra, suegro, cuñado, cuñada, amigo, amiga, vecino, vecina, casero, casera, jefe, socio, compadre, comadre, nieto, nieta, madrina, padrino, roomie, pareja, plomero, contador, dentista, niñera, cliente, colega, compañero, compañera,
+    ahijado, ahijada, yerno, nuera, bisnieto, bisnieta, nietecito, nietecita, nietito, nietita, sobrinito, sobrinita, primito, primita, tita, hijastro, hijastra, padrastro, madrastra, ex, exesposa, exesposo, prometido, prometida, papás, padres, suegros, abuelos, hijos, jefes, morra, jeva, polola, roomy, rumi, inquilino, inquilina, arrendador, arrendadora, arrendatario, dueño, dueña, portero, conserje, encargado, administrador, jardinero, albañil, electricista, mecánico, carpintero, pintor, gasista, fontanero, chofer, empleada, empleado, muchacha, proveedor, proveedora, socia, contadora, abogado, abogada, médico, psicóloga, psicólogo, terapeuta, entrenador, peluquero, peluquera, barbero, manicurista, costurera, modista, veterinario, enfermera, cuidadora, repartidor, pastor,
+    pana, parcero, compa, cuate, chamo, ñaño`,
   },
   language: {
     English: 'inglés, gringo',
@@ -129,9 +136,10 @@ export const ES_NOUNS: Words = {
     Guarani: 'guaraní',
   },
   balance: 'saldo, saldito, balance, disponible',
-  left: 'tengo, me {queda|quedan|quedó|sobra|sobró|resta|alcanza}, traigo, cargo, hay en, cuento con, ando de, estoy de, dispongo',
-  history:
-    'movimiento, movimientos, movs, historial, actividad, transacción, transacciones, operaciones, extracto, estado de cuenta, resumen, consumos, gastos, compras, registro, recargas',
+  left: `tengo, me {queda|quedan|quedó|sobra|sobró|resta|alcanza}, traigo, cargo, hay en, cuento con, ando de, estoy de, dispongo,
+    pobre, pelado, seco, en {cero|ceros|la lona}, me quedé, queda, quedan, guardado, ahorrado, cuánto hay`,
+  history: `movimiento, movimientos, movs, historial, actividad, transacción, transacciones, operaciones, extracto, estado de cuenta, resumen, consumos, gastos, compras, registro, recargas,
+    recibos, comprobantes, egresos, ingresos, salidas, últimos pagos, últimas transferencias`,
   spend:
     'gasté, gastado, gasto, gastando, gastamos, se me {fue|ha ido|fueron|va}, me gasté, quemé, patiné, boté',
   paidMe:
@@ -151,5 +159,7 @@ export const ES_NOUNS: Words = {
   event:
     'cita, turno, reunión, junta, reserva, reservación, evento, agenda, calendario, recordatorio, compromiso',
   need: `se me {acabó|acabaron|terminó|terminaron|rompió|rompieron|dañó|descompuso}, se {acabó|acabaron|terminó}, me quedé sin, me {hace|hacen} falta, {ando|estoy} {buscando|necesitando}, ya no tengo`,
-  word: `nada, algo, bien, mal, muy, mucho, mucha, poco, es, son, era, fue, está, están, estoy, soy, ser, hay, tiene, tienen, tener, ir, va, vino, viene, cosa, cosas, vez, parte, nuevo, nueva, gente, trabajo, escuela, tienda, negocio, kiosco, bodega, puesto, caja, ahorro, ahorros, afuera, exterior, extranjero, otro país, mismo, misma, banda, manta, manga, venta, ventas, pasado, pasada, paso, pase, pasillo, carta, cara, largo, meta, mente, cuento, compa, contra, presa, preso, pista, lista, tira, vende, veinteañero, cuenca, renta, llegar, llego, comer, cubrir, completar, ayudar, terminar, debo, debía, quien, donde, cual, barato, barata, caro, negro, negra, blanco, blanca, rojo, roja, azul, gris, grande, chico, pequeño, mediano`,
+  word: `nada, algo, bien, mal, muy, mucho, mucha, poco, es, son, era, fue, está, están, estoy, soy, ser, hay, tiene, tienen, tener, ir, va, vino, viene, cosa, cosas, vez, parte, nuevo, nueva, gente, trabajo, escuela, tienda, negocio, kiosco, bodega, puesto, caja, ahorro, ahorros, afuera, exterior, extranjero, otro país, mismo, misma, banda, manta, manga, venta, ventas, pasado, pasada, paso, pase, pasillo, carta, cara, largo, meta, mente, cuento, compa, contra, presa, preso, pista, lista, tira, vende, veinteañero, cuenca, renta, llegar, llego, comer, cubrir, completar, ayudar, terminar, debo, debía, quien, donde, cual, barato, barata, caro, negro, negra, blanco, blanca, rojo, roja, azul, gris, grande, chico, pequeño, mediano,
+    así, hoy, aún, todavía, casi, siempre, tarde, temprano, noche, pobre, pobrecito, feliz, bonito, bonita, lindo, linda, bueno, buena, malo, mala, enfermo, enferma, seco, pelado, erizo, corto, corta, limpio, pendiente, favorito, menor, mayor, propio, entero, sólo, tal, tanto, demasiado, bastante, cerca, lejos, arriba, abajo, adentro, allá, allí, sobre, hasta, durante, vida, mundo, ciudad, pueblo, barrio, oficina, iglesia, hospital, carro, coche, auto, moto, perro, gato, niño, niña, niños, chica, hombre, persona, nombre, idea, verdad, razón, manera, forma, momento, rato, hacer, decir, llevar, dejar, seguir, quedar, salir, volver, vivir, dormir, trabajar, estudiar, jugar, usar, esperar, molestar, joder, jode, sabe, sabes, pasó, estufa, mandarina, pasta, pasas, pagaré, gira, piso,
+    posta`,
 };

@@ -3,24 +3,26 @@ import type { Verbs, Words } from '../tags';
 export const ES_VERBS: Verbs = {
   send: `mandar enviar transferir/transfier trasferir/trasfier pasar girar remitir/remit remesar
     yapear nequiar nequear zellear speiar transar despachar prestar devolver/devuelv regresar
-    reembolsar reintegrar adelantar donar`,
+    reembolsar reintegrar adelantar donar
+    sendear transferear wirear pagomovilear daviplatear restituir/restituy`,
   pay: 'pagar abonar liquidar saldar garpar',
   give: `tirar aventar/avient soltar/suelt rolar mochar regalar lanzar zumbar largar alcanzar
     habilitar facilitar disparar chutar rotar acercar bajar caer/caig entregar mover/muev aflojar
-    gatillar apoquinar colaborar cuadrar resolver/resuelv arrimar botar obsequiar alivianar`,
+    gatillar apoquinar colaborar cuadrar resolver/resuelv arrimar botar obsequiar alivianar
+    rolear pichar aportar cooperar endosar destinar asignar`,
   put: `meter depositar consignar echar agregar añadir sumar ingresar colocar acreditar inyectar
     clavar zampar enchufar`,
   load: 'recargar cargar fondear rellenar reponer/repong',
   buy: 'comprar adquirir/adquier ordenar encargar mercar',
-  get: 'pedir/pid conseguir/consigu agarrar traer/traig jalar pillar coger apartar surtir',
-  sell: 'vender rematar',
-  withdraw: 'sacar retirar',
-  invest: 'invertir/inviert apostar/apuest',
+  get: 'pedir/pid conseguir/consigu/consig agarrar traer/traig jalar pillar coger apartar surtir',
+  sell: `vender rematar`,
+  withdraw: 'sacar retirar quitar extraer robar',
+  invest: `invertir/inviert apostar/apuest`,
   make: 'realizar efectuar armar generar crear preparar iniciar tramitar',
   write: `escribir responder contestar avisar redactar textear mensajear preguntar
     whatsappear wasapear guasapear comentar informar notificar confirmar agradecer felicitar`,
   scan: 'escanear scanear leer',
-  collect: 'cobrar recibir',
+  collect: 'cobrar recibir reclamar exigir descontar/descuent debitar',
   translate: 'traducir/traduzc',
   search: `buscar investigar averiguar googlear guglear encontrar/encuentr planear planificar
     recomendar/recomiend organizar cotizar sugerir/sugier`,
@@ -34,13 +36,13 @@ export const ES_IRREGULAR_VERBS: Words = {
   send: {
     command: `{hazle|hacele|hágale|házmele} llegar, {cáele|caéle|cáigale} con, {móchate|mochate} con,
       {bájate|bajate|ponte|cáete} con, mandle, mndale, mdale, repónle, reponele, trasnfiere, transfierale`,
-    open: '{hacer|hacerle|haz|haces|hagas} llegar, transf, transfe',
+    open: '{hacer|hacerle|haz|haces|hagas} llegar, transf, transfe, {hacerles|hágame|hazme|haga|hacé|hace} llegar, que le {lleguen|llegue|caigan}',
     past: 'transfirió, transfirieron',
   },
   // In Venezuela, Colombia and Bolivia, "cancelar" also means to pay.
   pay: { command: 'cancélale, cancélele' },
   give: {
-    command: 'dale, dele, dales, dáselo, dáselos, denle',
+    command: 'dale, dele, dales, dáselo, dáselos, denle, dáselas, déselo, déselos, déle',
     open: 'dar, darle, darles, {le|les} {das|des}',
     past: 'di, dio, diste, dieron, dado',
   },
@@ -60,9 +62,13 @@ export const ES_IRREGULAR_VERBS: Words = {
       {hazle|hacele} saber`,
     open: 'decirle, decirles, le {dices|digas|decís}, recordarle',
   },
+  buy: {
+    open: '{haz|hazme|hacer|hacé|haga} {el|un} pedido de, {haz|hacer|hacé|haga} la compra de',
+  },
   sell: {
     open: `{haz|hacer|hacé} {la|una} venta, {deshazte|deshacete|deshacerme|desházte|salir|salirme|salte|salite|sácame|sacame} de,
-      {saca|sacar|sacá|retira|retirar} {mi plata|mi dinero|mi lana|todo} de`,
+      {saca|sacar|sacá|retira|retirar} {mi plata|mi dinero|mi lana|todo} de,
+    {soltar|suelta|soltá|largar|largá|botar|bota} mis, {cierra|cerrar|cerrá|cierre} mi posición {|en|de}, {deshágase|deshacerse|sálgase|bájame|bajarme} de, {toma|tomar|tomá} ganancias {|de|en|con}`,
   },
   invest: { past: 'invirtió' },
   load: {

@@ -45,14 +45,17 @@ export const PT_NOUNS: Words = {
   point: 'vírgula, ponto',
   cents: 'centavo, centavos',
   currency: {
-    USD: 'dólar, dólares, dolar americano, dólares americanos, doleta, doletas, dol, dols, verdinha, verdinhas, trumps, bidens',
-    BRL: 'real, reais, reals, reau, reai, realzinho, realzinhos, rs, pila, pilas, conto, contos, continho, pau, paus, prata, pratas, mirréis, merréis, dilmas, lulas',
+    USD: `dólar, dólares, dolar americano, dólares americanos, doleta, doletas, dol, dols, verdinha, verdinhas, trumps, bidens,
+    dolinho, dolinhos, dolarzinho, dolarzinhos, dólas, obamas`,
+    BRL: `real, reais, reals, reau, reai, realzinho, realzinhos, rs, pila, pilas, conto, contos, continho, pau, paus, prata, pratas, mirréis, merréis, dilmas, lulas,
+    riais, rial, reaus, reaiz, realzin, realzão, continhos, pilinha, pilinhas, merreis, mirreis, mil réis, bonoros, temers, cruzeiros`,
     local: 'mango, mangos',
     peso: 'peso, pesos',
     MXN: 'pesos mexicanos',
     COP: 'pesos colombianos',
     ARS: 'pesos argentinos',
-    foreign: 'euro, euros, libras, ienes, guaranis',
+    foreign:
+      'euro, euros, libras, ienes, guaranis, soles, francos, yuans, pesos {chilenos|uruguaios}, dólares {canadenses|australianos}',
   },
   note: { '1000 BRL': 'barão, barões' },
   sum: {
@@ -72,20 +75,23 @@ export const PT_NOUNS: Words = {
     '500 BRL': 'quinhentão, quinhentinho',
     '1000 BRL': 'milão, milzão, milzinho',
   },
-  money:
-    'dinheiro, dinheirinho, grana, graninha, dindin, dindim, din, bufunfa, trocado, trocados, troco, tutu, cascalho, verba, fundos, saldo, crédito, créditos, valor, quantia, faz me rir',
+  money: `dinheiro, dinheirinho, grana, graninha, dindin, dindim, din, bufunfa, trocado, trocados, troco, tutu, cascalho, verba, fundos, saldo, crédito, créditos, valor, quantia, faz me rir,
+    dinheirão, dinheiros, graninha, merreca, mixaria, bolada, importância, montante, cascaio`,
   transfer:
     'transferência, transferências, envio, pagamento, pagamentos, depósito, remessa, ted, doc',
   wallet: 'conta, continha, carteira, saldo, app, aplicativo, wallet',
-  bank: 'banco, itaú, bradesco, caixa, inter, picpay, santander, mercado pago, cartão, débito, poupança, conta {corrente|bancária}',
+  bank: `banco, itaú, bradesco, caixa, inter, picpay, santander, mercado pago, cartão, débito, poupança, conta {corrente|bancária},
+    banco do brasil, bb, c6, sicredi, sicoob, pagbank, neon, will bank, banrisul`,
   rail: { pix: 'pix, piks, pics, pixs, pixzinho, pixzin, pixão, piquis' },
-  qr: 'scanner, código, códigos, código qr, {|pix} copia e cola, {|pix} copia cola, copiaecola, quer code, câmera, leitor',
+  qr: `scanner, código, códigos, código qr, {|pix} copia e cola, {|pix} copia cola, copiaecola, quer code, câmera, leitor,
+    cam, quê erre {|code}, que erre code, qr cod, qrcod, quadradinho, código de barras, kiu ar code`,
   message:
     'mensagem, mensagens, msg, msgs, mensagenzinha, texto, zap, zapzap, whats, wpp, áudio, recado, resposta, torpedo, oi, alô, salve, parabéns',
   email: 'caixa de entrada, emeio',
   stock:
-    'ação, ações, papel, papéis, cota, cotas, bdr, bolsa, posição, investimento, investimentos, ativos, fundo',
-  bill: 'aluguel, condomínio, luz, água, gás, internet, dívida, boleto, mensalidade, mesada, jantar, janta, almoço, lanche, churras, churrasco, rolê, gasolina, mercado, feira, presente, aniversário, niver, festa, vaquinha, gorjeta, salário, empréstimo, ingresso, ingressos, breja, faxina, diária, remédio, despesas, corrida, padaria',
+    'ação, ações, papel, papéis, cota, cotas, bdr, bolsa, posição, investimento, investimentos, ativos, fundo, aporte',
+  bill: `aluguel, condomínio, luz, água, gás, internet, dívida, boleto, mensalidade, mesada, jantar, janta, almoço, lanche, churras, churrasco, rolê, gasolina, mercado, feira, presente, aniversário, niver, festa, vaquinha, gorjeta, salário, empréstimo, ingresso, ingressos, breja, faxina, diária, remédio, despesas, corrida, padaria,
+    rateio, rango, marmita, pizza, açaí, cachaça, balada, pelada, futebol, carona, frete, conserto, reforma, unha, cabelo, aula, aulas, curso, faculdade, facul, creche, pensão, prestação, plano de saúde, dízimo, aposta, bolão, aposentadoria, adiantamento, sinal, honorários, serviço`,
   phone: 'celular, cel, telefone, vivo, tim, bilhete único, bateria',
   object:
     'foto, fotos, vídeo, localização, endereço, arquivo, documento, comprovante, link, beijo, beijos, bjo, abraço, música, convite, receita, senha, alarme, luzes, volume, lista, piada, temporizador, merda, inferno',
@@ -96,11 +102,11 @@ export const PT_NOUNS: Words = {
     sister: 'irmã, maninha',
     son: 'filho, filhão',
     daughter: 'filha, filhota',
-    grandmother: 'avó, vó, vovó, voinha',
+    grandmother: 'avó, vó, vovó, voinha, vozinha, vovozinha, nona',
     wife: 'esposa, mulher, patroa',
     husband: 'marido, esposo',
-    other:
-      'família, tio, tia, primo, prima, sobrinho, sobrinha, namorado, namorada, mozão, noiva, noivo, sogra, sogro, cunhado, cunhada, amigo, amiga, vizinho, vizinha, chefe, sócio, neto, neta, madrinha, padrinho, diarista, faxineira, pedreiro, síndico, dentista, babá, cliente, colega',
+    other: `família, tio, tia, primo, prima, sobrinho, sobrinha, namorado, namorada, mozão, noiva, noivo, sogra, sogro, cunhado, cunhada, amigo, amiga, vizinho, vizinha, chefe, sócio, neto, neta, madrinha, padrinho, diarista, faxineira, pedreiro, síndico, dentista, babá, cliente, colega,
+    avô, vovô, genro, nora, afilhado, afilhada, comadre, compadre, bisneto, bisneta, netinho, netinha, enteado, enteada, padrasto, madrasta, titia, titio, dinda, dindo, ex, pais, filhos, sogros, crush, mina, gata, companheiro, companheira, sócia, inquilino, inquilina, proprietário, proprietária, senhorio, locador, porteiro, zelador, jardineiro, eletricista, encanador, mecânico, pintor, marceneiro, motorista, motoboy, entregador, empregada, funcionário, funcionária, fornecedor, contador, contadora, advogado, advogada, médico, médica, psicóloga, terapeuta, personal, cabeleireira, cabeleireiro, barbeiro, manicure, costureira, veterinário, cuidadora, pastor`,
   },
   language: {
     English: 'inglês',
@@ -116,9 +122,10 @@ export const PT_NOUNS: Words = {
     Arabic: 'árabe',
   },
   balance: 'saldo, saldinho, disponível',
-  left: 'tenho, sobrou, sobra, sobrando, resta, restou, {tem|ficou} {na|no}, {tô|to|estou} com',
-  history:
-    'extrato, histórico, movimentação, movimentações, transação, transações, lançamentos, atividade, atividades, gastos, compras, entradas, saídas, recargas',
+  left: `tenho, sobrou, sobra, sobrando, resta, restou, {tem|ficou} {na|no}, {tô|to|estou} com,
+    liso, duro, pobre, zerado, quebrado, no vermelho, guardado, quanto tem`,
+  history: `extrato, histórico, movimentação, movimentações, transação, transações, lançamentos, atividade, atividades, gastos, compras, entradas, saídas, recargas,
+    comprovantes, despesas do mês, últimos {pix|pagamentos}, últimas transferências, entrou e saiu`,
   spend: 'gastei, gasto, gastando, gastamos, torrei, saiu, foi parar',
   paidMe:
     'me {pagarem|paguem|pagar|pague|mandarem|enviarem|transferirem|depositarem|transferir}, cobrança, recebimento',
@@ -136,5 +143,7 @@ export const PT_NOUNS: Words = {
   event:
     'consulta, reunião, reserva, evento, agenda, calendário, lembrete, compromisso, compromissos',
   need: 'acabou {o|a|meu|minha}, quebrou, estragou, pifou, {tô|to|estou|fiquei} sem, {tô|to|estou} {procurando|atrás de}, {tá|ta} faltando',
-  word: `nada, algo, bem, mal, muito, muita, pouco, são, era, foi, está, estão, estou, sou, ser, tem, ter, ir, vem, veio, deu, coisa, coisas, vez, parte, novo, nova, gente, pessoal, galera, trabalho, escola, loja, fora, exterior, gringa, mesmo, mesma, banda, manta, manga, venda, vendas, passado, passada, passo, massa, pasta, carta, meta, contra, bola, boca, pago, chegar, chego, comer, cobrir, completar, ajudar, devendo, barato, barata, caro, preto, preta, branco, branca, vermelho, azul, cinza, grande, pequeno, médio`,
+  word: `nada, algo, bem, mal, muito, muita, pouco, são, era, foi, está, estão, estou, sou, ser, tem, ter, ir, vem, veio, deu, coisa, coisas, vez, parte, novo, nova, gente, pessoal, galera, trabalho, escola, loja, fora, exterior, gringa, mesmo, mesma, banda, manta, manga, venda, vendas, passado, passada, passo, massa, pasta, carta, meta, contra, bola, boca, pago, chegar, chego, comer, cobrir, completar, ajudar, devendo, barato, barata, caro, preto, preta, branco, branca, vermelho, azul, cinza, grande, pequeno, médio,
+    assim, ainda, cedo, tarde, noite, coitado, coitada, feliz, bonito, bonita, lindo, linda, boa, ruim, doente, liso, duro, zerado, apertado, apertada, menor, maior, caçula, inteiro, tal, tanto, demais, longe, sobre, durante, vida, mundo, cidade, bairro, igreja, hospital, carro, moto, cachorro, gato, criança, crianças, homem, nome, ideia, verdade, razão, jeito, forma, momento, levar, deixar, ficar, voltar, viver, dormir, trabalhar, estudar, usar, esperar, incomodar, encher, viajando, esperando, precisando, guardado, pagode, passagem, mandioca,
+    posto`,
 };

@@ -1,15 +1,15 @@
 import type { Verbs, Words } from '../tags';
 
 export const PT_VERBS: Verbs = {
-  send: 'mandar enviar transferir/transfir passar repassar remeter pixar emprestar devolver reembolsar adiantar doar ressarcir',
+  send: 'mandar enviar transferir/transfir passar repassar remeter pixar emprestar devolver reembolsar adiantar doar ressarcir encaminhar restituir pixear',
   pay: 'pagar quitar acertar',
-  give: 'soltar descolar liberar largar desenrolar agilizar despachar lançar mover entregar arrumar fortalecer presentear chutar',
+  give: `soltar descolar liberar largar desenrolar agilizar despachar lançar mover entregar arrumar fortalecer presentear chutar desembolsar destinar disparar arremessar`,
   put: 'colocar botar depositar adicionar jogar meter tacar inserir creditar acrescentar injetar enfiar socar',
   load: 'recarregar carregar abastecer',
   buy: 'comprar adquirir encomendar',
   get: 'pedir/peç pegar arranjar providenciar trazer/trag',
-  sell: 'vender liquidar zerar desovar resgatar',
-  withdraw: 'tirar sacar retirar',
+  sell: 'vender liquidar zerar desovar resgatar desinvestir/desinvist',
+  withdraw: 'tirar sacar retirar descontar debitar roubar',
   invest: 'investir/invist aplicar aportar apostar',
   make: 'realizar efetuar gerar criar montar preparar emitir',
   write:
@@ -26,11 +26,16 @@ export const PT_VERBS: Verbs = {
 
 /** Forms that the regular endings do not give. */
 export const PT_IRREGULAR_VERBS: Words = {
-  send: { open: 'mandá, mnd, mnda, transf, pixa, manda ver' },
+  send: {
+    open: 'mandá, mnd, mnda, transf, pixa, manda ver, mandae, mandaí, {faz|faça|fazer} chegar, trasfere, tranfere',
+  },
   give: { open: 'dar, dá', past: 'dei' },
-  put: { open: 'põe, poe, ponha, subir, sobe', past: 'pus, pôs' },
+  put: {
+    open: 'põe, poe, ponha, subir, sobe, {quero|qro|queria|preciso|vou|bora|pode|vamos|gostaria de|desejo} pôr',
+    past: 'pus, pôs',
+  },
   make: {
-    open: 'faz, faça, fazer, faze, fz, faiz, fas',
+    open: 'faz, faça, fazer, faze, fz, faiz, fas, fzr, fazê, fais',
     past: 'fiz, fez, fizeram, feito',
     unreal: 'fizer, fizesse, faria, farei, fazendo',
   },
@@ -38,8 +43,10 @@ export const PT_IRREGULAR_VERBS: Words = {
     open: '{fala|fale|falar|diz|diga|dizer} {pro|pra|para|ao|à|com|p}, {dá|dar} um toque {|no|na|pro|pra}',
   },
   scan: { open: 'lê, ler, leia' },
+  buy: { open: '{faz|faça|fazer} {o|um} pedido de, {faz|faça|fazer} a compra de' },
   sell: {
-    open: '{faz|faça|fazer} {a|uma} venda, {me livra|me livrar|se livra|livra|me desfazer|desfaz|sair|sai|me tira} {de|da|das|do|dos}, torra, torrar, passa pra frente',
+    open: `{faz|faça|fazer} {a|uma} venda, {me livra|me livrar|se livra|livra|me desfazer|desfaz|sair|sai|me tira} {de|da|das|do|dos}, torra, torrar, passa pra frente,
+    {encerra|encerrar|fecha|fechar} {|a} minha posição {|em|na|no|da|do}, {realiza|realizar} {|o} lucro {|da|do|na|no}, {pula|pular|cai|cair} fora {da|do|de}`,
   },
   invest: { open: '{entrar|entra} {na|no|em|com}' },
   load: {

@@ -1,0 +1,27 @@
+import type { Sentence } from '../sentence';
+import { is, type Run, type Token } from '../text/token';
+import { isCopula, moodOf } from './mood';
+
+const PAST_ENDING = /^\p{L}{3,}(?:[óéí]|ou|ei|ed|aron|aram)$/iu;
+
+/** A verb with a subject of its own, as in "João is away" or "perdí la apuesta". */
+export const isFinite = (token: Token): boolean =>
+  isCopula(token) ||
+  is(token, 'finite', 'need', 'spend') ||
+  moodOf(token) === 'past' ||
+  (!is(token, 'name', 'contact', 'filler', 'product') && PAST_ENDING.test(token.text));
+
+const THIRD_PERSON = /^(?:s?hes?|they|el[ae]s?|ell[ao]s?)$/;
+
+const opensReason = (token: Token | undefined): boolean =>
+  is(token, 'because', 'that') || (is(token, 'subject') && THIRD_PERSON.test(token?.word ?? ''));
+
+/** The clause that gives a reason after `start`, as "que no tiene efectivo" does. It asks nothing. */
+export function findReasonClause({ tokens, roles }: Sentence, start: number): Run {
+  const opener = tokens.findIndex(
+    (token, at) => at >= start && !roles[at] && (opensReason(token) || isCopula(token)),
+  );
+  if (!opensReason(tokens[opener])) return { from: 0, to: 0 };
+  const end = tokens.findIndex((token, at) => at > opener && is(token, 'stop', 'so'));
+  return { from: opener, to: end < 0 ? tokens.length : end };
+}

@@ -1,0 +1,41 @@
+import type { Tag } from '../vocabulary/tags';
+import { only } from './senses';
+import { has, is, REACH, type Token } from './token';
+
+/** The "2" and "4" of "$9 2 Ana 4 coffee", once the amount has been given. */
+function readShorthand(tokens: readonly Token[], at: number): Tag | null {
+  const [previous, token, next] = [tokens[at - 1], tokens[at], tokens[at + 1]];
+  const followsAmount =
+    is(previous, 'currency') || (is(previous, 'digits') && is(tokens[at - 2], 'currency'));
+  if (token?.word === '2') return followsAmount && is(next, 'contact', 'name', 'my') ? 'to' : null;
+  const isFor =
+    token?.word === '4' &&
+    is(next, 'the', 'bill', 'product') &&
+    (followsAmount || is(previous, 'contact', 'name')) &&
+    has(tokens.slice(Math.max(0, at - REACH), at), 'digits');
+  return isFor ? 'for' : null;
+}
+
+/** With no accent and straight after a request, "que es" gives a reason and asks nothing. */
+function readRelative(tokens: readonly Token[], at: number): Tag | null {
+  const isRelative =
+    is(tokens[at], 'question') && /^que (?:es|son|hay|necesito)$/i.test(tokens[at]?.text ?? '');
+  return isRelative &&
+    is(tokens[at - 1], 'contact', 'name', 'kin', 'digits', 'currency', 'filler') &&
+    at > 2
+    ? 'because'
+    : null;
+}
+
+/** The English "to" and "for" are other words in Portuguese, which a mixed message may seem to be. */
+function readLoan(tokens: readonly Token[], at: number): Tag | null {
+  const [token, next] = [tokens[at], tokens[at + 1]];
+  if (token?.text === 'to' && !is(token, 'to') && is(next, 'contact', 'name')) return 'to';
+  return token?.word === 'for' && !is(token, 'for') ? 'for' : null;
+}
+
+/** Settles the words whose sense only their place shows. */
+export function readInPlace(token: Token, at: number, tokens: readonly Token[]): Token {
+  const tag = readShorthand(tokens, at) ?? readRelative(tokens, at) ?? readLoan(tokens, at);
+  return tag ? { ...token, senses: only(tag) } : token;
+}
