@@ -24,7 +24,7 @@ async function launchServerAlone(env: Env): Promise<Launched> {
   };
 }
 
-async function launchWithSandbox(env: Env, sandboxHostname: string): Promise<Launched> {
+async function launchWithSandbox(env: Env, hostname: string): Promise<Launched> {
   const { startSandbox } = await import('@ama/sandbox');
   const port = Number(env.PORT || DEFAULT_PORT);
   const appUrl = env.PUBLIC_URL || `http://localhost:${port}`;
@@ -34,12 +34,14 @@ async function launchWithSandbox(env: Env, sandboxHostname: string): Promise<Lau
   const sandbox = await startSandbox({
     serverUrl: `http://127.0.0.1:${port}`,
     host: env.HOST || undefined,
-    hostname: sandboxHostname,
+    hostname,
     port: await freePort(port + 1),
     dataDir,
     onClockMoved: async () => server?.catchUpWithClock(),
   });
-  const defaults = { PUBLIC_URL: appUrl, LOG_LEVEL: 'warn', MODEL_URL: LOCAL_MODEL_URL };
+  // Links must open on a phone too, while a browser can approve only at localhost.
+  const linkUrl = `http://${hostname}:${port}`;
+  const defaults = { PUBLIC_URL: linkUrl, LOG_LEVEL: 'warn', MODEL_URL: LOCAL_MODEL_URL };
   const config = readConfig({ ...defaults, ...sandbox.serverEnv, ...env, PORT: `${port}` });
   server = await startServer(config, { clock: sandbox.clock });
   sandbox.keepTicking();
@@ -70,10 +72,10 @@ export function fail(error: unknown): never {
 }
 
 /** Starts the product in the mode that `env` names, and drains it when the process is told to end. */
-export async function launch(env: Env, sandboxHostname = 'localhost'): Promise<void> {
+export async function launch(env: Env, hostname = 'localhost'): Promise<void> {
   const isLive = env.APP_MODE === 'live';
   const hasProviders = isLive || env.SANDBOX_URL;
-  const starting = hasProviders ? launchServerAlone(env) : launchWithSandbox(env, sandboxHostname);
+  const starting = hasProviders ? launchServerAlone(env) : launchWithSandbox(env, hostname);
   const { lines, stop } = await starting.catch(fail);
 
   let stopping: Promise<void> | undefined;

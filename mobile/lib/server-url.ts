@@ -6,5 +6,5 @@ const DEFAULT_PORT = 4100;
 export function serverUrl(): string {
   const { extra, hostUri = 'localhost' } = Constants.expoConfig ?? {};
   const host = hostUri.replace(/:\d+$/, '');
-  return extra?.serverUrl ?? `http://${host}:${extra?.serverPort ?? DEFAULT_PORT}`;
+  return extra?.serverUrl || `http://${host}:${extra?.serverPort || DEFAULT_PORT}`;
 }
