@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-export const PASSCODE = '481516';
+const PASSCODE = '481516';
 
 /** Answers the browser's "choose a passcode" prompt, in any language. */
 export async function choosePasscode(page: Page): Promise<void> {

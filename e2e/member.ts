@@ -27,7 +27,7 @@ export const lowestOnScreen = (): object => ({
       .slice(-1),
 });
 
-export const composerOf = (page: Page): Locator =>
+const composerOf = (page: Page): Locator =>
   page.getByRole('textbox', { name: /^(Message|Mensaje|Mensagem)$/ });
 
 export function memberOn(page: Page, token: string): Member {

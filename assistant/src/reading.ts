@@ -1,7 +1,7 @@
 import type { Country, Currency, Language, TopupRail } from '@ama/contract';
 
 /** Intents that prepare a card. The reader must be sure before it reports one. */
-export const CARD_INTENTS = [
+const CARD_INTENTS = [
   'send',
   'topup',
   'qrPay',
@@ -19,7 +19,7 @@ export const CARD_INTENTS = [
 ] as const;
 
 /** Intents that are answered in words. */
-export const ANSWER_INTENTS = [
+const ANSWER_INTENTS = [
   'balance',
   'activity',
   'receive',

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { instantSchema } from '../common';
 import { KYC_STATUSES } from '../member';
 
-export const ADULT_YEARS = 18;
+const ADULT_YEARS = 18;
 
 export const IDENTITY_PHOTOS = ['idPhoto', 'selfie'] as const;
 export type IdentityPhoto = (typeof IDENTITY_PHOTOS)[number];

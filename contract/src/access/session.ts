@@ -23,7 +23,7 @@ export const otpSentSchema = z.object({
 });
 export type OtpSent = z.infer<typeof otpSentSchema>;
 
-export const otpCodeSchema = digitsSchema(OTP_DIGITS, 'code_malformed');
+const otpCodeSchema = digitsSchema(OTP_DIGITS, 'code_malformed');
 export const verifyRequestSchema = z.object({ phone: typedPhoneSchema, code: otpCodeSchema });
 export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 

@@ -20,7 +20,7 @@ export type CaseOutcome<Kind extends CaseKind = CaseKind> = (typeof CASE_OUTCOME
 const OUTCOMES = Object.values(CASE_OUTCOMES).flat();
 
 export const CASE_KINDS = Object.keys(CASE_OUTCOMES) as CaseKind[];
-export const caseKindSchema = z.enum(CASE_KINDS);
+const caseKindSchema = z.enum(CASE_KINDS);
 
 export const CASE_FACTS = [
   'legalName',

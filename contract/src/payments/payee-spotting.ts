@@ -58,7 +58,7 @@ function findAll(pattern: RegExp, text: string): Found[] {
 const blank = (text: string, { span: [start, end] }: Found): string =>
   text.slice(0, start) + '\n'.repeat(end - start) + text.slice(end);
 
-export function railNamedIn(text: string): PayoutRail | null {
+function railNamedIn(text: string): PayoutRail | null {
   const words = foldText(text.replace(EMAIL, ' ').replace(HANDLE, ' '));
   return RAIL_WORDS.find(([, said]) => said.test(words))?.[0] ?? null;
 }
@@ -166,5 +166,3 @@ export function spotPayees(sentence: string): PayeeMention[] {
     spans: [span],
   }));
 }
-
-export const spotPayee = (sentence: string): PayeeMention | null => spotPayees(sentence)[0] ?? null;

@@ -28,7 +28,7 @@ export const ORDER_EVENTS = [
 ] as const;
 export type OrderEventType = (typeof ORDER_EVENTS)[number];
 
-export const orderRefundSchema = z.object({
+const orderRefundSchema = z.object({
   amount: decimalSchema,
   fxRate: decimalSchema,
   creditedUsd: decimalSchema,

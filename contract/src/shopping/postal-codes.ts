@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const SHOPPING_COUNTRIES = ['BR', 'MX'] as const;
+const SHOPPING_COUNTRIES = ['BR', 'MX'] as const;
 export const shoppingCountrySchema = z.enum(SHOPPING_COUNTRIES);
 export type ShoppingCountry = z.infer<typeof shoppingCountrySchema>;
 

@@ -39,7 +39,6 @@ export const productsAttachmentSchema = z.object({
   offers: z.array(offerSchema),
   quantity: quantitySchema,
 });
-export type ProductsAttachment = z.infer<typeof productsAttachmentSchema>;
 
 export interface OptionChoice {
   name: string;

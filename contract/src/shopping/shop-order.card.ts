@@ -30,7 +30,7 @@ export const shippingOptionSchema = z.object({
 export type ShippingOption = z.infer<typeof shippingOptionSchema>;
 
 /** What is bought. Its amounts are in the shop's currency, and add up to `receiveAmount`. */
-export const purchaseSchema = z.object({
+const purchaseSchema = z.object({
   shopId: shopRefSchema,
   checkoutId: shopRefSchema,
   /** Travels with the transfer, so that the shop can match it to the checkout. */

@@ -11,7 +11,7 @@ export const cartLineSchema = z.object({
 });
 export type CartLine = z.infer<typeof cartLineSchema>;
 
-export const deliveryLineSchema = lineSchema(200);
+const deliveryLineSchema = lineSchema(200);
 
 /** One order is from one store. */
 export const storeOrderRequestSchema = z.object({

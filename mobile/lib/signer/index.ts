@@ -4,4 +4,4 @@ import { keepers } from './keepers';
 export const signer = createSigner(keepers);
 
 export { UNSUPPORTED_REASON } from './keepers';
-export type { KeyRole, Signer } from './types';
+export type { KeyRole } from './types';

@@ -4,7 +4,6 @@ export {
   cardValues,
   eraseUnpaidCards,
   findCard,
-  findCardByRequest,
   findCards,
   findCardsChangedSince,
   findRunningCards,
@@ -14,15 +13,7 @@ export type { CardRow } from './cards.tables';
 export { viewCard } from './cards.view';
 export { declineCard, getCard, withdrawCards } from './closing.service';
 export { releaseCard, retryCard, sweepCards } from './executing.service';
-export type {
-  CardKindModule,
-  CardRules,
-  Deps,
-  KindCard,
-  Offer,
-  Outcome,
-  PaymentFacts,
-} from './kind';
+export type { CardKindModule, Deps, KindCard, Offer, Outcome, PaymentFacts } from './kind';
 export { composeCard, editCard, prepareCard, type CardOptions } from './preparing.service';
 export { allowanceOf } from './rules';
 export { endCard, failUnsentCard } from './settling.service';

@@ -3,8 +3,7 @@ import type { Db } from './db';
 import type { Member } from './members';
 import type { Phrase } from './phrase';
 
-export const CASE_KINDS = ['identity', 'recovery', 'transfer', 'topup', 'order'] as const;
-export type CaseKind = (typeof CASE_KINDS)[number];
+export type CaseKind = 'identity' | 'recovery' | 'transfer' | 'topup' | 'order';
 
 /** How features speak without importing each other. One may add its own by `declare module`. */
 export interface EventMap {

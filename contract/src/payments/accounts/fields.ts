@@ -41,7 +41,7 @@ export const ACCOUNT_FIELDS = {
 } satisfies Record<string, Field>;
 export type AccountField = keyof typeof ACCOUNT_FIELDS;
 
-export const isAccountField = (kind: string): kind is AccountField =>
+const isAccountField = (kind: string): kind is AccountField =>
   Object.keys(ACCOUNT_FIELDS).includes(kind);
 
 export interface AccountCheck {

@@ -8,7 +8,7 @@ export interface EmvCode {
   fields: Fields;
 }
 
-export const EMV_START = '000201';
+const EMV_START = '000201';
 const CRC_TAG = '63';
 const VALUE_MAX_CHARS = 99;
 

@@ -18,7 +18,7 @@ import {
 export type { SessionRow };
 
 /** Counted from the last day on which the session was used. */
-export const SESSION_TTL_MS = 30 * DAY_MS;
+const SESSION_TTL_MS = 30 * DAY_MS;
 
 const hashOf = (token: string): string => sha256(token).toString('base64url');
 

@@ -1,5 +1,5 @@
 import type { Reading } from '@ama/assistant';
-import { COUNTRIES, type Currency, type Money, type Translated } from '@ama/contract';
+import { COUNTRIES, type Currency, type Translated } from '@ama/contract';
 import type { Voice } from '../../platform/phrase';
 import type { Answer, Choice, Turn } from './skill';
 
@@ -26,11 +26,6 @@ const PESOS: readonly Currency[] = ['MXN', 'COP', 'ARS'];
 
 const inCurrency = (currency: Currency, { language }: Voice): string =>
   `${{ en: 'In', es: 'En', pt: 'Em' }[language]} ${CURRENCY_NAMES[currency][language]}`;
-
-/** A chip that answers "how much?" with exactly this money. */
-export const moneyChip = ({ amount, currency }: Money): Choice => ({
-  label: (voice) => voice.money(amount, currency),
-});
 
 export function askCurrency(amount: string | null, currencies: readonly Currency[]): Answer<never> {
   return {

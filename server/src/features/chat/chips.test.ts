@@ -2,7 +2,7 @@ import { readRequest, warmUpReader } from '@ama/assistant';
 import { CURRENCIES, LANGUAGES } from '@ama/contract';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { speak, type Phrase } from '../../platform/phrase';
-import { askCurrency, moneyChip } from './asking';
+import { askCurrency } from './asking';
 import { wishChips } from './doubts';
 
 beforeAll(warmUpReader, 60_000);
@@ -17,7 +17,9 @@ describe.each(LANGUAGES)('in %s, a tapped chip reads back as', (language) => {
     const money = CURRENCIES.filter((currency) => currency !== 'VES' && currency !== 'BOB').map(
       (currency) => ({ amount: '1500.00', currency }),
     );
-    expect(money.map(moneyChip).map(tap)).toMatchObject(money);
+    expect(
+      money.map(({ amount, currency }) => tap({ label: (voice) => voice.money(amount, currency) })),
+    ).toMatchObject(money);
     expect(askCurrency('5', CURRENCIES).chips?.map(tap)).toMatchObject(
       CURRENCIES.map((currency) => ({ currency, doubt: { kind: 'fragment' } })),
     );

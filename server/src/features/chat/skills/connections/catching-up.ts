@@ -24,7 +24,7 @@ const STALE: Translated = {
 const count = (number: number, one: string, many: string): string =>
   `${number} ${number === 1 ? one : many}`;
 
-export const listing = (items: ItemRow[]): Attachment | undefined =>
+const listing = (items: ItemRow[]): Attachment | undefined =>
   items.length === 0
     ? undefined
     : { type: 'sources', links: [], inboxIds: items.slice(0, MAX_SOURCES).map(({ id }) => id) };
