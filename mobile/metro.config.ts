@@ -21,10 +21,11 @@ const INDEX = /\/index\.\w+$/;
  * imported, and Expo's own tree shaking takes minutes, so esbuild is asked what it would drop.
  */
 function unusedFiles(platform: string): Set<string> {
+  const twins = platform === 'web' ? ['.web', ''] : [`.${platform}`, '.native', ''];
   const { metafile } = buildSync({
     absWorkingDir: __dirname,
     entryPoints: ['app/**/*.tsx'],
-    resolveExtensions: [`.${platform}.tsx`, `.${platform}.ts`, '.tsx', '.ts', '.js'],
+    resolveExtensions: [...twins.flatMap((twin) => [`${twin}.tsx`, `${twin}.ts`]), '.js'],
     external: ['*.css', ...Object.keys(dependencies).filter((name) => !SHAKEN.test(name))],
     bundle: true,
     splitting: true,
@@ -33,9 +34,13 @@ function unusedFiles(platform: string): Set<string> {
     write: false,
     metafile: true,
   });
-  const kept = new Set(Object.values(metafile.outputs).flatMap(({ inputs }) => Object.keys(inputs)));
+  const kept = new Set(
+    Object.values(metafile.outputs).flatMap(({ inputs }) => Object.keys(inputs)),
+  );
   const dropped = Object.keys(metafile.inputs).filter((file) => !kept.has(file));
-  return new Set(dropped.filter((file) => !INDEX.test(file)).map((file) => resolve(__dirname, file)));
+  return new Set(
+    dropped.filter((file) => !INDEX.test(file)).map((file) => resolve(__dirname, file)),
+  );
 }
 
 const unusedByPlatform: Record<string, Set<string>> = {};
