@@ -39,6 +39,16 @@ describe('the assistant’s client against the local model server', () => {
     expect(await model.write(prompt)).toBe('Day one: the old…');
   });
 
+  it('hangs up on a model that repeats itself, and keeps the phrase once', async () => {
+    engine.mockImplementationOnce(async ({ onDelta, signal }) => {
+      ['Não tem', ...Array(9).fill(' nem uma bola')].forEach((words) => onDelta(words));
+      await once(signal, 'abort');
+      signal.throwIfAborted();
+    });
+    expect(await model.write(prompt)).toBe('Não tem nem uma bola…');
+    await vi.waitFor(() => expect(engine.mock.lastCall[0].signal.aborted).toBe(true));
+  });
+
   it('hands the schema to the engine and returns the object', async () => {
     answerWith('{"intent":"send"}');
     expect(await model.fill(prompt, schema)).toEqual({ intent: 'send' });

@@ -13,6 +13,10 @@ export interface ModelSettings {
 
 type Call = CallSettings & Pick<Prompt, 'system' | 'messages'> & { model: LanguageModel };
 
+/** Small models can fall into a loop, and would stay in it until a limit ends them. */
+const LOOP = /(?=.{0,8}\p{L})(.{8,120}?)\1{3}$/su;
+const LOOP_CHARS = 4 * 120;
+
 function callFor({ url, name = 'default', apiKey }: ModelSettings, prompt: Prompt): Call {
   const provider = createOpenAICompatible({
     name: 'local',
@@ -37,8 +41,15 @@ export async function completeText(
   prompt: Prompt,
   onDelta?: (text: string) => void,
 ): Promise<string | null> {
-  // The SDK's own error handler prints the request, which holds the member's words.
-  const { fullStream } = streamText({ ...callFor(settings, prompt), onError: () => undefined });
+  const hangUp = new AbortController();
+  const call = callFor(settings, prompt);
+  call.abortSignal?.addEventListener('abort', () => hangUp.abort());
+  const { fullStream } = streamText({
+    ...call,
+    abortSignal: hangUp.signal,
+    // The SDK's own error handler prints the request, which holds the member's words.
+    onError: () => undefined,
+  });
   let text = '';
   let isWhole = false;
   for await (const part of fullStream) {
@@ -46,6 +57,11 @@ export async function completeText(
     if (part.type !== 'text-delta') continue;
     text += part.text;
     onDelta?.(part.text);
+    const [loop = '', phrase = ''] = LOOP.exec(text.slice(-LOOP_CHARS)) ?? [];
+    if (!loop) continue;
+    hangUp.abort();
+    text = text.slice(0, phrase.length - loop.length);
+    break;
   }
   if (!text.trim()) return null;
   return isWhole ? text.trim() : `${text.trim()}…`;

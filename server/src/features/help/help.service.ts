@@ -12,6 +12,7 @@ import { z } from 'zod';
 import type { Deps } from '../../cards';
 import { memo } from '../../platform/memo';
 import { createWebSearch, type WebSearch } from '../../providers/search/search.client';
+import { claimsMoneyFacts } from './claims';
 import { askAbout, LANGUAGE_NAMES } from './prompts';
 import { keepsToFigures, withoutLinks, withoutRemoteContent } from './safe-text';
 
@@ -79,8 +80,13 @@ export async function converse(
     'Never ask for a code or a password, and do not recommend investments.',
     `Answer in ${LANGUAGE_NAMES[language]}.`,
   ].join(' ');
-  const answer = await model.write({ system, messages: turns, ...PROSE_LIMITS }, onDelta);
-  return answer && (withoutRemoteContent(answer) || null);
+  let streamed = '';
+  const answer = await model.write({ system, messages: turns, ...PROSE_LIMITS }, (delta) => {
+    streamed += delta;
+    if (!claimsMoneyFacts(streamed)) onDelta(delta);
+  });
+  const shown = withoutRemoteContent(answer ?? '');
+  return shown && !claimsMoneyFacts(shown) ? shown : null;
 }
 
 const emailSchema = z.object({ subject: z.string(), body: z.string() });
