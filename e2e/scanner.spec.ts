@@ -58,7 +58,7 @@ test('the camera scans a Pix code through to its receipt', async ({
   await page.getByRole('button', { name: 'Scan QR' }).click();
   await expect(member.sheet.getByTestId('card-receives')).toHaveText('R$42.90');
   await member.approve(member.sheet);
-  await member.sheet.getByRole('button', { name: 'View and share the receipt' }).click();
+  await member.sheet.getByRole('button', { name: 'View the receipt' }).click();
   await expect(page.getByTestId('receipt-rail-ref')).toHaveText(/^E\w{31}$/);
 
   expect(requests.filter((line) => line === `POST ${product.url}/cards`)).toHaveLength(1);

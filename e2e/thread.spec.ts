@@ -71,3 +71,20 @@ test('a card too tall for the thread arrives at its top, unless it is blocked', 
   await member.say('send 900 dollars to Ana');
   await expect(member.card.getByRole('button', { name: 'Top up' })).toBeInViewport({ ratio: 1 });
 });
+
+test.describe('in Spanish, on a small phone', () => {
+  test.use({ locale: 'es-MX', viewport: SMALL_PHONE });
+
+  test('everyday cards show whom they pay and Approve together', async ({ demoMember }) => {
+    const member = await demoMember({ country: 'MX' });
+    for (const [request, counterparty] of [
+      ['manda $50 a Ana', 'Para Ana García López'],
+      ['recarga 500 pesos', 'Vía SPEI'],
+      ['compra 5 dólares de Tesla', 'Comprar Tesla'],
+    ] as const) {
+      await member.say(request);
+      await expect(member.card.getByText(counterparty)).toBeInViewport({ ratio: 1 });
+      await expect(member.card.getByTestId('card-approve')).toBeInViewport({ ratio: 1 });
+    }
+  });
+});

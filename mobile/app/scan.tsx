@@ -53,11 +53,11 @@ export default function ScanScreen(): ReactElement {
       footer={
         <>
           {(!isPasting || isFromPicture) && <ErrorNotice error={pay.error} />}
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             {access !== 'denied' && (
               <Button
                 variant="tinted"
-                className="flex-1"
+                className="grow"
                 icon={isPasting ? 'scan-outline' : 'clipboard-outline'}
                 label={t(isPasting ? 'scan.useCamera' : 'scan.paste')}
                 onPress={switchInput}
@@ -65,7 +65,7 @@ export default function ScanScreen(): ReactElement {
             )}
             <Button
               variant="tinted"
-              className="flex-1"
+              className="grow"
               icon="image-outline"
               label={t('scan.picture')}
               onPress={payPicture}

@@ -43,7 +43,7 @@ export function InboxActions({ item }: { item: InboxDetail }): ReactElement {
   return (
     <>
       {item.actions.length > 0 && (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {item.actions.map((each) => (
             <Button
               key={each}
@@ -52,7 +52,7 @@ export function InboxActions({ item }: { item: InboxDetail }): ReactElement {
               isBusy={action.isPending && action.variables === each}
               isDisabled={isOffline}
               onPress={() => action.mutate(each)}
-              className="flex-1"
+              className="grow"
             />
           ))}
         </View>

@@ -69,10 +69,10 @@ export function PhotoField({ control, photo }: PhotoFieldProps): ReactElement {
       </View>
       {camera === 'unavailable' && <Notice tone="warning" text={t('identity.noCamera')} />}
       <ErrorNotice error={attach.error} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           isSmall
-          className="flex-1"
+          className="grow"
           variant="tinted"
           icon="camera-outline"
           label={t('identity.camera')}
@@ -80,7 +80,7 @@ export function PhotoField({ control, photo }: PhotoFieldProps): ReactElement {
         />
         <Button
           isSmall
-          className="flex-1"
+          className="grow"
           variant="tinted"
           icon="image-outline"
           label={t('identity.file')}

@@ -20,7 +20,9 @@ function StockEstimate({ card, terms }: StockProps): ReactElement {
   const units = `${format.decimal(terms.units, 2, 6)} ${terms.symbol}`;
   return (
     <Headline
-      label={t(card.endedAt ? 'invest.card.estimated' : 'invest.card.about')}
+      label={t(card.endedAt ? 'invest.card.estimated' : 'invest.card.about', {
+        price: format.usd(terms.priceUsd),
+      })}
       value={terms.kind === 'stockBuy' ? units : format.usd(terms.amountUsd)}
     />
   );
@@ -38,7 +40,6 @@ function StockRows({ terms }: StockProps): ReactElement {
           value={`${format.decimal(terms.units, 2, 8)} ${terms.symbol}`}
         />
       )}
-      <Figure label={t('invest.card.price')} value={format.usd(terms.priceUsd)} />
       <Figure
         label={t(isBuy ? 'invest.card.highestPrice' : 'invest.card.lowestPrice')}
         value={format.usd(terms.worstPriceUsd)}

@@ -59,16 +59,16 @@ export function ReceiveCode({ me }: { me: User }): ReactElement {
         </Text>
       </Panel>
       <AmountField control={control} name="amount" label={t('receive.amount')} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="tinted"
-          className="flex-1"
+          className="grow"
           icon="copy-outline"
           label={t('receive.copy')}
           onPress={() => handleSubmit(() => copy(code))()}
         />
         <Button
-          className="flex-1"
+          className="grow"
           icon="share-outline"
           label={t('receive.share')}
           onPress={() => handleSubmit(share)()}

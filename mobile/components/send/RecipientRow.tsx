@@ -1,5 +1,6 @@
 import { formatPhone, maskAccount, RAILS, type Recipient } from '@ama/contract';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
 
@@ -9,7 +10,9 @@ export const shownAccount = ({ accountRef }: Recipient): string =>
 function detailOf(recipient: Recipient): string {
   const { rail, institution, accountRef } = recipient;
   if (!rail) return shownAccount(recipient);
-  const account = /[+@]/.test(accountRef) ? shownAccount(recipient) : maskAccount(accountRef);
+  const account = /[+@]/.test(accountRef)
+    ? shownAccount(recipient)
+    : maskAccount(accountRef).replace(' ', '\u00a0');
   return `${institution ?? RAILS[rail].label} · ${account}`;
 }
 
@@ -26,7 +29,7 @@ export const RecipientRow = ({ recipient, onPress, actions }: RecipientRowProps)
     title={recipient.name}
     detail={detailOf(recipient)}
     value={actions ? null : recipient.currency}
-    trailing={actions}
+    trailing={!!actions && <View className="-mx-3">{actions}</View>}
     onPress={onPress}
   />
 );

@@ -2,9 +2,11 @@ import { COUNTRIES, RAILS, type Currency, type QrPayTerms, type SendTerms } from
 import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Headline } from '@/components/cards/Headline';
 import type { KindProps } from '@/components/cards/kinds/kind-view';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { Figure } from '@/components/ui/Figure';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { useEditCard } from '@/hooks/useCard';
@@ -55,15 +57,14 @@ export function MeantPesos({ card }: TransferProps): ReactElement | null {
   if (!mayBePesos || !PESOS.includes(currency)) return null;
   return (
     <>
-      <Button
-        variant="tinted"
-        isSmall
-        icon="swap-horizontal-outline"
-        label={t('send.meantPesos')}
-        onPress={() => edit.mutate({ currency })}
-        isBusy={edit.isPending}
-        isDisabled={isOffline}
-      />
+      <View className="-my-1 items-start">
+        <Chip
+          icon="swap-horizontal-outline"
+          label={t('send.meantPesos')}
+          onPress={() => edit.mutate({ currency })}
+          isDisabled={isOffline || edit.isPending}
+        />
+      </View>
       <ErrorNotice error={edit.error} />
     </>
   );

@@ -25,7 +25,7 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="grow items-center justify-center p-6"
         >
-          <View className="w-full max-w-sm gap-3 rounded-2xl bg-card p-5">
+          <View className="w-full max-w-sm gap-3 rounded-2xl border border-hairline bg-card p-5">
             <Text role="heading" aria-level={2} variant="heading">
               {title}
             </Text>

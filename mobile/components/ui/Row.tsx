@@ -54,7 +54,7 @@ export function Row({
         )}
         {!!trailing && <View className="ml-auto">{trailing}</View>}
       </View>
-      {!trailing && onPress && <Icon name="chevron-forward" size={18} color="muted" />}
+      {trailing === undefined && onPress && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   );
   return onPress ? (
