@@ -7,13 +7,16 @@ import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import { AUDIT_CHECKS } from '../src/app';
 import { runAudit } from '../src/features/audit/audit.service';
+import { migrateEmbedded } from '../src/platform/database.embedded';
 import { TestMember } from './client';
 import { outcomeOf, prepareSend } from './payments';
 import { openDataFolder, RELEASES } from './stored';
 
+const dumpIn = (kept) => openAsBlob(join(kept, 'database.tar.gz'), { type: 'application/gzip' });
+
 async function unpack(kept) {
   const dataDir = await mkdtemp(join(tmpdir(), 'ama-kept-'));
-  const loadDataDir = await openAsBlob(join(kept, 'database.tar.gz'), { type: 'application/gzip' });
+  const loadDataDir = await dumpIn(kept);
   await (await PGlite.create(join(dataDir, 'database'), { loadDataDir })).close();
   await copyFile(join(kept, 'sandbox.json'), join(dataDir, 'sandbox.json'));
   return dataDir;
@@ -43,4 +46,31 @@ it.each(readdirSync(RELEASES))('opens the data of %s whole, and carries on', asy
   );
   const { checks } = await runAudit(product.deps, AUDIT_CHECKS);
   expect(checks.flatMap(({ faults }) => faults)).toEqual([]);
+});
+
+it('totals what 0.1.0’s stores delivered, and restricts its SMS sessions on keyless accounts', async () => {
+  const client = await PGlite.create({ loadDataDir: await dumpIn(join(RELEASES, '0.1.0')) });
+  onTestFinished(() => client.close());
+  await client.exec(`
+    insert into stores (id, name, city) values (gen_random_uuid(), 'Old', 'La Paz');
+    insert into store_orders
+      (id, store_id, user_id, seller, buyer, items, price_cents, shipping_cents, address, status, created_at)
+    select gen_random_uuid(), id, id, '', '', '[]', 1000, 50, '', status, now()
+    from stores, unnest(array['paid', 'delivered', 'delivered', 'refunded']) status where name = 'Old';
+
+    insert into users (id, phone, country, language, kyc_status, created_at)
+    select gen_random_uuid(), phone, 'MX', 'es', status, now()
+    from (values ('old verified', 'verified'), ('old newcomer', 'pending')) people (phone, status);
+    insert into sessions (id, token_hash, user_id, is_restricted, can_enrol, expires_at)
+    select gen_random_uuid(), phone || ' ' || can_enrol, id, false, can_enrol, now()
+    from users, unnest(array[true, false]) can_enrol where phone like 'old %'`);
+  await migrateEmbedded(client);
+
+  const rowsOf = async (query) => (await client.query(query, [], { rowMode: 'array' })).rows;
+  expect(await rowsOf(`select delivered_cents::int from stores where name = 'Old'`)).toEqual([
+    [2100],
+  ]);
+  expect(await rowsOf(`select token_hash from sessions where is_restricted`)).toEqual([
+    ['old verified false'],
+  ]);
 });

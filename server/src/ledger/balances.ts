@@ -25,7 +25,7 @@ export async function lockWallet(tx: Db, userId: string): Promise<bigint> {
   return only(await wallet.for('no key update')).balanceMicros;
 }
 
-/** Adds up an account's entries, at a cost that grows with them: for audits and stores. */
+/** Adds up an account's entries, at a cost that grows with them: for checks only. */
 export async function sumEntries(db: Db, { type, owner }: Account): Promise<bigint> {
   const rows = await db
     .select({ micros: sql`coalesce(sum(${entries.amountMicros}), 0)`.mapWith(BigInt) })

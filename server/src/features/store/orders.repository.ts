@@ -47,10 +47,12 @@ export async function sumUndeliveredCents(db: Db, storeId: string): Promise<bigi
   return only(rows).cents;
 }
 
-/** Stores whose ledger account differs from the total of their unrefunded orders. */
+/** Stores whose ledger account differs from their unrefunded orders, or whose total from those delivered. */
 export const findUnbalancedStores = (db: Db): Promise<{ id: string }[]> =>
   db.select({ id: stores.id }).from(stores).where(sql`
     (select coalesce(sum(e.amount_micros), 0) from ${entries} e
       where e.type = 'store' and e.owner = stores.id)
     <> (select coalesce(sum(o.price_cents + o.shipping_cents), 0) from ${storeOrders} o
-      where o.store_id = stores.id and o.status <> 'refunded') * ${Number(MICROS_PER_CENT)}`);
+      where o.store_id = stores.id and o.status <> 'refunded') * ${Number(MICROS_PER_CENT)}
+    or delivered_cents <> (select coalesce(sum(o.price_cents + o.shipping_cents), 0) from ${storeOrders} o
+      where o.store_id = stores.id and o.status = 'delivered')`);

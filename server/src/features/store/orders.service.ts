@@ -25,6 +25,7 @@ import {
 import { addStock, lockProducts } from './products.repository';
 import { storeCounterparty } from './store-order.kind';
 import type { OrderRow } from './store.tables';
+import { addDelivered } from './stores.repository';
 import { ownStoreId, type Storekeeper } from './stores.service';
 
 const STATUS_AFTER = { ship: 'shipped', deliver: 'delivered', cancel: 'refunded' } as const;
@@ -88,6 +89,7 @@ export const stepOrder = (
     const reason = request.step === 'cancel' ? request.reason : undefined;
     const change = { status: STATUS_AFTER[request.step], cancelReason: reason ?? null };
     if (request.step === 'cancel') await refund(platform, tx, order);
+    if (request.step === 'deliver') await addDelivered(tx, order.storeId, totalCents(order));
     await updateOrder(tx, id, change);
     await logAction(platform, tx, keeper, { action: `sale.${request.step}`, subject: id, reason });
 

@@ -22,6 +22,10 @@ export const stores = pgTable('stores', {
   shippingCents: quantity()
     .notNull()
     .default(sql`0`),
+  /** The total of its delivered orders, kept so that showing it does not add them all up. */
+  deliveredCents: quantity()
+    .notNull()
+    .default(sql`0`),
 });
 export type StoreRow = typeof stores.$inferSelect;
 

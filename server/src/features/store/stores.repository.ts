@@ -1,5 +1,5 @@
 import type { PageQuery } from '@ama/contract';
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import { only, type Db } from '../../platform/db';
 import { stores, type StoreRow } from './store.tables';
 
@@ -26,6 +26,11 @@ export const findStores = (db: Db, { before, limit }: PageQuery): Promise<StoreR
 
 export async function updateShipping(db: Db, id: string, shippingCents: bigint): Promise<void> {
   await db.update(stores).set({ shippingCents }).where(eq(stores.id, id));
+}
+
+export async function addDelivered(db: Db, id: string, cents: bigint): Promise<void> {
+  const deliveredCents = sql`${stores.deliveredCents} + ${cents}`;
+  await db.update(stores).set({ deliveredCents }).where(eq(stores.id, id));
 }
 
 /** False if the store stands so already. */

@@ -1,6 +1,5 @@
 import {
   fromMinor,
-  MICROS_PER_CENT,
   Refusal,
   STORE_CITY,
   toMinor,
@@ -10,7 +9,6 @@ import {
   type Store,
 } from '@ama/contract';
 import { v7 as uuid } from 'uuid';
-import { sumEntries } from '../../ledger/balances';
 import { transact, type Db } from '../../platform/db';
 import { toPage } from '../../platform/paging';
 import type { Platform } from '../../platform/platform';
@@ -34,17 +32,16 @@ export function ownStoreId({ storeId }: Storekeeper): string {
 }
 
 async function viewStore(db: Db, store: StoreRow): Promise<Store> {
-  const takenCents = (await sumEntries(db, { type: 'store', owner: store.id })) / MICROS_PER_CENT;
   const heldCents = await sumUndeliveredCents(db, store.id);
   return {
     ...store,
     shippingUsd: fromMinor(store.shippingCents),
-    owedUsd: fromMinor(takenCents - heldCents),
+    owedUsd: fromMinor(store.deliveredCents),
     heldUsd: fromMinor(heldCents),
   };
 }
 
-/** Both sums come from one snapshot, or a sale between them would show as a debt. */
+/** Both figures come from one snapshot, or a delivery between them would be in neither. */
 const inSnapshot = <Result>(db: Db, read: (tx: Db) => Promise<Result>): Promise<Result> =>
   db.transaction(read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
 
