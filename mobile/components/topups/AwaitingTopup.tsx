@@ -47,7 +47,7 @@ export function AwaitingTopup({ topup }: { topup: Topup }): ReactElement {
   return (
     <>
       <Panel className="items-center">
-        <Text tone="muted">
+        <Text tone="muted" className="text-center">
           {t('topup.payBy', { rail: TOPUP_RAIL_NAMES[topup.rail][format.reader.language] })}
         </Text>
         <Text variant="figure" isTabular className="text-center">
