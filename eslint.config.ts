@@ -73,7 +73,17 @@ export default defineConfig(
     files: ['server/src/**/*.ts'],
     ignores: TESTS,
     languageOptions: { parserOptions: { projectService: true } },
-    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportExpression[source.value=/^(?![.]|sharp$|matrix-js-sdk$)/]',
+          message:
+            'Once packed, a CommonJS package loaded late has no named exports. Load a module of ours that imports it.',
+        },
+      ],
+    },
   },
   {
     files: ['contract/**', 'mobile/**'],

@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import manifest from '../package.json';
 import { freePort } from '../scripts/ports';
 import { startProcess } from '../server/test/process';
 
@@ -19,7 +20,7 @@ export async function startProduct(): Promise<Product> {
   const url = `http://localhost:${port}`;
   const dataDir = await mkdtemp(join(tmpdir(), 'wallet-e2e-'));
   const env = { PORT: `${port}`, DATA_DIR: dataDir, MODEL_URL: `${url}/no-model` };
-  const running = await startProcess('scripts/start.ts', env, 'Sandbox  http');
+  const running = await startProcess(manifest.bin['ai-money-assistant'], env, 'Sandbox  http');
   const sandboxUrl = /Sandbox +(http\S+)/.exec(running.output())?.[1] ?? '';
 
   return {

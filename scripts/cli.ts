@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { fail, launch } from './launch';
+import { offerModel } from './model/offer';
 
 const USAGE = `Usage:
   ai-money-assistant             Serves the app, the console and, with play money, the sandbox
@@ -12,8 +13,10 @@ Settings, such as PORT and DATA_DIR, come from the environment.`;
 // Taken out, so that each command reads its own arguments as it does under `npm run`.
 const [command] = process.argv.splice(2, 1);
 
-if (command === undefined) await launch(process.env);
-else if (command === 'audit') await import('./audit');
+if (command === undefined) {
+  await launch(process.env);
+  if (process.env.APP_MODE !== 'live') await offerModel();
+} else if (command === 'audit') await import('./audit');
 else if (command === 'operator') await import('./operator');
 else if (command === 'model') await import('./model');
 else if (command === '--help' || command === '-h') console.log(USAGE);

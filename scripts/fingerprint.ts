@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 
-const NOT_SOURCE = /^(node_modules|dist(-next)?|ios|android|\..*|.*\.test\.tsx?|.*-env\.d\.ts)$/;
+const NOT_SOURCE =
+  /^(node_modules|dist(-next)?|releases|ios|android|\..*|.*\.test\.tsx?|.*-env\.d\.ts)$/;
 
 function sourcesUnder(folder: string): string[] {
   return readdirSync(folder, { withFileTypes: true })
@@ -13,10 +14,10 @@ function sourcesUnder(folder: string): string[] {
     });
 }
 
-/** A hash of what a workspace is built from: its own files, the contract's and the lockfile. */
-export function fingerprintOf(root: string, workspace: string): string {
+/** A hash of what a part is built from: these folders, the contract and the lockfile. */
+export function fingerprintOf(root: string, ...folders: string[]): string {
   const hash = createHash('sha256').update(readFileSync(join(root, 'package-lock.json')));
-  for (const file of [workspace, 'contract'].flatMap((part) => sourcesUnder(join(root, part)))) {
+  for (const file of [...folders, 'contract'].flatMap((part) => sourcesUnder(join(root, part)))) {
     hash.update(relative(root, file)).update(readFileSync(file));
   }
   return hash.digest('hex');

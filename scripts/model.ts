@@ -8,7 +8,7 @@ import { DEFAULT_MODEL, MODEL_DIR } from './model/files';
 import { loadRuntime } from './model/runtime';
 import { createModelServer } from './model/serve';
 
-const USAGE = `Usage: ${invocationOf('model')} [--threads N] [hf:owner/repository/file.gguf | path.gguf]
+const USAGE = `Usage: ${invocationOf('model', '[--threads N] [hf:owner/repository/file.gguf | path.gguf]')}
 Downloads a model once (${DEFAULT_MODEL.name} unless you name one) and serves it at ${LOCAL_MODEL_URL}.`;
 
 async function main(): Promise<void> {

@@ -8,11 +8,10 @@ import { invocationOf } from './invocation';
 import { fail } from './launch';
 import { withDeps } from './with-deps';
 
-const COMMAND = invocationOf('operator');
 const USAGE = `Usage:
-  ${COMMAND} add EMAIL --compliance
-  ${COMMAND} add EMAIL --store "Name of the store"
-  ${COMMAND} remove EMAIL`;
+  ${invocationOf('operator', 'add EMAIL --compliance')}
+  ${invocationOf('operator', 'add EMAIL --store "Name of the store"')}
+  ${invocationOf('operator', 'remove EMAIL')}`;
 
 const add = (deps: Deps, email: string, storeName?: string): Promise<string> =>
   transact(deps.db, async (tx) => {

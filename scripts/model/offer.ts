@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, openSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline/promises';
 import { isListening, LOCAL_MODEL_URL } from '@ama/assistant';
+import { invocationOf } from '../invocation';
 import { DEFAULT_MODEL, hasDefaultModel, MODEL_DIR } from './files';
 
 const LOG_FILE = path.join(MODEL_DIR, 'model.log');
@@ -32,11 +33,12 @@ async function isWanted(): Promise<boolean> {
 export async function offerModel(): Promise<void> {
   if (process.env.MODEL_URL || (await isListening(LOCAL_MODEL_URL))) return;
   if (!(await isWanted())) {
-    return console.log('No language model is running. `npm run model` adds one at any time.');
+    return console.log(
+      `No language model is running. \`${invocationOf('model')}\` adds one at any time.`,
+    );
   }
   const log = openSync(LOG_FILE, 'w');
-  const script = path.join(import.meta.dirname, '../model.ts');
-  const child = spawn(process.execPath, [...process.execArgv, script], {
+  const child = spawn(process.execPath, [...process.execArgv, ...process.argv.slice(1), 'model'], {
     stdio: ['ignore', log, log],
   });
   process.on('exit', () => child.kill());

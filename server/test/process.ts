@@ -40,6 +40,6 @@ export async function startProcess(script: string, env: Env, readyText: string):
   };
 }
 
-/** The product as `npm start` runs it, or from another entry point, with no language model. */
-export const startProduct = (env: Env, script = 'scripts/start.ts'): Promise<Product> =>
+/** The product from its source, or from another entry point, with no language model. */
+export const startProduct = (env: Env, script = 'scripts/cli.ts'): Promise<Product> =>
   startProcess(script, { MODEL_URL: 'http://127.0.0.1:1', ...env }, 'App  ');

@@ -21,7 +21,7 @@ interface Token {
 export function openPixSession({ config, clock, fetch }: PixDeps): PixRequest {
   const { PIX_TLS_CERT: cert, PIX_TLS_KEY: key, PIX_TLS_CA: ca } = config;
   const connection = cert
-    ? import('undici').then(({ Agent }) => ({
+    ? import('./pix.agent').then(({ Agent }) => ({
         dispatcher: new Agent({ connect: { cert, key, ca } }),
       }))
     : {};
