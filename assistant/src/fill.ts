@@ -1,7 +1,7 @@
 import { topupRailSchema } from '@ama/contract';
+import { doubtOf } from './doubt';
 import type { Parse } from './grammar/parse';
-import { isForLater } from './grammar/time';
-import { BLANK_READING, movesMoney, type Doubt, type Intent, type Reading } from './reading';
+import { BLANK_READING, type Intent, type Reading } from './reading';
 import type { Sentence } from './sentence';
 import { isPutRight } from './slots/choose';
 import { settleMoney } from './slots/money';
@@ -44,57 +44,6 @@ function queryOf(sentence: Sentence, intent: Intent, personEnd: number): string 
   if (intent === 'search' || intent === 'book') return searchQuery(sentence);
   if (intent === 'translate') return translationQuery(sentence);
   return intent === 'reply' ? draftQuery(sentence, personEnd) : null;
-}
-
-/** What stands between a request for money and its card, most basic first. */
-function doubtOf(
-  sentence: Sentence,
-  { slots, verb }: Parse,
-  reading: Reading,
-): Omit<Doubt, 'about'> | null {
-  const { tokens, roles } = sentence;
-  const { intent } = reading;
-  const isTrade = intent === 'stockBuy' || intent === 'stockSell';
-  const accounts = new Set(tokens.flatMap((token) => token.senses.get('account') || []));
-  if (movesMoney(intent) && isForLater(sentence, verb?.at ?? -1))
-    return { kind: 'whichTime', options: [intent] };
-  if (intent === 'send' && slots.people.length > 1)
-    return { kind: 'whichPayee', options: slots.people.slice(0, 4).map(({ name }) => name) };
-  if (intent === 'send' && accounts.size > 1)
-    return { kind: 'whichPayee', options: [...accounts].slice(0, 4) };
-  if (isTrade && has(tokens, 'buy') && has(tokens, 'sell') && has(tokens, 'or'))
-    return { kind: 'whichIntent', options: ['stockBuy', 'stockSell'] };
-  if (isTrade && slots.companies.length > 1)
-    return { kind: 'whichStock', options: slots.companies.slice(0, 4).map(({ symbol }) => symbol) };
-  const { doubt } = settleMoney(sentence, slots.amounts);
-  if (doubt) return doubt;
-  // In "dinner was 84, send Ana my share" the figure is not what is asked for.
-  const part = tokens.findIndex((token) => is(token, 'part'));
-  if (part >= 0 && slots.amounts.some(({ from }) => from < Math.min(part, verb?.at ?? 0)))
-    return { kind: 'whichAmount', options: [] };
-  if (has(tokens, 'hedge')) return { kind: 'whichIntent', options: [intent] };
-  // "Buy 10 Tesla" may count shares, and "all my balance" has to be looked up.
-  const [amount] = slots.amounts;
-  const mayCountShares =
-    isTrade &&
-    amount &&
-    !reading.currency &&
-    !reading.hasDollarSign &&
-    is(tokens[amount.to], 'company') &&
-    !roles[amount.to];
-  // In "buy Apple at 150" the figure is a price.
-  if (
-    isTrade &&
-    amount &&
-    /^(?:at|a)$/.test(tokens[amount.from - 1]?.word ?? '') &&
-    is(tokens[amount.from - 2], 'company', 'stock')
-  )
-    return { kind: 'whichAmount', options: [] };
-  if (mayCountShares)
-    return { kind: 'whichAmount', options: reading.amount ? [reading.amount] : [] };
-  return intent === 'send' && (reading.isAll || reading.isRepeat)
-    ? { kind: 'whichAmount', options: [] }
-    : null;
 }
 
 /** Reads the slots that an intent takes. A request that leaves a doubt becomes `clarify`. */
@@ -152,7 +101,7 @@ export function fill(sentence: Sentence, parse: Parse, intent: Intent): Reading 
   }
   if (intent === 'clarify')
     return { ...reading, doubt: { kind: 'fragment', options: [], ...moneyDoubt, about: null } };
-  const doubt = TAKES_MONEY.includes(intent) ? doubtOf(sentence, parse, reading) : null;
+  const doubt = TAKES_MONEY.includes(intent) ? doubtOf(sentence, parse, reading, moneyDoubt) : null;
   if (!doubt) return reading;
   // Only one doubt is asked about. An amount in a currency that is also in doubt is asked for anew.
   const isCurrencyLost = doubt.kind !== 'whichCurrency' && moneyDoubt?.kind === 'whichCurrency';

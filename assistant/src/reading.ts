@@ -71,6 +71,8 @@ const MONEY_INTENTS: readonly Intent[] = ['send', 'topup', 'qrPay', 'stockBuy', 
 
 export const movesMoney = (intent: Intent): boolean => MONEY_INTENTS.includes(intent);
 
+export const isTrade = (intent: Intent): boolean => intent === 'stockBuy' || intent === 'stockSell';
+
 export interface Doubt {
   kind:
     /** Only slots, as in "50", "in pesos" or "to Carlos instead": an answer or a correction. */

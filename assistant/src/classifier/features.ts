@@ -1,7 +1,7 @@
 import type { Parse } from '../grammar/parse';
 import { moodOf } from '../grammar/mood';
 import type { Sentence } from '../sentence';
-import { has, is, type Token } from '../text/token';
+import { has, is, isUnknown, type Token } from '../text/token';
 import { VERB_TAGS, type Tag } from '../vocabulary/tags';
 
 /** Kinds of word that stand for one another, so that what is learnt of one holds for all. */
@@ -15,6 +15,11 @@ const CLASSES: readonly Tag[] = [
   'account',
   'digits',
   'when',
+];
+// prettier-ignore
+const OF_MONEY: readonly Tag[] = [
+  'send', 'pay', 'load', 'buy', 'sell', 'money', 'transfer', 'wallet', 'rail', 'qr', 'balance',
+  'history', 'spend', 'contact',
 ];
 const STEM_CHARS = 5;
 
@@ -66,6 +71,8 @@ export function featuresOf({ tokens, roles }: Sentence, parse: Parse): string[] 
     `${frame} again`,
     `${frame} ${filled}`,
     `v ${veto}`,
+    // Many strange words and none about money are most often a search.
+    `u ${Math.min(tokens.filter(isUnknown).length, 2)} ${has(tokens, ...OF_MONEY)}`,
     `n ${Math.min(count, 5)}`,
   ];
 }

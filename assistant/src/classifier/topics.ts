@@ -6,9 +6,15 @@ import type { Tag } from '../vocabulary/tags';
 // prettier-ignore
 const TOPICS: Partial<Record<Intent, readonly Tag[]>> = {
   balance: ['balance', 'left', 'money', 'wallet', 'bank', 'currency'],
+  activity: [
+    'history', 'spend', 'transfer', 'money', 'rail', 'currency', 'wallet', 'period', 'month', 'send', 'pay',
+    'buy', 'load', 'put', 'collect', 'got', 'howMuch', 'paidMe', 'later', 'label', 'contact', 'show',
+  ],
+  topupPaid: ['pay', 'load', 'put', 'send', 'make', 'label', 'account'],
+  clarify: ['hedge', 'math', 'or', 'this', 'repeat', 'contact', 'name', 'company', 'money', 'want', 'make'],
   quote: ['howMuch', 'fee', 'if', 'search', 'question', 'price'],
   scam: ['scam', 'report', 'got', 'quote', 'saying', 'colon'],
-  translate: ['translate', 'language', 'question', 'quote'],
+  translate: ['translate', 'language', 'question'],
   receive: ['qr', 'collect', 'paidMe', 'object', 'rail', 'pronoun', 'label', 'transfer'],
 };
 

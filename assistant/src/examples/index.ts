@@ -23,6 +23,7 @@ export const exampleWords = (language: Language): string[] =>
   [...EXAMPLES[language], CHATTER[language]].flatMap(
     (examples) =>
       foldText(Object.values(examples).join(' '))
+        .replaceAll("ana's", 'ana')
         .replaceAll("'", '')
         .match(/\p{L}+/gu) ?? [],
   );

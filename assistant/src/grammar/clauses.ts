@@ -16,6 +16,14 @@ const THIRD_PERSON = /^(?:s?hes?|they|el[ae]s?|ell[ao]s?)$/;
 const opensReason = (token: Token | undefined): boolean =>
   is(token, 'because', 'that') || (is(token, 'subject') && THIRD_PERSON.test(token?.word ?? ''));
 
+/** English asks by putting one of these first: "is a QR payment refundable". */
+export const opensQuestion = (token: Token | undefined): boolean =>
+  /^(?:is|are|does|can)$/.test(token?.word ?? '');
+
+/** Where the clause that holds `at` starts: after the last pause before it. */
+export const clauseStart = (tokens: readonly Token[], at: number): number =>
+  tokens.findLastIndex((token, index) => index < at && is(token, 'stop', 'so')) + 1;
+
 /** The clause that gives a reason after `start`, as "que no tiene efectivo" does. It asks nothing. */
 export function findReasonClause({ tokens, roles }: Sentence, start: number): Run {
   const opener = tokens.findIndex(

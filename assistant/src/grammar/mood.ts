@@ -18,3 +18,14 @@ export const moodOf = (token: Token | undefined): Mood | undefined =>
 
 /** Folded, the Portuguese "é" would be "and". */
 export const isCopula = (token: Token): boolean => is(token, 'copula') || token.text === 'é';
+
+/** A form that can ask for something, with no past tense spelt the same. */
+export const canAsk = (token: Token | undefined): boolean =>
+  moodOf(token) === 'open' || moodOf(token) === 'command';
+
+/** Folded, "pagó" would be the noun "pago". */
+export const isPastVerb = (token: Token): boolean =>
+  moodOf(token) === 'past' || (moodOf(token) === 'either' && /[éóí]$/i.test(token.text));
+
+export const isInfinitive = (token: Token | undefined): boolean =>
+  /[aei]r(?:l[aeo]s?|me)?$/.test(token?.word ?? '') && !is(token, 'transfer', 'label');

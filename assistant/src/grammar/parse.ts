@@ -2,7 +2,8 @@ import type { Intent } from '../reading';
 import type { Sentence } from '../sentence';
 import { before, has, is } from '../text/token';
 import type { Tag } from '../vocabulary/tags';
-import { describeClause, matchFrame } from './frames';
+import { describeClause } from './describe';
+import { matchFrame } from './frames';
 import { moodOf } from './mood';
 import { findSlots, type Slots } from './slots';
 import { readWithoutVerb } from './verbless';
@@ -65,41 +66,35 @@ function isPurpose({ tokens }: Sentence, { at, token, veto }: Verb, intent: Inte
   );
 }
 
+function parseAt(sentence: Sentence, found: Verb): Parse | null {
+  const all = findSlots(sentence, found.at);
+  // The Spanish "meta" is a verb or a company, but never both at once.
+  const slots = { ...all, companies: all.companies.filter(({ from }) => from !== found.at) };
+  const intent = matchFrame(describeClause(sentence, found, slots), true);
+  if (!intent) return null;
+  const verb = isPurpose(sentence, found, intent)
+    ? { ...found, veto: null, opensClause: true }
+    : found;
+  const isComplaint =
+    has(sentence.tokens.slice(slots.core.from, slots.core.to), 'trouble') &&
+    intent !== 'reply' &&
+    intent !== 'translate';
+  const veto = verb.veto ?? (isComplaint ? 'stated' : null);
+  return { intent, verb, veto, slots, isTight: !veto && isTight(sentence, intent, verb, slots) };
+}
+
 /** Takes the first verb that asks for something, or failing that the first that would have. */
 export function parse(sentence: Sentence): Parse {
   const verbs = findVerbs(sentence);
   let buried: Parse | undefined;
   let vetoed: Parse | undefined;
   for (const verb of verbs) {
-    const all = findSlots(sentence, verb.at);
-    // The Spanish "meta" is a verb or a company, but never both at once.
-    const slots = { ...all, companies: all.companies.filter(({ from }) => from !== verb.at) };
-    const intent = matchFrame(describeClause(sentence, verb, slots), true);
-    if (!intent) continue;
-    const isComplaint =
-      has(sentence.tokens.slice(slots.core.from, slots.core.to), 'trouble') &&
-      intent !== 'reply' &&
-      intent !== 'translate';
-    if (!isComplaint && isPurpose(sentence, verb, intent))
-      return {
-        intent,
-        verb: { ...verb, veto: null, opensClause: true },
-        veto: null,
-        slots,
-        isTight: false,
-      };
-    const veto = verb.veto ?? (isComplaint ? 'stated' : null);
-    const parsed = {
-      intent,
-      verb,
-      veto,
-      slots,
-      isTight: !veto && isTight(sentence, intent, verb, slots),
-    };
-    if (veto) vetoed ??= parsed;
-    else if (!verb.opensClause) buried ??= parsed;
+    const parsed = parseAt(sentence, verb);
+    if (!parsed) continue;
+    if (parsed.veto) vetoed ??= parsed;
+    else if (!parsed.verb?.opensClause) buried ??= parsed;
     // In "freela entregue, paga 300 pro João" the verb that opens a clause is the surer one.
-    else return buried && buried.intent !== intent ? buried : parsed;
+    else return buried && buried.intent !== parsed.intent ? buried : parsed;
   }
   const found = buried ?? vetoed;
   if (found) return found;

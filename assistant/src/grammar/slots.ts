@@ -4,7 +4,8 @@ import { isMarked, type AmountMention } from '../slots/amounts';
 import { choose } from '../slots/choose';
 import { ONE } from '../slots/digits';
 import type { PersonMention } from '../slots/people';
-import { before, covers, from, has, is, isPlainWord, type Run } from '../text/token';
+import { before, covers, from, has, is, isPlainWord, isUnknown, type Run } from '../text/token';
+import { clauseStart } from './clauses';
 import { moodOf } from './mood';
 
 export interface CompanyMention extends Run {
@@ -48,7 +49,7 @@ function opensReason({ tokens, roles }: Sentence, at: number): boolean {
 
 function findCore(sentence: Sentence, verbAt: number): Run {
   const { tokens, roles } = sentence;
-  const start = tokens.slice(0, verbAt).findLastIndex((token) => is(token, 'stop', 'so')) + 1;
+  const start = clauseStart(tokens, verbAt);
   const firstSlot = tokens.findIndex(
     (token, at) => at >= verbAt && (roles[at] || is(token, 'company')),
   );
@@ -80,6 +81,25 @@ function isSerial(
   return isPlainWord(tokens[from - 1]) && value < 20n * ONE && isDwarfed;
 }
 
+/** A figure after the reason may start a second payment, or be a correction that we cannot read. */
+function opensAnother(sentence: Sentence, amount: AmountMention): boolean {
+  const { tokens, people } = sentence;
+  const [previous, next] = [tokens[amount.from - 1], tokens[amount.to]];
+  const isAfterthought =
+    !next && (isUnknown(previous) || is(previous, 'that')) && !isSerial(sentence, amount);
+  return (
+    is(previous, 'stop') ||
+    isAfterthought ||
+    has(tokens.slice(Math.max(0, amount.from - 4), amount.from), 'correct', 'or') ||
+    // "20 for lunch 15 for gas" and "20 to Ana for lunch 30 to Carlos".
+    (is(previous, 'bill', 'product') && is(next, 'for')) ||
+    people.some(
+      ({ from, to, isAddressed }) =>
+        to === amount.from || (isAddressed && from > amount.from && from - amount.to < 3),
+    )
+  );
+}
+
 const distinct = <Item>(items: Item[], key: (item: Item) => string): Item[] => [
   ...new Map(items.map((item) => [key(item), item])).values(),
 ];
@@ -94,14 +114,7 @@ export function findSlots(sentence: Sentence, verbAt: number): Slots {
       ((is(tokens[amount.from - 1], 'the', 'in', 'this') && !is(tokens[amount.from - 1], 'to')) ||
         isSerial(sentence, amount));
     if (isInCore(amount)) return isAside ? 2 : amount.from < verbAt && core.to > verbAt + 1 ? 3 : 4;
-    // "20 to Ana for lunch, 30 to Carlos" goes on with a second payment.
-    const opensAnother =
-      is(tokens[amount.from - 1], 'stop') ||
-      sentence.people.some(
-        ({ from, to, isAddressed }) =>
-          to === amount.from || (isAddressed && from > amount.from && from - amount.to < 3),
-      );
-    if (amount.from >= core.to && opensAnother) return 4;
+    if (amount.from >= core.to && opensAnother(sentence, amount)) return 4;
     return isMarked(amount) ? 3 : isAside ? -1 : 1;
   };
   // "Carlos covered my ride, pay him back" names the payee before the request.

@@ -1,7 +1,7 @@
-import { isFinite } from './clauses';
-import { moodOf } from './mood';
 import type { Sentence } from '../sentence';
-import { before, has, is, isUnknown } from '../text/token';
+import { before, has, is, isUnknown, REACH, type Token } from '../text/token';
+import { isFinite } from './clauses';
+import { canAsk } from './mood';
 
 /** "Tomorrow", "every month", "at 5pm" and "in two days", but not "la cena del viernes". */
 function isTime({ tokens, roles }: Sentence, at: number): boolean {
@@ -20,28 +20,19 @@ function isTime({ tokens, roles }: Sentence, at: number): boolean {
   return (isDayOfMonth || is(token, 'later', 'when')) && !datesThing;
 }
 
-/** Whether the request is for another time. A time in a clause of its own is only news. */
-export function isForLater(sentence: Sentence, verbAt: number): boolean {
-  const { tokens, roles } = sentence;
-  const isNews = (at: number): boolean => {
-    if (at > verbAt) {
-      const clause = tokens.slice(
-        Math.max(verbAt, roles.lastIndexOf('amount', at), roles.lastIndexOf('person', at)) + 1,
-        at,
-      );
-      return (
-        !has(clause, 'so') &&
-        !clause.some(
-          (token) =>
-            ['open', 'command'].includes(moodOf(token) ?? '') &&
-            !isFinite(token) &&
-            !is(token, 'of', 'bill'),
-        ) &&
-        (clause.some(isFinite) || has(clause, 'that'))
-      );
-    }
-    const start = tokens.slice(0, at).findLastIndex((token) => is(token, 'stop')) + 1;
-    return tokens.slice(start, verbAt).some(isFinite);
-  };
-  return tokens.some((_, at) => isTime(sentence, at) && !isNews(at));
+const asksAgain = (token: Token): boolean =>
+  is(token, 'so', 'yes') || (canAsk(token) && !isFinite(token) && !is(token, 'of', 'bill'));
+
+/** A time in a clause of its own is only news: "mañana es su cumple", "he worked Saturday". */
+function isNews({ tokens, roles }: Sentence, at: number, verbAt: number): boolean {
+  let start = at;
+  const isEdge = (index: number): boolean =>
+    is(tokens[index], 'stop') || (at > verbAt && (index === verbAt || !!roles[index]));
+  while (start > 0 && at - start < REACH && !isEdge(start - 1)) start--;
+  if (at < verbAt) return tokens.slice(start, Math.min(verbAt, at + REACH)).some(isFinite);
+  const clause = tokens.slice(start, at);
+  return !clause.some(asksAgain) && (clause.some(isFinite) || has(clause, 'that'));
 }
+
+export const isForLater = (sentence: Sentence, verbAt: number): boolean =>
+  sentence.tokens.some((_, at) => isTime(sentence, at) && !isNews(sentence, at, verbAt));

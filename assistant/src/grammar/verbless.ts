@@ -3,17 +3,19 @@ import type { Sentence } from '../sentence';
 import { has, is, type Run, type Token } from '../text/token';
 import type { Tag } from '../vocabulary/tags';
 import { isFinite } from './clauses';
-import { describeClause, matchFrame } from './frames';
+import { describeClause } from './describe';
+import { matchFrame } from './frames';
 import { isCopula, moodOf } from './mood';
+import { followsQuoting } from './reported';
 import { findSlots, type Slots } from './slots';
-import { followsQuoting, type Verb } from './verbs';
+import type { Verb } from './verbs';
 import { EXPECTED, UNSETTLING } from './word-classes';
 
 /** A verbless request has nothing in or before it that tells a story. */
 // prettier-ignore
 const NARRATIVE: readonly Tag[] = [
   'not', 'if', 'question', 'howMuch', 'report', 'got', 'already', 'unreal', 'retract', 'trouble',
-  'spend', 'cancel', 'collect',
+  'spend', 'cancel', 'collect', 'owed',
 ];
 /** What is jotted beside a payment: "invoice 1187", "rent", "June". */
 const MEMO: readonly Tag[] = ['bill', 'label', 'digits', 'month', 'company', 'stock', 'product'];
@@ -41,9 +43,7 @@ function tellsStory(sentence: Sentence, verbs: Verb[], request: Run): boolean {
   const { tokens, roles } = sentence;
   const corrects = (at: number): boolean => is(tokens[at], 'not') && is(tokens[at + 1], 'correct');
   const isNarrative = (token: Token, at: number): boolean =>
-    (is(token, ...NARRATIVE) &&
-      !is(token, 'filler', 'correct', 'insteadOf', 'because') &&
-      !corrects(at)) ||
+    (is(token, ...NARRATIVE) && !is(token, 'filler', 'correct', 'insteadOf') && !corrects(at)) ||
     (at >= request.from && is(token, 'subject', 'because') && !is(token, 'filler')) ||
     // "Gracias por los 50" is not "50 a Ana, gracias".
     (at >= request.from && is(token, 'thanks') && !roles.slice(0, at).some(Boolean));
@@ -64,9 +64,14 @@ export function readWithoutVerb(sentence: Sentence, verbs: Verb[]): Verbless {
   const lead = tokens.slice(0, Math.max(0, roles.findIndex(Boolean)));
   const slots = findSlots(sentence, lead.findLastIndex((token) => is(token, 'stop')) + 1);
   const request = findRequest(sentence, slots);
+  // "The 340 to Ana" is a payment that the member already has in mind.
+  const isMentioned = slots.amounts.some(({ from }) =>
+    /^(?:the|los|las|os|es[oe]s|ess?[ae]s|th(?:at|ose))$/.test(tokens[from - 1]?.word ?? ''),
+  );
   const isScattered = [...slots.amounts, ...slots.people].some(({ from }) => from >= slots.core.to);
   if (
     isScattered ||
+    isMentioned ||
     slots.people.some(({ isGuess }) => isGuess) ||
     tellsStory(sentence, verbs, request)
   )
@@ -95,16 +100,16 @@ export function readWithoutVerb(sentence: Sentence, verbs: Verb[]): Verbless {
       !(
         at < firstSlot &&
         isAddressed &&
+        slots.people.length > 0 &&
         !isFinite(tokens[at] as Token) &&
         !is(tokens[at], 'pronoun')
       ),
   );
+  // "Calle Jaén 711" is an address.
+  const isLabelled = !isAddressed && has(tokens.slice(request.from, firstSlot), 'label');
   const intent = matchFrame(describeClause(sentence, null, slots), false);
   return {
-    intent:
-      isStory && (intent === 'send' || strays.some((at) => isCopula(tokens[at] as Token)))
-        ? null
-        : intent,
+    intent: isStory || isLabelled ? null : intent,
     slots,
     isBare: strays.length === 0 && slots.amounts.length > 0 && !has(tokens, ...UNSETTLING),
   };

@@ -5,7 +5,7 @@ import type { Tag } from '../vocabulary/tags';
 // prettier-ignore
 export const EXPECTED: readonly Tag[] = [
   ...GLUE, 'title', 'kin', 'correct', 'insteadOf', 'or', 'money', 'transfer', 'rail', 'bank', 'wallet',
-  'account', 'currency',
+  'account', 'currency', 'owed',
 ];
 
 /** Words that suggest a question or a complaint, whatever frame fits. */
@@ -17,4 +17,10 @@ export const UNSETTLING: readonly Tag[] = [
   'scam',
   'quote',
   'limit',
+];
+
+/** Words that may take a request back, wherever they stand after it but in its reason. */
+// prettier-ignore
+export const UNDOING: readonly Tag[] = [
+  ...UNSETTLING, 'if', 'report', 'retract', 'not', 'unreal', 'cancel', 'translate',
 ];

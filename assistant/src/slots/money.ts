@@ -39,21 +39,26 @@ function amountDoubt(sentence: Sentence, amounts: readonly AmountMention[]): Mon
   );
   // "Esqueci do racha, manda 42" has done its sums before it gives the figure.
   const first = amounts[0]?.from ?? 0;
-  const pause = sentence.tokens.slice(0, first).findLastIndex((token) => is(token, 'stop', 'so'));
+  const pause = sentence.tokens
+    .slice(0, first)
+    .findLastIndex((token) => is(token, 'stop', 'so', 'send', 'pay'));
   if (has(sentence.tokens.slice(pause + 1), 'math') || hasStrayUnit)
     return { kind: 'whichAmount', options: [] };
   return amounts.length === 1 && options.length === 0 ? { kind: 'badAmount', options } : null;
 }
 
-/** Local money that the message names away from the figure, and that the figure may be in. */
-function unreadCurrencies({ tokens, roles, writer }: Sentence): Currency[] {
-  const isPlainCurrency = (token: Token, at: number): boolean =>
-    roles[at] !== 'person' && token.senses.size === 1 && token.word.length > 4;
-  const senses = tokens
-    .filter(isPlainCurrency)
-    .flatMap(({ senses }) => senses.get('currency') ?? []);
-  const meant = senses.flatMap((sense) => currenciesMeant(sense, writer.country));
-  return [...new Set(meant)].filter((currency) => currency !== 'USD');
+/** A currency that the message names away from the figure, and that the figure may be in. */
+function unreadCurrencies({ tokens, roles, writer }: Sentence, after: number): Currency[] {
+  const isUnread = (token: Token, at: number): boolean =>
+    at >= after &&
+    token.senses.size === 1 &&
+    token.word.length > 4 &&
+    // Once the figure has its own currency, "in pesos" says how to pay it and other figures have theirs.
+    (after === 0
+      ? roles[at] !== 'person'
+      : !roles[at] && !is(tokens[at - 1], 'in', 'to', 'not', 'insteadOf'));
+  const senses = tokens.filter(isUnread).flatMap(({ senses }) => senses.get('currency') ?? []);
+  return [...new Set(senses.flatMap((sense) => currenciesMeant(sense, writer.country)))];
 }
 
 /** The amount and currency that the standing mentions come to, or the question that they raise. */
@@ -71,11 +76,21 @@ export function settleMoney(sentence: Sentence, amounts: readonly AmountMention[
   const doubt = amountDoubt(sentence, amounts);
   const [value] = amounts[0]?.values ?? [];
   const isCurrencyOpen = sense !== undefined && currencies.length !== 1;
-  const unread = sense === undefined && amounts.length > 0 ? unreadCurrencies(sentence) : [];
+  const rivals =
+    amounts.length > 0 && !isOverruled
+      ? unreadCurrencies(sentence, sense ? (amounts.at(-1)?.to ?? 0) : 0)
+      : [];
+  const unread = rivals.filter((currency) => currency !== (currencies[0] ?? 'USD'));
   const isForeign = amounts.some(
     ({ to }) => tokens[from(tokens, to, 'of', 'in')]?.senses.get('currency') === 'foreign',
   );
-  const open = isForeign ? [] : isCurrencyOpen ? currencies : unread.length > 0 ? unread : null;
+  const open = isForeign
+    ? []
+    : isCurrencyOpen
+      ? currencies
+      : unread.length > 0
+        ? [...currencies, ...unread].filter((currency) => currency !== 'USD')
+        : null;
   return {
     amount: doubt || value === undefined ? null : fromMinor(value / CENT),
     currency: isCurrencyOpen ? null : (currencies[0] ?? null),

@@ -23,6 +23,7 @@ const ADDRESSING = ['to', 'send', 'pay', 'give', 'write', 'put'] as const;
 const DESTINATIONS = [
   'wallet',
   'account',
+  'part',
   'bank',
   'rail',
   'phone',
@@ -42,10 +43,16 @@ function isAddressed(tokens: readonly Token[], at: number): boolean {
 
 /** "Pedro's party" and "la cena con Ana" name somebody who is not the payee. "La cuenta de Ana" does not. */
 function isBystander(tokens: readonly Token[], { from, to }: Run): boolean {
-  if (is(tokens[to], 'owns')) return !is(tokens[to + 1], ...DESTINATIONS, 'word');
+  if (is(tokens[to], 'owns'))
+    return !is(tokens[to + 1], ...DESTINATIONS, 'word') && tokens[to + 1]?.word !== 'share';
   const leadAt = before(tokens, from, 'my', 'title');
   const lead = tokens[leadAt];
-  if (is(lead, 'of')) return !is(tokens[leadAt - 1], ...DESTINATIONS);
+  // "Paga os 260 da Ana" are the 260 that she is owed.
+  const isOwed =
+    is(tokens[leadAt - 1], 'digits') &&
+    is(tokens[leadAt - 2], 'the') &&
+    is(tokens[leadAt - 3], 'send', 'pay');
+  if (is(lead, 'of')) return !isOwed && !is(tokens[leadAt - 1], ...DESTINATIONS);
   if (is(lead, ...ADDRESSING)) return false;
   return (
     is(lead, 'with') &&

@@ -14,7 +14,7 @@ const ES_ENDINGS: Record<string, Endings> = {
     open: `{a|as|es|emos|arias|ar|ar${ES_CLITICS}}`,
     either: '{e|o}',
     past: '{aste|aron|ado|aba}',
-    unreal: '{aria|ara|are|ando|andole}',
+    unreal: '{aria|ara|aras|are|ando|andole}',
   },
   er: {
     command: `{e|a}${ES_CLITICS}`,

@@ -34,8 +34,20 @@ function readLoan(tokens: readonly Token[], at: number): Tag | null {
   return token?.word === 'for' && !is(token, 'for') ? 'for' : null;
 }
 
+/** With its accent "sí" is no condition, and "let" writes only in "let Ana know". */
+function readLookalike(tokens: readonly Token[], at: number): Tag | null {
+  const token = tokens[at];
+  if (at > 0 && token?.text.toLowerCase() === 'sí' && at < tokens.length - 1) return 'filler';
+  if (token?.word !== 'let') return null;
+  return tokens.slice(at + 1, at + 6).some(({ word }) => word === 'know') ? null : 'unreal';
+}
+
 /** Settles the words whose sense only their place shows. */
 export function readInPlace(token: Token, at: number, tokens: readonly Token[]): Token {
-  const tag = readShorthand(tokens, at) ?? readRelative(tokens, at) ?? readLoan(tokens, at);
+  const tag =
+    readShorthand(tokens, at) ??
+    readRelative(tokens, at) ??
+    readLoan(tokens, at) ??
+    readLookalike(tokens, at);
   return tag ? { ...token, senses: only(tag) } : token;
 }

@@ -56,13 +56,21 @@ export function openingsOf(key: string): string[] {
 const phrasesIn = (entries: Entries): string[] =>
   [...entries.keys()].filter((key) => key.includes(' '));
 
+const JOINTS: readonly Tag[] = ['in', 'of', 'with', 'the', 'my'];
+
 /** A word that is merely known is neither a typo nor somebody's name. */
 function addPlainWords(lexicon: Lexicon, language: Language): void {
   const entries = lexicon.entries[language];
   const inPhrases = phrasesIn(entries).join(' ').split(' ');
   const inExamples = exampleWords(language).filter((word) => !lexicon.names.has(word));
+  // The "in" of "um cash in" is no Portuguese word.
+  const isEnglishJoint = (word: string): boolean =>
+    JOINTS.some((tag) => lexicon.entries.en.get(word)?.has(tag));
   const isNew = (word: string): boolean =>
-    !entries.has(word) && !lexicon.common.has(word) && !isBorrowed(lexicon, word);
+    !entries.has(word) &&
+    !lexicon.common.has(word) &&
+    !isBorrowed(lexicon, word) &&
+    !isEnglishJoint(word);
   add(entries, [...new Set([...inPhrases, ...inExamples])].filter(isNew), 'word', '');
 }
 

@@ -1,7 +1,8 @@
 import type { Language } from '@ama/contract';
 import { VERB_TAGS, type Tag } from '../vocabulary/tags';
 import { getLexicon, lookUp } from './lexicon';
-import type { Token } from './token';
+import { only } from './senses';
+import { is, type Token } from './token';
 
 const VALUED: readonly Tag[] = ['number', 'scale', 'currency', 'note', 'sum', 'company'];
 const MONEY_VERBS = VERB_TAGS.slice(0, VERB_TAGS.indexOf('write'));
@@ -54,20 +55,39 @@ function mayMend(tokens: Token[], index: number, meant: string, language: Langua
   return !lead?.has('to') || (isOwnWord && AFTER_TO.some((tag) => senses?.has(tag)));
 }
 
+/** "Anas account" has lost its apostrophe. */
+function splitOwner(token: Token): Token[] {
+  const cut = token.end - 1;
+  return [
+    { ...token, text: token.text.slice(0, -1), word: token.word.slice(0, -1), end: cut },
+    { ...token, text: 's', word: "'s", start: cut, senses: only('owns') },
+  ];
+}
+
+/** After a figure, a currency is likelier than any other word: "28 buks" is no bus. */
+function candidatesFor(tokens: Token[], index: number, language: Language): string[] {
+  const { alike, near } = getLexicon().spell(tokens[index]?.word ?? '');
+  const isMoney = (word: string): boolean =>
+    !!getLexicon().entries[language].get(word)?.has('currency');
+  const currencies = is(tokens[index - 1], 'digits') ? [...alike, ...near].filter(isMoney) : [];
+  return [currencies, alike].find((words) => words.length > 0) ?? near;
+}
+
 /** Replaces each unknown word by the known one that it was meant to be, where there is one. */
 export function mend(tokens: Token[], language: Language, keep: ReadonlySet<string>): Token[] {
-  const { names, spell } = getLexicon();
+  const { names } = getLexicon();
   return tokens.flatMap((token, index) => {
     const { word } = token;
     const isFine =
       token.senses.size > 0 || keep.has(word) || names.has(word) || lookUp(word, language);
     if (isFine || word.length > 30) return [token];
+    if (language === 'en' && word.endsWith('s') && keep.has(word.slice(0, -1)))
+      return splitOwner(token);
     // "Graciaaas" and "plzzz" are drawn out.
     const short = word.replace(/(\p{L})\1{2,}|(\p{L})\2$/gu, '$1$2');
-    if (short !== word && lookUp(short, language)) return [{ ...token, word: short }];
-    const parts = unglue(word, language);
+    const parts = lookUp(short, language) ? [short] : unglue(word, language);
     if (parts) return parts.map((part) => ({ ...token, word: part }));
-    const meant = bestOf(word, spell(word), language);
+    const meant = bestOf(word, candidatesFor(tokens, index, language), language);
     return [meant && mayMend(tokens, index, meant, language) ? { ...token, word: meant } : token];
   });
 }

@@ -49,7 +49,16 @@ function isLikelyChange(typed: string, word: string): boolean {
   return NEIGHBOURS.includes(a + b) || NEIGHBOURS.includes(b + a);
 }
 
-export type Speller = (typed: string) => string[];
+/** The known words that sound like a typo, and those that are one slip of the finger from it. */
+export type Speller = (typed: string) => { alike: string[]; near: string[] };
+
+function isSlipOf(typed: string, word: string): boolean {
+  if (word.length < MIN_SWAP_CHARS || !isOneSlipApart(typed, word)) return false;
+  // "Sll" and "stp" can only have lost a vowel.
+  if (isAnagram(typed, word) || (!/[aeiou]/.test(typed) && word.replace(/[aeiou]/, '') === typed))
+    return true;
+  return Math.max(word.length, typed.length) >= MIN_EDIT_CHARS && isLikelyChange(typed, word);
+}
 
 /** No slip that we mend changes the first letter, but for a swap, and none moves a word far in length. */
 const shelfOf = (word: string, length: number): number =>
@@ -79,23 +88,20 @@ export function createSpeller(words: ReadonlySet<string>): Speller {
   const bySkeleton = groupBy(words, skeletonOf);
   const shelves = groupBy(words, (word) => shelfOf(word, word.length));
   return (typed) => {
-    if (typed.length < MIN_SOUND_CHARS || typed.length > MAX_CHARS) return [];
+    if (typed.length < MIN_SOUND_CHARS || typed.length > MAX_CHARS) return { alike: [], near: [] };
     const sound = soundOf(typed);
-    const alike = bySkeleton
-      .get(skeletonOf(typed))
-      ?.filter((word) => word.length >= MIN_SOUND_CHARS && soundOf(word) === sound);
-    if (alike?.length) return alike;
-    const isSlip = (word: string): boolean =>
-      word.length >= MIN_SWAP_CHARS &&
-      isOneSlipApart(typed, word) &&
-      (isAnagram(typed, word) ||
-        (Math.max(word.length, typed.length) >= MIN_EDIT_CHARS && isLikelyChange(typed, word)));
     const swapped = typed.charAt(1) + typed.charAt(0) + typed.slice(2);
-    return [
-      ...[1, -1, 0].flatMap(
-        (by) => shelves.get(shelfOf(typed, typed.length + by))?.filter(isSlip) ?? [],
+    const isSlip = (word: string): boolean => isSlipOf(typed, word);
+    return {
+      alike: (bySkeleton.get(skeletonOf(typed)) ?? []).filter(
+        (word) => word.length >= MIN_SOUND_CHARS && soundOf(word) === sound,
       ),
-      ...(words.has(swapped) && isSlip(swapped) ? [swapped] : []),
-    ];
+      near: [
+        ...[1, -1, 0].flatMap(
+          (by) => shelves.get(shelfOf(typed, typed.length + by))?.filter(isSlip) ?? [],
+        ),
+        ...(words.has(swapped) && isSlip(swapped) ? [swapped] : []),
+      ],
+    };
   };
 }

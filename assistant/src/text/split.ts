@@ -55,9 +55,8 @@ export function split(text: string): Token[] {
       };
       continue;
     }
-    const word = PLAIN_WORDS.test(match[0])
-      ? match[0]
-      : foldText(match[0]).replace(/(?<=\p{L})['’]/gu, '');
+    const lower = match[0].toLowerCase();
+    const word = /^[a-z\d]+$/.test(lower) ? lower : foldText(lower).replace(/(?<=\p{L})['’]/gu, '');
     tokens.push({ text: match[0], word, start, end, senses: SENSES[shape] ?? NO_SENSES });
   }
   return tokens;
@@ -65,7 +64,8 @@ export function split(text: string): Token[] {
 
 /** How the lexicon spells a phrase. */
 export function keyOf(phrase: string): string {
-  if (PLAIN_WORDS.test(phrase)) return phrase;
+  const lower = phrase.toLowerCase();
+  if (PLAIN_WORDS.test(lower)) return lower;
   const folded = foldText(phrase);
   if (PLAIN_WORDS.test(folded)) return folded;
   return split(phrase)

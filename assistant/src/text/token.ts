@@ -1,3 +1,4 @@
+import { foldText } from '@ama/contract';
 import type { Tag } from '../vocabulary/tags';
 import type { Senses } from './senses';
 
@@ -22,6 +23,13 @@ export const isUnknown = (token: Token | undefined): boolean => token?.senses.si
 /** Unknown, or known only to be a word. */
 export const isPlainWord = (token: Token | undefined): boolean =>
   isUnknown(token) || (token?.senses.size === 1 && token.senses.has('word'));
+
+/** Read as another word than the one that was typed. */
+export const isMended = (token: Token | undefined): boolean =>
+  !!token &&
+  token.text !== token.word &&
+  !token.word.includes(' ') &&
+  foldText(token.text) !== token.word;
 
 export const has = (tokens: readonly Token[], ...tags: readonly Tag[]): boolean =>
   tokens.some((token) => is(token, ...tags));

@@ -7,7 +7,7 @@ import { detectLanguage, getLexicon, lookUp, openingsOf } from './lexicon';
 import { mend } from './mend';
 import { NO_SENSES, only, type Senses } from './senses';
 import { keyOf, split } from './split';
-import { GLUE, is, type Token } from './token';
+import { GLUE, is, isPlainWord, type Token } from './token';
 
 /** Three words or more between quotation marks. Fewer are a name or a title. */
 const QUOTED =
@@ -86,7 +86,6 @@ function markNames(token: Token, index: number, tokens: Token[], nameWords: Set<
   if (WORD_LIKE_SYMBOLS.has(token.text) && tokens.some(({ text }) => /\p{Ll}/u.test(text))) {
     return { ...token, senses: only('company', token.text) };
   }
-  const isPlain = token.senses.size === 0 || (token.senses.size === 1 && is(token, 'word'));
   const isListed = getLexicon().names.has(token.word) || nameWords.has(token.word);
   const isCapitalised =
     index > 0 &&
@@ -94,10 +93,12 @@ function markNames(token: Token, index: number, tokens: Token[], nameWords: Set<
     (!is(tokens[index - 1], 'stop') ||
       (tokens[index - 1]?.text === ',' && is(tokens[index - 2], 'kin')));
   const isAfterTo =
-    is(tokens[index - 1], 'to', 'send', 'pay') && !is(token, 'number', 'digits', ...GLUE);
+    isListed &&
+    is(tokens[index - 1], 'to', 'send', 'pay') &&
+    !is(token, 'number', 'digits', ...GLUE);
   const isName = isListed
     ? token.senses.size === 0 || isCapitalised || isAfterTo
-    : isCapitalised && isPlain;
+    : isCapitalised && isPlainWord(token);
   return isName ? withSense(token, 'name') : token;
 }
 
@@ -114,7 +115,15 @@ export interface Tokenized {
   language: Language | null;
 }
 
-export function tokenize(text: string, writer: Writer): Tokenized {
+/** Where Every Word Has A Capital, none of them marks a name. */
+function withoutTitleCase(text: string): string {
+  const isTitled =
+    !/(?:^|\s)\p{Ll}/u.test(text) && (text.match(/(?:^|\s)\p{Lu}\p{Ll}/gu)?.length ?? 0) > 3;
+  return isTitled ? text.replace(/[A-ZÀ-Ý](?=\p{Ll})/gu, (capital) => capital.toLowerCase()) : text;
+}
+
+export function tokenize(typed: string, writer: Writer): Tokenized {
+  const text = withoutTitleCase(typed);
   const contacts = new Set(writer.contacts.map(keyOf));
   const nameWords = new Set([...contacts].flatMap((name) => name.split(' ')));
   const words = splitAroundWholes(text);

@@ -23,5 +23,5 @@ export const PRODUCTS: Record<Language, string> = {
     café, leite, ovos, arroz, feijão, açúcar, farinha, óleo, azeite, biscoito, bolacha, cerveja{|s}, vinho, refri, refrigerante, suco, queijo, pão, whey, creatina,
     xampu, sabonete, sabão, pasta de dente, escova, desodorante, protetor solar, creme, maquiagem, batom, fralda{|s}, lenço, detergente, amaciante, papel higiênico, ração, areia,
     livro{|s}, caderno{|s}, caneta{|s}, brinquedo{|s}, bicicleta, capacete, tapete, halteres, pneu{|s},
-    sapatênis, rodo, vassoura, forno, batedeira, aquecedor, termômetro, velas, berço, mamadeira, chupeta, bengala, cachecol, luvas, cinto, pijama, biquíni, bota, martelo, parafusos, escada, mangueira, tinta, cartucho, canetinhas, quebra cabeça, boneca, violão, microfone, tripé, projetor, condicionador, hidratante, esmalte, absorvente, guardanapo, água sanitária, esponja, dipirona, coleira, cimento, sacola{|s}, varal, chapinha`,
+    sapatênis, rodo, vassoura, forno, batedeira, aquecedor, termômetro, velas, berço, mamadeira, chupeta, bengala, cachecol, luvas, cinto, pijama, biquíni, martelo, parafusos, escada, mangueira, tinta, cartucho, canetinhas, quebra cabeça, boneca, violão, microfone, tripé, projetor, condicionador, hidratante, esmalte, absorvente, guardanapo, água sanitária, esponja, dipirona, coleira, cimento, sacola{|s}, varal, chapinha`,
 };

@@ -47,8 +47,8 @@ export type Tag =
   // Any other everyday verb with a subject of its own, which shows that a clause is whole
   | 'finite'
   // Words that make a sentence something other than a request
-  | 'not' | 'if' | 'question' | 'howMuch' | 'report' | 'got' | 'already' | 'unreal' | 'later'
-  | 'hedge' | 'retract' | 'scam' | 'trouble'
+  | 'not' | 'without' | 'if' | 'question' | 'howMuch' | 'report' | 'got' | 'already' | 'unreal' | 'later'
+  | 'owed' | 'hedge' | 'retract' | 'scam' | 'trouble'
   // Words that change what was just said
   | 'correct' | 'insteadOf' | 'wait'
   // Amounts

@@ -25,7 +25,7 @@ export const EN_NOUNS: Words = {
     20: 'twenty',
     30: 'thirty',
     40: 'forty, fourty',
-    50: 'fifty, fiddy, fitty',
+    50: 'fifty, fiddy, fitty, fivety',
     60: 'sixty',
     70: 'seventy',
     80: 'eighty',
@@ -65,8 +65,8 @@ export const EN_NOUNS: Words = {
     citi, capital one, credit union, debit card`,
   rail: { bankTransfer: 'ach' },
   qr: '{|pix} copy {and|} paste, code, codes, barcode, cue are, camera, scanner',
-  message:
-    'message, messages, msg, text, texts, note, dm, reply, response, line, reminder, my {thanks|regards|apologies|congratulations|best}, a thank you',
+  message: `message, messages, msg, text, texts, note, dm, reply, response, line, reminder, my {thanks|regards|apologies|congratulations|best}, a thank you,
+    heads up`,
   email: 'inbox',
   stock:
     'stock, stocks, share, shares, equity, position, positions, holding, holdings, portfolio, investment, investments, etf, ticker',
@@ -133,7 +133,9 @@ export const EN_NOUNS: Words = {
   news: 'news, headlines, game, match, won, score, election, traffic, movies, hours, restaurant, restaurants, near me, nearby, events, concert',
   parcel: 'package, parcel, orders, delivery, shipment, tracking, shipped, delivered',
   event: 'appointment, meeting, meetings, reservation, event, agenda, calendar',
-  need: 'shopping, {im|i am|were|we are|i ran|ran|running|we ran|all} {out of|low on}, {im|i am} {looking|shopping} for, in the market for, could use',
+  need: `shopping, {im|i am|were|we are|i ran|ran|running|we ran|all} {out of|low on}, {im|i am} {looking|shopping} for, in the market for, could use,
+    looking for`,
   word: `nothing, anything, good, bad, very, much, is, are, was, were, be, been, am, im, its, has, have, had, can, will, would, could, should, there, here, thing, things, stuff, way, new, old, work, school, store, shop, home, abroad, overseas, another country, else, other, same, sand, seed, sense, tend, sending, bend, spot, part, play, pray, paying, wide, wife, wise, while, lead, land, sale, seal, self, sells, tell, best, order, older, cover, owe, owed, make, take, keep, use, cheap, cheaper, black, white, red, blue, gray, green, big, small, large, medium,
-    still, even, really, nice, young, poor, sweet, happy, sad, sick, tired, late, early, low, short, tight, busy, ready, next, own, both, such, life, world, town, city, church, office, hospital, car, house, dog, cat, baby, lady, guy, person, name, idea, reason, moment, time, come, going, coming, waiting, doing, getting, being, live, sleep, eat, bother, think, feel, mean, lawn, roof, dent, sender, paint, pain, pair, loaf`,
+    still, even, really, nice, young, poor, sweet, happy, sad, sick, tired, late, early, low, short, tight, busy, ready, next, own, both, such, life, world, town, city, church, office, hospital, car, house, dog, cat, baby, lady, guy, person, name, idea, reason, moment, time, come, going, coming, waiting, doing, getting, being, live, sleep, eat, bother, think, feel, mean, lawn, roof, dent, sender, paint, pain, pair, loaf,
+    wireless`,
 };

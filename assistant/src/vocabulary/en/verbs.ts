@@ -36,7 +36,10 @@ export const EN_IRREGULAR_VERBS: Words = {
     {would|do} you mind paying, pay to the order of, square me {|up} with, square me up w, {settle|square} with, make good with`,
     past: 'paid',
   },
-  give: { open: 'run, hook up, hook, break off', past: 'gave, given, shot, slid' },
+  give: {
+    open: 'run, hook up, hook, break off, break, treat, comp',
+    past: 'gave, given, shot, slid',
+  },
   load: {
     open: 'top {up|off}, top {me|it|my wallet|my account|my balance} {up|off}, {load|fill|juice|beef} up, cash in, re up',
     past: 'topped up',
@@ -45,7 +48,8 @@ export const EN_IRREGULAR_VERBS: Words = {
   get: { open: 'pick up, gimme, {load|stock} up on' },
   sell: {
     open: `cash out {|of}, get {rid|out|me out} of, sell off, {close|exit} {|out} my, take profits {on|from},
-    {bail|bail out} {on|of}, {pull|take} me out of, lock in {|my} {gains|profits} {on|from}, divest {|from}, part with`,
+    {bail|bail out} {on|of}, {pull|take} me out of, lock in {|my} {gains|profits} {on|from}, divest {|from}, part with,
+    {|i} want out of`,
     past: 'sold',
   },
   invest: { open: 'go long {|on}, buy into, get {into|in on}, go all in on' },

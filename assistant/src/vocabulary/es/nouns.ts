@@ -137,7 +137,7 @@ export const ES_NOUNS: Words = {
   },
   balance: 'saldo, saldito, balance, disponible',
   left: `tengo, me {queda|quedan|quedó|sobra|sobró|resta|alcanza}, traigo, cargo, hay en, cuento con, ando de, estoy de, dispongo,
-    pobre, pelado, seco, en {cero|ceros|la lona}, me quedé, queda, quedan, guardado, ahorrado, cuánto hay`,
+    pobre, pelado, seco, en {cero|ceros|la lona}, me quedé, con cuánto, queda, quedan, guardado, ahorrado, cuánto hay`,
   history: `movimiento, movimientos, movs, historial, actividad, transacción, transacciones, operaciones, extracto, estado de cuenta, resumen, consumos, gastos, compras, registro, recargas,
     recibos, comprobantes, egresos, ingresos, salidas, últimos pagos, últimas transferencias`,
   spend:

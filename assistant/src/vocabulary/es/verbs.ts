@@ -4,7 +4,7 @@ export const ES_VERBS: Verbs = {
   send: `mandar enviar transferir/transfier trasferir/trasfier pasar girar remitir/remit remesar
     yapear nequiar nequear zellear speiar transar despachar prestar devolver/devuelv regresar
     reembolsar reintegrar adelantar donar
-    sendear transferear wirear pagomovilear daviplatear restituir/restituy`,
+    sendear transferear pagomovilear daviplatear restituir/restituy`,
   pay: 'pagar abonar liquidar saldar garpar',
   give: `tirar aventar/avient soltar/suelt rolar mochar regalar lanzar zumbar largar alcanzar
     habilitar facilitar disparar chutar rotar acercar bajar caer/caig entregar mover/muev aflojar
@@ -36,14 +36,16 @@ export const ES_IRREGULAR_VERBS: Words = {
   send: {
     command: `{hazle|hacele|hágale|házmele} llegar, {cáele|caéle|cáigale} con, {móchate|mochate} con,
       {bájate|bajate|ponte|cáete} con, mandle, mndale, mdale, repónle, reponele, trasnfiere, transfierale`,
-    open: '{hacer|hacerle|haz|haces|hagas} llegar, transf, transfe, {hacerles|hágame|hazme|haga|hacé|hace} llegar, que le {lleguen|llegue|caigan}',
+    open: `{hacer|hacerle|haz|haces|hagas} llegar, transf, transfe, {hacerles|hágame|hazme|haga|hacé|hace} llegar, que le {lleguen|llegue|caigan},
+    {q|k} le {caigan|lleguen}, le {caigan|lleguen}, hacerle caer, {completar|completarle|complétale|acomplétale}, le van`,
     past: 'transfirió, transfirieron',
+    unreal: 'transfiriendo, transfiriéndole, transfiriera',
   },
   // In Venezuela, Colombia and Bolivia, "cancelar" also means to pay.
   pay: { command: 'cancélale, cancélele' },
   give: {
     command: 'dale, dele, dales, dáselo, dáselos, denle, dáselas, déselo, déselos, déle',
-    open: 'dar, darle, darles, {le|les} {das|des}',
+    open: '{cuadre|cuadra|cuadrá|cuadrar|arregla|arreglá|arreglar} con, dar, darle, darles, {le|les} {das|des}',
     past: 'di, dio, diste, dieron, dado',
   },
   put: {
@@ -68,11 +70,13 @@ export const ES_IRREGULAR_VERBS: Words = {
   sell: {
     open: `{haz|hacer|hacé} {la|una} venta, {deshazte|deshacete|deshacerme|desházte|salir|salirme|salte|salite|sácame|sacame} de,
       {saca|sacar|sacá|retira|retirar} {mi plata|mi dinero|mi lana|todo} de,
-    {soltar|suelta|soltá|largar|largá|botar|bota} mis, {cierra|cerrar|cerrá|cierre} mi posición {|en|de}, {deshágase|deshacerse|sálgase|bájame|bajarme} de, {toma|tomar|tomá} ganancias {|de|en|con}`,
+    {soltar|suelta|soltá|largar|largá|botar|bota} mis, {cierra|cerrar|cerrá|cierre} mi posición {|en|de}, {deshágase|deshacerse|sálgase|bájame|bajarme} de, {toma|tomar|tomá} ganancias {|de|en|con},
+    {rajá|rajar|rajemos|huye|huir} de`,
   },
   invest: { past: 'invirtió' },
   load: {
-    open: '{meter|mete|meterle|métele|poner|ponle|ponerle|echar|échale|echarle|agregar|agrega|aumentar|aumenta|subir|sube} saldo',
+    open: `{meter|mete|meterle|métele|poner|ponle|ponerle|echar|échale|echarle|agregar|agrega|aumentar|aumenta|subir|sube} saldo,
+    {ponerle|meterle|echarle|métele|ponle|échale} {fondos|crédito}, recarguita`,
   },
   get: { past: 'pidió, pidieron' },
   translate: {

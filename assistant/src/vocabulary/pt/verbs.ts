@@ -27,7 +27,8 @@ export const PT_VERBS: Verbs = {
 /** Forms that the regular endings do not give. */
 export const PT_IRREGULAR_VERBS: Words = {
   send: {
-    open: 'mandá, mnd, mnda, transf, pixa, manda ver, mandae, mandaí, {faz|faça|fazer} chegar, trasfere, tranfere',
+    open: `mandá, mnd, mnda, transf, pixa, manda ver, mandae, mandaí, {faz|faça|fazer} chegar, trasfere, tranfere,
+    {faz|fazer} cair, {tem que|precisa} cair, chama no pix, brota, {desce|descer}, pinga, pingar`,
   },
   give: { open: 'dar, dá', past: 'dei' },
   put: {
@@ -46,7 +47,8 @@ export const PT_IRREGULAR_VERBS: Words = {
   buy: { open: '{faz|faça|fazer} {o|um} pedido de, {faz|faça|fazer} a compra de' },
   sell: {
     open: `{faz|faça|fazer} {a|uma} venda, {me livra|me livrar|se livra|livra|me desfazer|desfaz|sair|sai|me tira} {de|da|das|do|dos}, torra, torrar, passa pra frente,
-    {encerra|encerrar|fecha|fechar} {|a} minha posição {|em|na|no|da|do}, {realiza|realizar} {|o} lucro {|da|do|na|no}, {pula|pular|cai|cair} fora {da|do|de}`,
+    {encerra|encerrar|fecha|fechar} {|a} minha posição {|em|na|no|da|do}, {realiza|realizar} {|o} lucro {|da|do|na|no}, {pula|pular|cai|cair} fora {da|do|de},
+    se {desfaz|desfaça|livre} {de|da|das|do|dos}, me {desfaz|livre} {de|da|das|do|dos}`,
   },
   invest: { open: '{entrar|entra} {na|no|em|com}' },
   load: {
