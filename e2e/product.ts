@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import manifest from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 import { freePort } from '../scripts/ports';
 import { startProcess } from '../server/test/process';
 
