@@ -1,4 +1,4 @@
-import { canonicalForm, isPriced, type Card, type Proof } from '@ama/contract';
+import { canonicalForm, isPriced, type Card, type CardRequest, type Proof } from '@ama/contract';
 import { randomUUID } from 'node:crypto';
 import { approveCard, declineCard, editCard, prepareCard, type Deps } from '../server/src/cards';
 import { updateMember } from '../server/src/features/profile/members.repository';
@@ -7,7 +7,7 @@ import { cancelTopup } from '../server/src/features/topups/topups.service';
 import { getMember } from '../server/src/platform/members';
 import { takeRecent, unlessRefused, type Action } from './action';
 import type { Dice } from './dice';
-import { drawAmount, drawRequest } from './requests';
+import { drawAmount, drawLargeSend, drawRequest } from './requests';
 import type { Held, Resident, Town } from './town';
 import { onDyingServer } from './weather';
 
@@ -46,10 +46,10 @@ function noteApproval(town: Town, owner: Resident, card: Card | undefined): void
   if (card.kind === 'topup') keepLatest(town.unpaidTopups, { owner, card });
 }
 
-async function prepareFor(town: Town, owner: Resident, dice: Dice, step: number): Promise<Held[]> {
+async function prepareFor(town: Town, owner: Resident, request: CardRequest): Promise<Held[]> {
   const { deps } = town.world;
   const member = await getMember(deps.db, owner.member.id);
-  const card = await unlessRefused(prepareCard(deps, member, drawRequest(town, owner, dice, step)));
+  const card = await unlessRefused(prepareCard(deps, member, request));
   return card ? [{ owner, card }] : [];
 }
 
@@ -82,7 +82,8 @@ function drawForgery({ residents }: Town, { owner, card }: Held, dice: Dice): Pr
 
 export const MEMBER_ACTIONS = {
   async prepare(town, dice, step) {
-    const prepared = await prepareFor(town, dice.pick(town.residents), dice, step);
+    const owner = dice.pick(town.residents);
+    const prepared = await prepareFor(town, owner, drawRequest(town, owner, dice, step));
     for (const held of prepared) keepLatest(town.undecided, held);
   },
 
@@ -125,8 +126,13 @@ export const MEMBER_ACTIONS = {
   async raceOneWallet(town, dice, step) {
     const owner = dice.pick(town.residents);
     const cards: Held[] = [];
-    for (const part of [0.1, 0.2, 0.3])
-      cards.push(...(await prepareFor(town, owner, dice, step + part)));
+    const isLarge = dice.chance(25);
+    for (const part of [0.1, 0.2, 0.3]) {
+      const request = isLarge
+        ? drawLargeSend(owner, dice)
+        : drawRequest(town, owner, dice, step + part);
+      cards.push(...(await prepareFor(town, owner, request)));
+    }
     const results = await Promise.all(
       cards.map((held) => signAndSubmit(town, town.world.deps, held)),
     );

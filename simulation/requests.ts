@@ -63,3 +63,12 @@ function drawFields({ productId }: Town, owner: Resident, dice: Dice, step: numb
 /** Any kind of card, including some that this resident may not have. */
 export const drawRequest = (town: Town, owner: Resident, dice: Dice, step: number): CardRequest =>
   cardRequestSchema.parse(drawFields(town, owner, dice, step));
+
+/** Three of these pass the daily limit. */
+export const drawLargeSend = (owner: Resident, dice: Dice): CardRequest =>
+  cardRequestSchema.parse({
+    kind: 'send',
+    recipientId: dice.pick(owner.recipientIds),
+    amount: `${dice.between(700, 900)}`,
+    currency: 'USD',
+  });
