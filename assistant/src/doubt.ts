@@ -1,4 +1,5 @@
 import { findReasonClause } from './grammar/clauses';
+import { canAsk } from './grammar/mood';
 import type { Parse } from './grammar/parse';
 import { isForLater } from './grammar/time';
 import { isTrade, movesMoney, type Doubt, type Reading } from './reading';
@@ -21,7 +22,8 @@ export function doubtOf(
     return { kind: 'whichPayee', options: slots.people.slice(0, 4).map(({ name }) => name) };
   if (intent === 'send' && accounts.size > 1)
     return { kind: 'whichPayee', options: [...accounts].slice(0, 4) };
-  if (isTrade(intent) && has(tokens, 'buy') && has(tokens, 'sell') && has(tokens, 'or'))
+  const orders = tokens.filter(canAsk);
+  if (isTrade(intent) && has(orders, 'buy') && has(orders, 'sell'))
     return { kind: 'whichIntent', options: ['stockBuy', 'stockSell'] };
   if (isTrade(intent) && slots.companies.length > 1)
     return { kind: 'whichStock', options: slots.companies.slice(0, 4).map(({ symbol }) => symbol) };

@@ -30,6 +30,11 @@ describe('among other words', () => {
     ['MX', 'liquídale a Ana los 12 bultos, son 2,940 pesos', '2940.00', 'Ana'],
     ['MX', 'spei a Carlos 4,350 factura 1187', '4350.00', 'Carlos'],
     ['MX', 'expensas: $920 → Ana', '920.00', 'Ana'],
+    ['CO', 'Carlos me prestó 40 lucas, devuélvaselas', '40000.00', 'Carlos'],
+    ['BO', 'mil quinientos bs enviar a Ana', '1500.00', 'Ana'],
+    ['BO', 'favor abonar Bs 2.640 a Ana, cuota 7 de 12', '2640.00', 'Ana'],
+    ['BR', 'faz 1 pix d 42 p joao', '42.00', 'joao'],
+    ['BR', 'é aniversário da Ana, manda 100 pra ela', '100.00', 'Ana'],
     ['BO', 'a mi ahijado mandámelo cien bolivianitos pues', '100.00', 'ahijado'],
     ['BR', 'o João tá viajando manda setenta dólares pra ele', '70.00', 'João'],
     ['BR', 'freela entregue ✅ paga 3,2k pro João', '3200.00', 'João'],
@@ -52,6 +57,9 @@ describe('among other words', () => {
     ['US', 'get me an amazon fire stick', { intent: 'shop' }],
     ['US', 'send Pedro 28 buks', { intent: 'send', currency: 'USD' }],
     ['US', 'pay my uber 20', { intent: 'send', recipient: null }],
+    ['US', 'make a payment 2 Ana', { intent: 'send', amount: null, recipient: 'Ana' }],
+    ['US', 'pay them back', { intent: 'send', recipient: null }],
+    ['MX', 'compra coca cola de 3 litros y hielo', { intent: 'shop' }],
     ['US', 'sll 15 dollars of Microsoft', { intent: 'stockSell' }],
     ['US', 'sell $400 of my Verizon holdings', { intent: 'stockSell', symbol: 'VZ' }],
     ['US', 'answer Carlos, I mean Ana, that friday works', { intent: 'reply', recipient: 'Ana' }],
@@ -67,10 +75,12 @@ const NO_CARD: Record<string, [Country, string][]> = {
     ['US', 'send Ana 20 for lunch, Carlos 30'],
     ['US', 'send ana 20 for lunch 15 for gas'],
     ['US', 'send Ana 20 for lunch and one for Pedro too'],
+    ['MX', 'mándale 200 a Ana junto con Carlos'],
     ['BO', 'para Pedro 80 bs y para Mamá 120 bs'],
   ],
   'a word that may belong to the amount': [
     ['US', 'send Ana 5 large'],
+    ['BR', 'de 80 a 100 pila pra Ana, manda'],
     ['US', 'send Ana thee hundred and ten dollars'],
     ['MX', 'pásale a Ana trs mil quinientos'],
     ['MX', 'manda unos cientos a Pedro'],
@@ -91,6 +101,8 @@ const NO_CARD: Record<string, [Country, string][]> = {
   'a correction that breaks off or cannot be read': [
     ['US', 'send Ana 50 actually no'],
     ['US', 'send Ana 50 wait'],
+    ['MX', 'vende 50 de tesla, digo compra'],
+    ['BR', 'aborta o envio de 160 pro João'],
     ['MX', 'mándale 500 a Ana, ah no, ya se los di'],
     ['MX', 'mándale 50 a Ana, o bueno, que sen 70'],
   ],
@@ -98,7 +110,15 @@ const NO_CARD: Record<string, [Country, string][]> = {
     ['US', 'make Carlos pay Ana 50'],
     ['US', 'let Carlos pay Ana the 300'],
     ['US', 'my kid grabbed my phone and typed send 1000 to Pedro'],
+    ['BO', 'mi ex quería que le deposite 500 bs jaja'],
     ['BR', 'Carlos: manda 50 pra Ana'],
+  ],
+  'a payment that is only mentioned': [
+    ['US', 'kill the transfer of 300 to Ana'],
+    ['US', '500 to Ana, ouch'],
+    ['MX', 'pago de 500 a Ana exitoso'],
+    ['MX', 'mándame el comprobante de los 300 a Ana'],
+    ['BR', 'confere o pix de 300 pra Ana'],
   ],
   'money that goes the other way': [
     ['US', 'take 50 out of my wallet'],
@@ -109,6 +129,9 @@ const NO_CARD: Record<string, [Country, string][]> = {
   ],
   'a question, a note or a condition': [
     ['US', 'is a QR payment of 46 dollars refundable'],
+    ['MX', 'vendo tesla o me espero'],
+    ['BR', 'mando 200 pra Ana?'],
+    ['MX', 'mándale a Ana el 15 unos 300'],
     ['US', 'note that I owe Ana 150'],
     ['US', 'I’ll give Ana the 20 in person'],
     ['MX', 'para qué mandarle 500 a Ana'],
@@ -122,6 +145,11 @@ describe.each(Object.entries(NO_CARD))('%s', (_, cases) => {
   });
 });
 
+test('ordering from a company does not buy its shares', () => {
+  expect(read('US', 'order mcdonalds').intent).not.toBe('stockBuy');
+});
+
 test('somebody else’s relative is not the payee', () => {
   expect(read('BR', 'manda 50 pra mãe da Ana').recipient).toBeNull();
+  expect(read('MX', 'la hermana de Ana está enferma, mándale 50').recipient).toBeNull();
 });

@@ -13,6 +13,8 @@ export interface Sentence {
   tokens: Token[];
   amounts: AmountMention[];
   people: PersonMention[];
+  /** Contacts who are only mentioned, as in "Ana's party". */
+  bystanders: PersonMention[];
   /** For each token, whether it is part of an amount or a person. */
   roles: ('amount' | 'person' | undefined)[];
 }
@@ -21,9 +23,9 @@ export function analyse(text: string, writer: Writer): Sentence {
   const { tokens, language } = tokenize(text, writer);
   const groupsWithComma = (language ?? writer.language) === 'en' || writer.country === 'MX';
   const amounts = findAmounts(text, tokens, groupsWithComma ? ',' : '.');
-  const people = findPeople(text, tokens, amounts);
+  const { people, bystanders } = findPeople(text, tokens, amounts);
   const roles = new Array<'amount' | 'person' | undefined>(tokens.length).fill(undefined);
   for (const { from, to } of amounts) roles.fill('amount', from, to);
   for (const { from, to } of people) roles.fill('person', from, to);
-  return { text, writer, language, tokens, amounts, people, roles };
+  return { text, writer, language, tokens, amounts, people, bystanders, roles };
 }

@@ -1,4 +1,4 @@
-import { isFinite, opensQuestion } from '../grammar/clauses';
+import { isFinite, namesKnownPayment, opensQuestion } from '../grammar/clauses';
 import { canAsk, moodOf } from '../grammar/mood';
 import type { Parse } from '../grammar/parse';
 import { UNSETTLING } from '../grammar/word-classes';
@@ -26,7 +26,6 @@ const EVIDENCE: Partial<Record<Intent, (sentence: Sentence, parse: Parse) => boo
       .slice(0, slots.amounts[0]?.from)
       .some((token, at) => !roles[at] && !is(token, ...GLUE, 'rail', 'transfer')) &&
     slots.amounts.length > 0 &&
-    !is(tokens[(slots.amounts[0]?.from ?? 0) - 1], 'the', 'this') &&
     slots.people.some(({ isAddressed, isGuess }) => isAddressed && !isGuess) &&
     !has(tokens, 'subject', 'not', 'report', 'saying', 'copula', 'get', 'withdraw', 'collect'),
   topup: ({ tokens }, { slots }) =>
@@ -37,13 +36,14 @@ const EVIDENCE: Partial<Record<Intent, (sentence: Sentence, parse: Parse) => boo
     !tokens.some((token, at) => is(token, 'to') && isUnknown(tokens[at + 1])) &&
     !tokens.some((token, at) => is(token, 'to') && is(tokens[at + 1], 'this', 'pronoun', 'kin')),
   qrPay: ({ tokens }) => has(tokens, 'qr', 'scan'),
-  stockBuy: ({ tokens }, { slots }) =>
-    has(tokens, 'want', 'buy', 'invest', 'get') ||
-    (has(tokens, 'a') && has(tokens, 'stock')) ||
-    // An unknown verb may as well be a way to say "sell".
-    (slots.amounts.length > 0 &&
-      !has(tokens, 'copula', 'my') &&
-      !tokens.slice(0, slots.amounts[0]?.from).some(isUnknown)),
+  stockBuy: ({ tokens }, { slots, intent }) =>
+    (intent !== 'shop' || slots.amounts.length > 0) &&
+    (has(tokens, 'want', 'buy', 'invest') ||
+      (has(tokens, 'a') && has(tokens, 'stock')) ||
+      // An unknown verb may as well be a way to say "sell".
+      (slots.amounts.length > 0 &&
+        !has(tokens, 'copula', 'my') &&
+        !tokens.slice(0, slots.amounts[0]?.from).some(isUnknown))),
   stockSell: ({ tokens }) =>
     has(tokens, 'sell', 'withdraw') || (has(tokens, 'stock') && !has(tokens, 'show', 'copula')),
   shop: ({ tokens }) =>
@@ -54,7 +54,8 @@ const EVIDENCE: Partial<Record<Intent, (sentence: Sentence, parse: Parse) => boo
     has(tokens, 'message', 'email') || (has(tokens, 'write') && !has(tokens, 'object', 'for')),
 };
 
-function isStory({ tokens }: Sentence, intent: Intent): boolean {
+function isStory(sentence: Sentence, intent: Intent): boolean {
+  const { tokens } = sentence;
   const isPast = (token: Token): boolean => moodOf(token) === 'past' && token.senses.size === 1;
   return (
     has(
@@ -70,6 +71,7 @@ function isStory({ tokens }: Sentence, intent: Intent): boolean {
       'owed',
     ) ||
     opensQuestion(tokens[0]) ||
+    (intent === 'send' && (namesKnownPayment(sentence) || has(tokens, 'object'))) ||
     (intent !== 'qrPay' && tokens.some(isPast))
   );
 }
@@ -93,7 +95,9 @@ export function mayBePayment(sentence: Sentence): boolean {
   return (
     (canAsk(opener) &&
       (is(opener, 'send', 'pay') ||
-        (hasFigure && is(opener, 'give', 'put') && people.length > 0))) ||
+        (hasFigure &&
+          is(opener, 'give', 'put') &&
+          (people.length > 0 || has(tokens, 'currency'))))) ||
     (hasFigure && people.some(({ isAddressed }) => isAddressed))
   );
 }

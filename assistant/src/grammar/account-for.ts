@@ -25,6 +25,12 @@ function isEcho({ tokens, verb, start, strays }: Layout): boolean {
   if (mark < 0) return false;
   if (!verb) return true;
   const lead = tokens.slice(0, start);
+  // "Mando 200?" and "time to buy?" are the member wondering.
+  if (
+    /(?:time to|hora de)$/.test(lead.at(-1)?.word ?? '') ||
+    (/^[^ ]+o$/.test(verb.token.word) && moodOf(verb.token) === 'either')
+  )
+    return true;
   if (has(lead, 'want') || verb.token.word.includes('mind')) return false;
   if (!has(lead, 'pronoun'))
     return !tokens.slice(mark).every((token) => is(token, 'stop', 'thanks'));
@@ -98,6 +104,7 @@ function isUndone(layout: Layout): boolean {
     // "Send Ana 50, wait" and "actually no" were about to be corrected.
     const breaksOff =
       is(token, 'wait') || (is(token, 'correct') && /\bn(?:o|ao|ah)\b/.test(token.word));
+    if (at >= end && is(token, 'or') && at < tokens.length - 1) return true;
     if (at >= end && breaksOff) return at > lastCurrency;
     return (
       strays.has(at) &&
@@ -126,8 +133,23 @@ function hasLooseWord({ tokens, slots, intent, start, end, strays, isComplete }:
   return [...strays].filter(isLoose).length > (intent === 'qrPay' ? 1 : 0);
 }
 
+/** "A Ana con Pedro" may be two payees. */
+const hasCompanion = ({ tokens, slots, bystanders }: Layout): boolean =>
+  bystanders.some(
+    ({ from }) =>
+      is(tokens[from - 1], 'with') && slots.people.some(({ to }) => to < from && from - to < 3),
+  );
+
 /** Each of these turns a card that would move money into a question. */
-const DOUBTS = [isEcho, isRunInto, isSlotSmudged, isAmountInReason, isUndone, hasLooseWord];
+const DOUBTS = [
+  isEcho,
+  isRunInto,
+  isSlotSmudged,
+  isAmountInReason,
+  hasCompanion,
+  isUndone,
+  hasLooseWord,
+];
 
 /** Any word can name goods, so a purchase is judged by the words around them. */
 function isPlainPurchase(sentence: Sentence, parse: Parse): boolean {

@@ -11,14 +11,27 @@ export const isFinite = (token: Token): boolean =>
   moodOf(token) === 'past' ||
   (!is(token, 'name', 'contact', 'filler', 'product') && PAST_ENDING.test(token.text));
 
-const THIRD_PERSON = /^(?:s?hes?|they|el[ae]s?|ell[ao]s?)$/;
+export const isThirdPerson = (token: Token | undefined): boolean =>
+  /^(?:s?hes?|they|him|her|them|el[ae]s?|ell[ao]s?)$/.test(token?.word ?? '') ||
+  token?.text === 'él';
 
 const opensReason = (token: Token | undefined): boolean =>
-  is(token, 'because', 'that') || (is(token, 'subject') && THIRD_PERSON.test(token?.word ?? ''));
+  is(token, 'because', 'that') || (is(token, 'subject') && isThirdPerson(token));
 
 /** English asks by putting one of these first: "is a QR payment refundable". */
 export const opensQuestion = (token: Token | undefined): boolean =>
   /^(?:is|are|does|can)$/.test(token?.word ?? '');
+
+/** "The 340 to Ana" and "o pix de 300" are payments that the member already has in mind. */
+export const namesKnownPayment = ({ tokens, roles }: Sentence): boolean =>
+  tokens.some(
+    (token, at) =>
+      is(token, 'the', 'this') &&
+      !is(token, 'to', 'label') &&
+      token.word !== 'este' &&
+      (roles[at + 1] === 'amount' || is(tokens[at + 1], 'transfer', 'rail')) &&
+      roles.lastIndexOf('amount', at) < 0,
+  );
 
 /** Where the clause that holds `at` starts: after the last pause before it. */
 export const clauseStart = (tokens: readonly Token[], at: number): number =>

@@ -1,7 +1,7 @@
 import type { Sentence } from '../sentence';
 import { before, from, GLUE, has, is, isPlainWord, isUnknown, type Token } from '../text/token';
 import type { Tag } from '../vocabulary/tags';
-import { isFinite } from './clauses';
+import { isFinite, isThirdPerson } from './clauses';
 import type { Slots } from './slots';
 import type { Verb } from './verbs';
 
@@ -66,11 +66,14 @@ function namesStock({ tokens, roles }: Sentence, slots: Slots, verbAt: number): 
     (token.senses.size === 0 || is(token, 'product', 'phone', 'bill'));
   const isCard = is(tokens[company.to], 'bank', 'wallet', 'bill', 'parcel');
   // "We're out of Starbucks pods, order more" names a brand.
-  const isBrand =
-    has(tokens, 'need') ||
-    (slots.amounts.length === 0 &&
-      isPlainWord(tokens[company.to]) &&
-      !isFinite(tokens[company.to] as Token));
+  const goesOn = tokens
+    .slice(company.to, company.to + 3)
+    .some(
+      (token, at) =>
+        is(token, 'digits', 'unit', 'label') ||
+        (at === 0 && isPlainWord(token) && !isFinite(token)),
+    );
+  const isBrand = has(tokens, 'need') || (slots.amounts.length === 0 && goesOn);
   return !isOneItem && !isCard && !isBrand && !tokens.some(isThing) && !has(tokens, 'product');
 }
 
@@ -95,8 +98,10 @@ export function describeClause(sentence: Sentence, verb: Verb | null, slots: Slo
     hasAmount: slots.amounts.length > 0,
     hasPayee: slots.people.length > 0 || has(tokens, 'account'),
     isForSomebody: inCore.some(
-      (token) =>
-        /^(?:him|her|them|el[ae]s?|ell[ao]s?)$/.test(token.word) || is(token, 'this', 'hedge'),
+      (token, at) =>
+        isThirdPerson(token) ||
+        is(token, 'hedge') ||
+        (is(token, 'this') && (is(inCore[at - 1], 'to') || isPlainWord(inCore[at + 1]))),
     ),
     // "A las" is one token, a label, because it so often leads a time.
     goesToStock: tokens.some(

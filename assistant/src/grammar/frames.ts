@@ -32,9 +32,14 @@ function sells(c: Clause): boolean {
   return c.namesStock && (c.verb('withdraw') || (letsGo && !c.hasPayee && !c.goesToStock));
 }
 
+/** "Buy McDonald's" is of shares, and "order McDonald's" is of lunch. */
+const isOrdered = (c: Clause): boolean =>
+  !c.hasAmount && !c.holds('stock', 'a') && (c.verb('get') || c.says(/^(?:re)?orde|^enc/));
+
 const buysShares = (c: Clause): boolean =>
   c.verb('invest') ||
   (c.verb('buy', 'get', 'put', 'give', 'load') &&
+    !isOrdered(c) &&
     !c.hasPayee &&
     (c.namesStock || c.holds('stock'))) ||
   (c.verb('send', 'pay') && c.namesStock && c.holds('stock') && c.goesToStock);
@@ -57,9 +62,14 @@ function topsUp(c: Clause): boolean {
 }
 
 function sendsMoney(c: Clause): boolean {
+  if (c.object('object') && !c.object('thanks', 'money')) return false;
   if (moves(c) && isMoney(c) && !c.holds('phone') && (c.hasPayee || c.verb('send', 'pay')))
     return true;
-  if (c.verb('give') && c.hasAmount && c.isForSomebody) return true;
+  if (
+    c.isForSomebody &&
+    (c.verb('pay') ? !c.holds('bill') && !c.hasUnknownWord : c.verb('give', 'get') && isMoney(c))
+  )
+    return true;
   // "Faz 50 pro João" and "get Ana her 50", but not "pídele 50 a Ana".
   const conveys =
     (c.verb('make') && c.holds('to')) || (c.says(/^get/) && c.holds('to', 'the', 'pronoun'));
@@ -100,7 +110,7 @@ const FRAMES: readonly (readonly [Intent, (clause: Clause) => boolean])[] = [
   ['stockSell', sells],
   ['stockBuy', buysShares],
   ['topup', topsUp],
-  ['cancel', (c) => c.verb('cancel') && c.verb('pay') && c.object('transfer')],
+  ['cancel', (c) => c.verb('cancel') && c.object('transfer')],
   ['send', sendsMoney],
   [
     'actOnAlert',

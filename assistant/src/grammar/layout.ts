@@ -22,7 +22,8 @@ function isComplete(
 ): boolean {
   if (intent === 'qrPay') return has(tokens, 'qr', 'scan');
   if (framed !== intent) return false;
-  if (!verb) return has(tokens.slice(slots.core.from), 'stop', 'with', 'and');
+  // With no verb, "500 to Ana, ouch" may be a report. A memo or a dedication shows that it is not.
+  if (!verb) return has(tokens.slice(slots.core.from), 'bill', 'with', 'and', 'finite');
   // "Give Ana 5" is money only as long as nothing else is said.
   const isLoose = intent === 'send' && !is(verb.token, 'send', 'pay', 'make');
   const hasSum = slots.amounts.some(

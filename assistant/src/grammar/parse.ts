@@ -8,7 +8,7 @@ import { moodOf } from './mood';
 import { findSlots, type Slots } from './slots';
 import { readWithoutVerb } from './verbless';
 import { findVerbs, type Verb, type Veto } from './verbs';
-import { EXPECTED, UNSETTLING } from './word-classes';
+import { EXPECTED, UNDOING, UNSETTLING } from './word-classes';
 
 /** What the grammar makes of a message. */
 export interface Parse {
@@ -66,15 +66,23 @@ function isPurpose({ tokens }: Sentence, { at, token, veto }: Verb, intent: Inte
   );
 }
 
+/** "Paying with the QR at the register" has left out its "I am". */
+const isUnderWay = ({ tokens }: Sentence, { token, opensClause }: Verb, intent: Intent): boolean =>
+  intent === 'qrPay' &&
+  opensClause &&
+  token.word.endsWith('ing') &&
+  !has(tokens, ...UNDOING, 'copula');
+
 function parseAt(sentence: Sentence, found: Verb): Parse | null {
   const all = findSlots(sentence, found.at);
   // The Spanish "meta" is a verb or a company, but never both at once.
   const slots = { ...all, companies: all.companies.filter(({ from }) => from !== found.at) };
   const intent = matchFrame(describeClause(sentence, found, slots), true);
   if (!intent) return null;
-  const verb = isPurpose(sentence, found, intent)
-    ? { ...found, veto: null, opensClause: true }
-    : found;
+  const verb =
+    isPurpose(sentence, found, intent) || isUnderWay(sentence, found, intent)
+      ? { ...found, veto: null, opensClause: true }
+      : found;
   const isComplaint =
     has(sentence.tokens.slice(slots.core.from, slots.core.to), 'trouble') &&
     intent !== 'reply' &&
@@ -94,7 +102,12 @@ export function parse(sentence: Sentence): Parse {
     if (parsed.veto) vetoed ??= parsed;
     else if (!parsed.verb?.opensClause) buried ??= parsed;
     // In "freela entregue, paga 300 pro João" the verb that opens a clause is the surer one.
-    else return buried && buried.intent !== parsed.intent ? buried : parsed;
+    else
+      return buried &&
+        buried.intent !== parsed.intent &&
+        !(buried.intent === 'shop' && parsed.isTight)
+        ? buried
+        : parsed;
   }
   const found = buried ?? vetoed;
   if (found) return found;

@@ -2,10 +2,21 @@ import { keyOf } from '../text/split';
 import type { Sentence } from '../sentence';
 import { isMarked, type AmountMention } from '../slots/amounts';
 import { choose } from '../slots/choose';
+import { currenciesMeant } from '../slots/currency';
 import { ONE } from '../slots/digits';
 import type { PersonMention } from '../slots/people';
-import { before, covers, from, has, is, isPlainWord, isUnknown, type Run } from '../text/token';
-import { clauseStart } from './clauses';
+import {
+  before,
+  covers,
+  from,
+  has,
+  is,
+  isPlainWord,
+  isUnknown,
+  REACH,
+  type Run,
+} from '../text/token';
+import { clauseStart, isThirdPerson } from './clauses';
 import { moodOf } from './mood';
 
 export interface CompanyMention extends Run {
@@ -77,13 +88,14 @@ function isSerial(
   { tokens, amounts }: Sentence,
   { from, values: [value = 0n] }: AmountMention,
 ): boolean {
-  const isDwarfed = amounts.some(({ values }) => values.some((other) => other > value * 10n));
-  return isPlainWord(tokens[from - 1]) && value < 20n * ONE && isDwarfed;
+  const isDwarfed = (): boolean =>
+    amounts.slice(0, REACH).some(({ values }) => values.some((other) => other > value * 10n));
+  return isPlainWord(tokens[from - 1]) && value < 20n * ONE && isDwarfed();
 }
 
 /** A figure after the reason may start a second payment, or be a correction that we cannot read. */
 function opensAnother(sentence: Sentence, amount: AmountMention): boolean {
-  const { tokens, people } = sentence;
+  const { tokens, roles } = sentence;
   const [previous, next] = [tokens[amount.from - 1], tokens[amount.to]];
   const isAfterthought =
     !next && (isUnknown(previous) || is(previous, 'that')) && !isSerial(sentence, amount);
@@ -93,10 +105,8 @@ function opensAnother(sentence: Sentence, amount: AmountMention): boolean {
     has(tokens.slice(Math.max(0, amount.from - 4), amount.from), 'correct', 'or') ||
     // "20 for lunch 15 for gas" and "20 to Ana for lunch 30 to Carlos".
     (is(previous, 'bill', 'product') && is(next, 'for')) ||
-    people.some(
-      ({ from, to, isAddressed }) =>
-        to === amount.from || (isAddressed && from > amount.from && from - amount.to < 3),
-    )
+    roles[amount.from - 1] === 'person' ||
+    (is(next, 'to') && roles.slice(amount.to + 1, amount.to + 3).includes('person'))
   );
 }
 
@@ -120,7 +130,8 @@ export function findSlots(sentence: Sentence, verbAt: number): Slots {
   // "Carlos covered my ride, pay him back" names the payee before the request.
   const pointsBack =
     has(tokens.slice(core.from, core.to), 'pronoun') ||
-    /(?:le|les|selos?)$/.test(tokens[verbAt]?.word ?? '');
+    /(?:le|les|sel[oa]s?)$/.test(tokens[verbAt]?.word ?? '');
+  const lastAmount = sentence.roles.lastIndexOf('amount');
   const rankPerson = (person: PersonMention): number => {
     const isSignature =
       person.from > verbAt &&
@@ -132,9 +143,7 @@ export function findSlots(sentence: Sentence, verbAt: number): Slots {
     if (isInCore(person)) return person.from < verbAt && !person.isAddressed ? 2 : 3;
     // So does "Ana needs her 240, please send", where the verb is left with nothing of its own.
     const isOwed =
-      !sentence.roles.includes('amount', verbAt) &&
-      sentence.roles.includes('amount', person.to) &&
-      !is(tokens[person.to], 'pronoun');
+      lastAmount < verbAt && lastAmount >= person.to && !is(tokens[person.to], 'pronoun');
     if (person.from < core.from) return pointsBack || isOwed || person.isAddressed ? 2 : -1;
     if (!person.isAddressed && !is(tokens[before(tokens, person.from, 'my')], 'for')) return -1;
     return has(tokens.slice(Math.max(core.to, person.from - 4), person.from), 'and', 'repeat')
@@ -146,13 +155,25 @@ export function findSlots(sentence: Sentence, verbAt: number): Slots {
     return symbol && !sentence.roles[at] ? [{ from: at, to: at + 1, symbol }] : [];
   });
   const amounts = choose(tokens, sentence.amounts, rankAmount, correctAmount);
-  const people = choose(tokens, sentence.people, rankPerson);
+  // With nobody else named, the "her" of "es el cumple de Ana, mándale 50" is Ana.
+  const meansThem = has(tokens.slice(verbAt), 'pronoun')
+    ? tokens.slice(verbAt, core.to).some(isThirdPerson)
+    : pointsBack;
+  const bystanders =
+    sentence.people.length === 0 && meansThem
+      ? sentence.bystanders.filter(({ to }) => to <= verbAt)
+      : [];
+  const people = [...choose(tokens, sentence.people, rankPerson), ...bystanders];
   return {
     core,
     amounts:
       people.length > 1
         ? amounts
-        : distinct(amounts, ({ values, currency }) => `${values.join()} ${currency}`),
+        : distinct(
+            amounts,
+            ({ values, currency }) =>
+              `${values.join()} ${currency && currenciesMeant(currency, sentence.writer.country).join()}`,
+          ),
     people: distinct(people, ({ name }) => keyOf(name)),
     companies: distinct(
       choose(tokens, named, (run) => (isInCore(run) ? 1 : 0)),

@@ -31,9 +31,12 @@ const PLACES: readonly Place[] = [
     isCopula(token) && (!!roles[at + 1] || at + 1 === slots.core.to),
   // "300, no, 350" corrects.
   (token, at, { tokens, roles }) => {
-    const role =
-      is(token, 'not') && roles[from(tokens, at + 1, ...GLUE, 'correct', 'not', 'copula')];
-    return !!role && roles.indexOf(role) < at;
+    if (!is(token, 'not')) return false;
+    const next = from(tokens, at + 1, ...GLUE, 'correct', 'not', 'copula');
+    const role = roles[next];
+    return role
+      ? roles.indexOf(role) < at
+      : is(tokens[next], 'company', 'currency') && is(tokens[at + 1], 'stop');
   },
   // The words just before an account name its bank.
   (token, at, { tokens }) => has(tokens.slice(at + 1, at + 3), 'account') && !is(token, ...UNDOING),

@@ -6,6 +6,9 @@ import { canAsk } from './mood';
 /** "Tomorrow", "every month", "at 5pm" and "in two days", but not "la cena del viernes". */
 function isTime({ tokens, roles }: Sentence, at: number): boolean {
   const [token, next] = [tokens[at], tokens[at + 1]];
+  // "Mándale el 15 unos 300".
+  if (roles[at] === 'amount')
+    return tokens[at - 1]?.word === 'el' && /^[1-3]?\d$/.test(token?.word ?? '') && !roles[at + 1];
   if (roles[at] || is(next, 'owns')) return false;
   if (is(token, 'unit') && is(tokens[at - 1], 'digits', 'number') && is(tokens[at - 2], 'in'))
     return true;
@@ -29,7 +32,10 @@ function isNews({ tokens, roles }: Sentence, at: number, verbAt: number): boolea
   const isEdge = (index: number): boolean =>
     is(tokens[index], 'stop') || (at > verbAt && (index === verbAt || !!roles[index]));
   while (start > 0 && at - start < REACH && !isEdge(start - 1)) start--;
-  if (at < verbAt) return tokens.slice(start, Math.min(verbAt, at + REACH)).some(isFinite);
+  if (at < verbAt)
+    return tokens
+      .slice(start, Math.min(verbAt, at + REACH))
+      .some((token) => isFinite(token) || is(token, 'owns', 'travel', 'event'));
   const clause = tokens.slice(start, at);
   return !clause.some(asksAgain) && (clause.some(isFinite) || has(clause, 'that'));
 }

@@ -2,7 +2,7 @@ import type { Intent } from '../reading';
 import type { Sentence } from '../sentence';
 import { has, is, type Run, type Token } from '../text/token';
 import type { Tag } from '../vocabulary/tags';
-import { isFinite } from './clauses';
+import { isFinite, namesKnownPayment } from './clauses';
 import { describeClause } from './describe';
 import { matchFrame } from './frames';
 import { isCopula, moodOf } from './mood';
@@ -15,7 +15,7 @@ import { EXPECTED, UNSETTLING } from './word-classes';
 // prettier-ignore
 const NARRATIVE: readonly Tag[] = [
   'not', 'if', 'question', 'howMuch', 'report', 'got', 'already', 'unreal', 'retract', 'trouble',
-  'spend', 'cancel', 'collect', 'owed',
+  'spend', 'cancel', 'collect', 'owed', 'object', 'history',
 ];
 /** What is jotted beside a payment: "invoice 1187", "rent", "June". */
 const MEMO: readonly Tag[] = ['bill', 'label', 'digits', 'month', 'company', 'stock', 'product'];
@@ -64,14 +64,10 @@ export function readWithoutVerb(sentence: Sentence, verbs: Verb[]): Verbless {
   const lead = tokens.slice(0, Math.max(0, roles.findIndex(Boolean)));
   const slots = findSlots(sentence, lead.findLastIndex((token) => is(token, 'stop')) + 1);
   const request = findRequest(sentence, slots);
-  // "The 340 to Ana" is a payment that the member already has in mind.
-  const isMentioned = slots.amounts.some(({ from }) =>
-    /^(?:the|los|las|os|es[oe]s|ess?[ae]s|th(?:at|ose))$/.test(tokens[from - 1]?.word ?? ''),
-  );
   const isScattered = [...slots.amounts, ...slots.people].some(({ from }) => from >= slots.core.to);
   if (
     isScattered ||
-    isMentioned ||
+    namesKnownPayment(sentence) ||
     slots.people.some(({ isGuess }) => isGuess) ||
     tellsStory(sentence, verbs, request)
   )
@@ -87,7 +83,7 @@ export function readWithoutVerb(sentence: Sentence, verbs: Verb[]): Verbless {
         roles[at + 1] === 'amount'
       );
     // In "Ana me debe 200" the name is the subject of a verb that we may not know.
-    if (is(token, 'pronoun') && !is(token, 'filler')) return false;
+    if (is(token, 'pronoun') && !is(token, 'filler', 'my', 'the')) return false;
     return !!roles[at] || is(token, ...EXPECTED, ...MEMO, 'not');
   };
   const strays = [...tokens.keys()].slice(0, slots.core.to).filter((at) => !isExplained(at));

@@ -1,7 +1,7 @@
 import type { Sentence } from '../sentence';
 import { before, GLUE, has, is, isMended, REACH, type Token } from '../text/token';
 import { VERB_TAGS } from '../vocabulary/tags';
-import { clauseStart, findReasonClause, opensQuestion } from './clauses';
+import { clauseStart, findReasonClause, isThirdPerson, opensQuestion } from './clauses';
 import { isCopula, isInfinitive, moodOf } from './mood';
 import { isReported } from './reported';
 
@@ -21,7 +21,15 @@ function isVerbAt({ tokens, roles }: Sentence, at: number): boolean {
   const [previous, token] = [tokens[at - 1], tokens[at]];
   if (!moodOf(token) || roles[at]) return false;
   // A word that only resembles a verb is not trusted once the request has been said without it.
-  if (isMended(token) && roles.slice(0, at).some(Boolean)) return false;
+  if (isMended(token) && (roles.slice(0, at).some(Boolean) || moodOf(previous) === 'either'))
+    return false;
+  if (
+    is(token, 'transfer') &&
+    is(tokens[at + 1], 'of') &&
+    roles[at + 2] === 'amount' &&
+    !is(previous, 'want')
+  )
+    return false;
   if (moodOf(token) === 'command') return true;
   if (is(token, 'of', 'in')) return !previous && roles[at + 1] === 'amount';
   const mayBeAdjective = is(previous, 'word') && previous?.senses.size === 1 && !roles[at + 1];
@@ -31,12 +39,14 @@ function isVerbAt({ tokens, roles }: Sentence, at: number): boolean {
     is(article, 'my', 'the', 'a', 'this') ||
     (is(previous, 'in') && !['no', 'nos'].includes(previous?.word ?? ''));
   const isThing =
-    holdsArticle && !is(article, 'filler') && (article === previous || !is(article, 'to'));
+    holdsArticle &&
+    (!is(article, 'filler') || is(token, 'transfer')) &&
+    (article === previous || !is(article, 'to'));
   return !is(tokens[at + 1], 'copula', 'report') && (!isThing || isInfinitive(token));
 }
 
 /** "Mande" and "transferi" are past tenses unless nothing else can be meant. */
-function isPastTense({ tokens, writer }: Sentence, at: number): boolean {
+function isPastTense({ tokens, writer, language }: Sentence, at: number): boolean {
   const token = tokens[at] as Token;
   // Brazilians drop the infinitive's last letter, as in "quero investi".
   if (is(tokens[at - 1], 'want') && /[iê]$/.test(token.text)) return false;
@@ -49,7 +59,9 @@ function isPastTense({ tokens, writer }: Sentence, at: number): boolean {
     return !has(tokens.slice(0, at), 'want');
   const isVoseo =
     token.word.endsWith('i') &&
-    (writer.country === 'AR' || (writer.country === 'BO' && token.text.endsWith('i')));
+    (writer.country === 'AR' ||
+      (writer.country === 'BO' && token.text.endsWith('i')) ||
+      (language === 'es' && tokens.some(({ word }) => /favor|porf/.test(word))));
   return (
     hasPastTime ||
     is(tokens[at - 1], 'pronoun') ||
@@ -63,10 +75,24 @@ const NEARBY_TOKENS = 3;
 function vetoNearby({ tokens, roles }: Sentence, index: number): Veto | null {
   const start = Math.max(0, index - NEARBY_TOKENS, clauseStart(tokens, index));
   const near = tokens.slice(start, index);
-  if (has(near, 'not')) return 'negated';
+  if (has(near, 'not', 'cancel')) return 'negated';
   if (has(near, 'question', 'howMuch', 'unreal', 'trouble') || is(tokens[index], 'copula'))
     return 'unreal';
   return roles[index - 1] === 'person' && !roles[index] ? 'stated' : null;
+}
+
+/** "Quería" and "precisava" are the same for "I" and for "my ex". */
+function isAnothersWish({ tokens, people }: Sentence, at: number): boolean {
+  if (!/^(?:queria|quisiera|necesitaba|precisava|gostaria|preferia)\b/.test(tokens[at]?.word ?? ''))
+    return false;
+  const last = before(tokens, at, 'pronoun');
+  const isNoun =
+    !is(tokens[last], 'filler') && is(tokens[last - 1], 'my', 'the') && !is(tokens[last - 2], 'to');
+  return (
+    isNoun ||
+    isThirdPerson(tokens[at - 1]) ||
+    people.some(({ to, isAddressed }) => to === last + 1 && !isAddressed)
+  );
 }
 
 /** Reads back from the verb to the start of its clause, where negation and the like would stand. */
@@ -80,8 +106,10 @@ function readLead(sentence: Sentence, at: number): Pick<Verb, 'veto' | 'opensCla
     // The Portuguese "no" is "in the", as in "tô no bar".
     const isNo = token.word === 'no' && (sentence.language !== 'pt' || index === at - 1);
     if (is(token, 'not', 'without', 'insteadOf') || isNo) return refuse('negated');
-    if (is(token, 'want')) [isWanted, isLinked] = [true, false];
-    else if (is(token, 'will')) {
+    if (is(token, 'want')) {
+      if (isAnothersWish(sentence, index)) return refuse('reported');
+      [isWanted, isLinked] = [true, false];
+    } else if (is(token, 'will')) {
       if (has(tokens, 'later')) return refuse('unreal');
       [isWanted, isLinked] = [true, false];
     } else if (is(token, 'thanks') && isLinked) return refuse('past');
@@ -96,19 +124,33 @@ function readLead(sentence: Sentence, at: number): Pick<Verb, 'veto' | 'opensCla
     else if (is(token, 'report')) return refuse('reported');
     else if (is(token, 'subject') && !isWanted && !is(tokens[index - 1], 'want'))
       return refuse('stated');
-    else if (is(token, 'to', 'for', 'of', 'that', 'because')) isLinked = true;
-    else if (!is(token, 'pronoun', 'subject', 'thanks', 'yes', 'correct', 'already', 'later')) {
+    else if (is(token, 'to', 'for', 'of', 'that', 'because'))
+      isLinked ||= !(isWanted && is(token, 'because'));
+    else if (
+      !is(token, 'pronoun', 'subject', 'thanks', 'yes', 'correct', 'already', 'later', 'ordinal')
+    ) {
       const person = sentence.people.find(({ to }) => to === index + 1);
       const isSubject =
         roles[index] === 'person' &&
         !person?.isAddressed &&
+        !is(tokens[(person?.from ?? 0) - 1], 'of') &&
         !isWanted &&
         !has(tokens.slice(0, index), ...VERB_TAGS, 'owed');
       if (is(token, 'and')) return isLinked ? refuse('stated') : { veto: null, opensClause: true };
       // In "odio pagar" the infinitive belongs to the word before it.
-      const isGoverned = !isWanted && sentence.language !== 'en' && isInfinitive(tokens[at]);
+      const isGoverned =
+        !isWanted &&
+        !roles[index] &&
+        !is(token, 'account') &&
+        sentence.language !== 'en' &&
+        isInfinitive(tokens[at]);
       if (isLinked || isSubject || isGoverned) return refuse('stated');
-      return { veto: isWanted ? null : vetoNearby(sentence, index), opensClause: false };
+      // "It's me again, um, send" has paused before it asks.
+      const hasPaused = is(tokens[at - 1], 'filler') && isCopula(token);
+      return {
+        veto: isWanted || hasPaused ? null : vetoNearby(sentence, index),
+        opensClause: false,
+      };
     }
   }
   return { veto: null, opensClause: true };

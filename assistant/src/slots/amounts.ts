@@ -131,6 +131,11 @@ function isOtherFigure(tokens: readonly Token[], amount: AmountMention): boolean
     isYear ||
     isModel ||
     isHour ||
+    // "Cuota 7 de 12" and "faz 1 pix".
+    (is(previous, 'of') &&
+      is(tokens[amount.from - 2], 'digits') &&
+      is(tokens[amount.from - 3], 'label')) ||
+    (amount.values[0] === ONE && is(tokens[amount.to], 'rail', 'transfer')) ||
     countsThings(tokens, amount.to)
   );
 }

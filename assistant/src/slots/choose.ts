@@ -53,7 +53,14 @@ function linkOf(tokens: readonly Token[], mention: Run, previous: Run | undefine
         'to',
       )
     ];
-  return mention.from === previous.to || is(lead, 'and', 'or', 'not') || is(joiner, 'and', 'or')
+  const isRange =
+    mention.from === previous.to + 1 &&
+    is(tokens[previous.to], 'to', 'budget') &&
+    is(tokens[mention.from], 'digits', 'number', 'currency');
+  return isRange ||
+    mention.from === previous.to ||
+    is(lead, 'and', 'or', 'not') ||
+    is(joiner, 'and', 'or')
     ? 'rivals'
     : 'none';
 }

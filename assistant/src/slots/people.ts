@@ -48,10 +48,11 @@ function isBystander(tokens: readonly Token[], { from, to }: Run): boolean {
   const leadAt = before(tokens, from, 'my', 'title');
   const lead = tokens[leadAt];
   // "Paga os 260 da Ana" are the 260 that she is owed.
+  const figure = before(tokens, leadAt, 'currency');
   const isOwed =
-    is(tokens[leadAt - 1], 'digits') &&
-    is(tokens[leadAt - 2], 'the') &&
-    is(tokens[leadAt - 3], 'send', 'pay');
+    is(tokens[figure], 'digits') &&
+    is(tokens[figure - 1], 'the') &&
+    is(tokens[figure - 2], 'send', 'pay');
   if (is(lead, 'of')) return !isOwed && !is(tokens[leadAt - 1], ...DESTINATIONS);
   if (is(lead, ...ADDRESSING)) return false;
   return (
@@ -104,8 +105,9 @@ export function findPeople(
   text: string,
   tokens: readonly Token[],
   amounts: readonly Run[],
-): PersonMention[] {
+): { people: PersonMention[]; bystanders: PersonMention[] } {
   const people: PersonMention[] = [];
+  const bystanders: PersonMention[] = [];
   let pending = amounts;
   for (let from = 0; from < tokens.length; from++) {
     while (pending[0] && pending[0].to <= from) pending = pending.slice(1);
@@ -125,11 +127,13 @@ export function findPeople(
     const isSomeoneElses =
       is(tokens[from], 'kin') &&
       ((is(tokens[to], 'of') && isNamed(tokens[to + 1])) || is(tokens[from - 1], 'owns'));
-    if (!isSomeoneElses && !isBystander(tokens, run)) {
-      const name = text.slice(tokens[from]?.start, tokens[to - 1]?.end);
-      people.push({ ...run, name, isAddressed: isAddressed(tokens, from), isGuess: !isSure });
-    }
+    const name = text.slice(tokens[from]?.start, tokens[to - 1]?.end);
+    const mention = { ...run, name, isAddressed: isAddressed(tokens, from), isGuess: !isSure };
+    const ownsPerson = is(tokens[from - 2], 'kin', 'title') || is(tokens[to + 1], 'kin');
+    if (!isSomeoneElses && !isBystander(tokens, run)) people.push(mention);
+    else if (!isSomeoneElses && !ownsPerson && is(tokens[from], 'contact'))
+      bystanders.push(mention);
     from = to - 1;
   }
-  return people;
+  return { people, bystanders };
 }

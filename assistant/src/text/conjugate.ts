@@ -18,14 +18,14 @@ const ES_ENDINGS: Record<string, Endings> = {
   },
   er: {
     command: `{e|a}${ES_CLITICS}`,
-    open: `{e|es|a|as|erias|er|er${ES_CLITICS}}`,
+    open: `{e|es|a|as|amos|erias|er|er${ES_CLITICS}}`,
     either: 'o',
     past: '{i|io|iste|ieron|ido}',
     unreal: '{eria|iera|ere|iendo}',
   },
   ir: {
     command: `{e|a|i}${ES_CLITICS}`,
-    open: `{e|es|is|a|as|irias|ir|ir${ES_CLITICS}}`,
+    open: `{e|es|is|a|as|amos|irias|ir|ir${ES_CLITICS}}`,
     either: '{i|o}',
     past: '{io|iste|ieron|ido}',
     unreal: '{iria|iera|ire|iendo|iendole}',

@@ -2,12 +2,16 @@ import type { Tag } from '../vocabulary/tags';
 import { only } from './senses';
 import { has, is, REACH, type Token } from './token';
 
-/** The "2" and "4" of "$9 2 Ana 4 coffee", once the amount has been given. */
+/** The "2" and "4" of "$9 2 Ana 4 coffee". */
 function readShorthand(tokens: readonly Token[], at: number): Tag | null {
   const [previous, token, next] = [tokens[at - 1], tokens[at], tokens[at + 1]];
   const followsAmount =
     is(previous, 'currency') || (is(previous, 'digits') && is(tokens[at - 2], 'currency'));
-  if (token?.word === '2') return followsAmount && is(next, 'contact', 'name', 'my') ? 'to' : null;
+  const hasSign = !!previous?.word.includes('$');
+  if (token?.word === '2')
+    return !hasSign && is(next, 'contact', 'name', 'my') && !is(next, 'currency', 'note')
+      ? 'to'
+      : null;
   const isFor =
     token?.word === '4' &&
     is(next, 'the', 'bill', 'product') &&
@@ -21,7 +25,7 @@ function readRelative(tokens: readonly Token[], at: number): Tag | null {
   const isRelative =
     is(tokens[at], 'question') && /^que (?:es|son|hay|necesito)$/i.test(tokens[at]?.text ?? '');
   return isRelative &&
-    is(tokens[at - 1], 'contact', 'name', 'kin', 'digits', 'currency', 'filler') &&
+    !is(tokens[at - 1], 'stop', 'so', 'and', 'show', 'write', 'search', 'translate', 'question') &&
     at > 2
     ? 'because'
     : null;

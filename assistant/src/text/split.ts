@@ -10,6 +10,7 @@ const SHAPES: readonly (readonly [RegExp, Tag[]])[] = [
   [/\d{1,2}(?::\d{2}|h\d{2}|\/\d{1,4}(?:\/\d{2,4})?)|\d{4}-\d\d-\d\d/, ['when']],
   [/\d{1,3}(?:st|nd|rd|th|ro|er|do|to|º|ª|°)(?!\p{L})/u, ['when']],
   [/\d{7,}/, ['account']],
+  [/(?<=alias:? )\p{L}+(?:[.-][\p{L}\d]+)+/u, ['label']],
   [/\dx\ds?(?![\p{L}\d])/u, ['product']],
   [
     /[1-9]\d{0,2}(?:[ \u00a0\u202f]\d00)(?:[ \u00a0\u202f]000)?(?:[.,]\d\d)?(?![.,]?\d)/,

@@ -59,6 +59,10 @@ const NOT_OFFERED: Record<string, string> = {
   T: 'at&t',
   TM: 'toyota',
   UNH: 'unitedhealth, united health',
+  SCHD: 'schd',
+  IVV: 'ivv',
+  IWM: 'iwm',
+  ARKK: 'arkk',
   VZ: 'verizon',
   YPF: 'ypf',
 };

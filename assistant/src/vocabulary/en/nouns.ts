@@ -116,7 +116,8 @@ export const EN_NOUNS: Words = {
   },
   balance: 'balance, balances, bal, available',
   left: `left, {do|have} i {have|got}, i have, remaining, sitting {on|at|in}, working with, broke,
-    am i {rich|poor|good|in the red}, how {rich|poor}, afford, in there, saved up`,
+    am i {rich|poor|good|in the red}, how {rich|poor}, afford, in there, saved up,
+    i {still got|have got}`,
   history:
     'history, transactions, txns, activity, statement, statements, purchases, expenses, charges, spending, recent, recently, lately',
   spend: 'spend, spent, blow, blew, blown, burned',

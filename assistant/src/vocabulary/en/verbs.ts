@@ -19,7 +19,7 @@ export const EN_VERBS: Verbs = {
   translate: 'translate',
   search: 'search find google research plan recommend suggest browse',
   book: 'book reserve schedule',
-  cancel: 'cancel stop undo reverse discard abort void decline scrap',
+  cancel: 'cancel stop undo reverse discard abort void decline scrap halt kill block recall',
   show: 'show check see view list display open share',
 };
 
@@ -33,7 +33,8 @@ export const EN_IRREGULAR_VERBS: Words = {
   },
   pay: {
     open: `{settle|square} up {|with}, payback, mind paying,
-    {would|do} you mind paying, pay to the order of, square me {|up} with, square me up w, {settle|square} with, make good with`,
+    {would|do} you mind paying, pay to the order of, square me {|up} with, square me up w, {settle|square} with, make good with,
+    settle {it|that}, take care of {it|that}`,
     past: 'paid',
   },
   give: {
@@ -52,7 +53,9 @@ export const EN_IRREGULAR_VERBS: Words = {
     {|i} want out of`,
     past: 'sold',
   },
-  invest: { open: 'go long {|on}, buy into, get {into|in on}, go all in on' },
+  invest: {
+    open: 'go long {|on}, buy into, get {into|in on}, go all in on, {up|increase|boost|add to} my {position|stake} in',
+  },
   make: { open: 'set up', past: 'made' },
   write: { open: 'write back, get back to, hit up, let', past: 'wrote' },
   collect: { open: 'get paid' },

@@ -98,7 +98,8 @@ export const ES_NOUNS: Words = {
   stock:
     'acción, acciones, axiones, accioncitas, título, títulos, papeles, cedear, cedears, bolsa, posición, participación, portafolio, inversión, inversiones, tenencia, fondo',
   bill: `renta, alquiler, arriendo, expensas, luz, agua, gas, internet, deuda, colegiatura, pensión, mensualidad, tanda, cena, comida, almuerzo, desayuno, asado, taxi, gasolina, nafta, mercado, súper, mandado, regalo, cumple, cumpleaños, fiesta, vaquita, vaca, propina, sueldo, quincena, préstamo, pasaje, entradas, boletos, boletas, chelas, birras, polas, tacos, medicinas, remedios, gastos, servicios,
-    pasanaku, anticrético, cundina, natillera, san, rifa, matrícula, colegio, escuela, cuota, hipoteca, seguro, consulta, uniforme, útiles, mudanza, arreglo, reparación, limpieza, corte, clases, flete, mercancía, peda, carrete, previa, rumba, parche, fulbito, cancha, bondi, colectivo, pasajes, empanadas, tamales, arepas, salteñas, pizzas, copias, apuesta, cooperación, colecta, diezmo, aguinaldo, nómina, anticipo, adelanto, honorarios`,
+    pasanaku, anticrético, cundina, natillera, san, rifa, matrícula, colegio, escuela, cuota, hipoteca, seguro, consulta, uniforme, útiles, mudanza, arreglo, reparación, limpieza, corte, clases, flete, mercancía, peda, carrete, previa, rumba, parche, fulbito, cancha, bondi, colectivo, pasajes, empanadas, tamales, arepas, salteñas, pizzas, copias, apuesta, cooperación, colecta, diezmo, aguinaldo, nómina, anticipo, adelanto, honorarios,
+    canon, posada, administración, canon de arriendo`,
   phone:
     'celular, cel, celu, teléfono, tel, móvil, telcel, movistar, digitel, entel, tiempo aire, datos, megas, sube, batería',
   object:
@@ -137,7 +138,8 @@ export const ES_NOUNS: Words = {
   },
   balance: 'saldo, saldito, balance, disponible',
   left: `tengo, me {queda|quedan|quedó|sobra|sobró|resta|alcanza}, traigo, cargo, hay en, cuento con, ando de, estoy de, dispongo,
-    pobre, pelado, seco, en {cero|ceros|la lona}, me quedé, con cuánto, queda, quedan, guardado, ahorrado, cuánto hay`,
+    pobre, pelado, seco, en {cero|ceros|la lona}, me quedé, con cuánto, queda, quedan, guardado, ahorrado, cuánto hay,
+    tngo`,
   history: `movimiento, movimientos, movs, historial, actividad, transacción, transacciones, operaciones, extracto, estado de cuenta, resumen, consumos, gastos, compras, registro, recargas,
     recibos, comprobantes, egresos, ingresos, salidas, últimos pagos, últimas transferencias`,
   spend:

@@ -27,7 +27,8 @@ export const ES_VERBS: Verbs = {
   search: `buscar investigar averiguar googlear guglear encontrar/encuentr planear planificar
     recomendar/recomiend organizar cotizar sugerir/sugier`,
   book: 'reservar agendar',
-  cancel: 'cancelar anular descartar borrar frenar revertir/reviert rechazar abortar',
+  cancel:
+    'cancelar anular descartar borrar frenar revertir/reviert rechazar abortar suspender detener/deteng bloquear deshacer',
   show: 'mostrar/muestr enseñar checar chequear revisar consultar listar compartir verificar',
 };
 
@@ -73,7 +74,7 @@ export const ES_IRREGULAR_VERBS: Words = {
     {soltar|suelta|soltá|largar|largá|botar|bota} mis, {cierra|cerrar|cerrá|cierre} mi posición {|en|de}, {deshágase|deshacerse|sálgase|bájame|bajarme} de, {toma|tomar|tomá} ganancias {|de|en|con},
     {rajá|rajar|rajemos|huye|huir} de`,
   },
-  invest: { past: 'invirtió' },
+  invest: { open: '{aumenta|aumentar|aumentá|refuerza} mi posición en', past: 'invirtió' },
   load: {
     open: `{meter|mete|meterle|métele|poner|ponle|ponerle|echar|échale|echarle|agregar|agrega|aumentar|aumenta|subir|sube} saldo,
     {ponerle|meterle|echarle|métele|ponle|échale} {fondos|crédito}, recarguita`,
@@ -84,6 +85,6 @@ export const ES_IRREGULAR_VERBS: Words = {
       qué {significa|quiere decir}, traducción, traductor`,
   },
   show: {
-    open: 'ver, dame, deme, dime, decime, dígame, saber, abre, abrí, abrir, ábreme, abrime, fíjate, sácame',
+    open: '{confirma|confírmame|confirmame} si, ver, dame, deme, dime, decime, dígame, saber, abre, abrí, abrir, ábreme, abrime, fíjate, sácame',
   },
 };

@@ -20,7 +20,8 @@ export const PT_VERBS: Verbs = {
   search:
     'procurar buscar pesquisar achar encontrar planejar recomendar indicar sugerir/sugir descobrir/descubr cotar organizar googlar caçar',
   book: 'reservar agendar marcar',
-  cancel: 'cancelar anular descartar apagar estornar desfazer abortar recusar',
+  cancel:
+    'cancelar anular descartar apagar estornar desfazer abortar recusar suspender bloquear barrar',
   show: 'mostrar exibir consultar conferir/confir checar listar puxar abrir compartilhar verificar',
 };
 
@@ -36,12 +37,12 @@ export const PT_IRREGULAR_VERBS: Words = {
     past: 'pus, pôs',
   },
   make: {
-    open: 'faz, faça, fazer, faze, fz, faiz, fas, fzr, fazê, fais',
+    open: 'faz, faça, fazer, faze, fz, faiz, fas, fzr, fazê, fais, abre uma, abrir uma',
     past: 'fiz, fez, fizeram, feito',
     unreal: 'fizer, fizesse, faria, farei, fazendo',
   },
   write: {
-    open: '{fala|fale|falar|diz|diga|dizer} {pro|pra|para|ao|à|com|p}, {dá|dar} um toque {|no|na|pro|pra}',
+    open: '{fala|fale|falar|diz|diga|dizer} {pro|pra|para|ao|à|com|p}, {dá|dar} um toque {|no|na|pro|pra}, {retorna|retornar|retorne} {pro|pra|para}',
   },
   scan: { open: 'lê, ler, leia' },
   buy: { open: '{faz|faça|fazer} {o|um} pedido de, {faz|faça|fazer} a compra de' },
@@ -50,7 +51,9 @@ export const PT_IRREGULAR_VERBS: Words = {
     {encerra|encerrar|fecha|fechar} {|a} minha posição {|em|na|no|da|do}, {realiza|realizar} {|o} lucro {|da|do|na|no}, {pula|pular|cai|cair} fora {da|do|de},
     se {desfaz|desfaça|livre} {de|da|das|do|dos}, me {desfaz|livre} {de|da|das|do|dos}`,
   },
-  invest: { open: '{entrar|entra} {na|no|em|com}' },
+  invest: {
+    open: '{entrar|entra} {na|no|em|com}, {aumenta|aumentar|reforça|reforçar} {|a} minha posição {em|na|no}',
+  },
   load: {
     open: '{colocar|coloca|botar|bota|pôr|põe|adicionar|adiciona|aumentar|aumenta} {saldo|crédito}, {fazer|faz|faça} {|uma} recarga, recarga',
   },
