@@ -164,10 +164,19 @@ function isPlainPurchase(sentence: Sentence, parse: Parse): boolean {
   return !has(tokens.slice(start), ...UNSETTLING) && !(object && isCopula(object));
 }
 
+/** "Send 20 dollars to Ana", the commonest message, has no word to doubt. */
+const isBare = ({ tokens, roles }: Sentence, { verb, slots, isTight }: Parse): boolean =>
+  isTight &&
+  verb?.at === 0 &&
+  slots.people.length > 0 &&
+  tokens.every(
+    (token, at) => at === 0 || roles[at] || (token.senses.size === 1 && is(token, 'to')),
+  );
+
 /** Whether every word has its place in the request. One that has none may be what undoes it. */
 export function isAccountedFor(sentence: Sentence, parse: Parse, intent: Intent): boolean {
   if (intent === 'shop') return isPlainPurchase(sentence, parse);
-  if (!movesMoney(intent)) return true;
+  if (!movesMoney(intent) || isBare(sentence, parse)) return true;
   const layout = layOut(sentence, parse, intent);
   return !DOUBTS.some((holds) => holds(layout));
 }

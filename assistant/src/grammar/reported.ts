@@ -22,6 +22,7 @@ export function followsQuoting({ tokens, roles }: Sentence, at: number): boolean
 
 /** Whether the verb is inside what somebody else said or sent. */
 export function isReported(sentence: Sentence, at: number): boolean {
+  if (at === 0) return false;
   const { tokens } = sentence;
   const earlier = tokens.slice(0, at);
   if (followsQuoting(sentence, at)) return true;

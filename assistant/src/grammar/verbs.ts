@@ -163,12 +163,14 @@ function isRetracted({ tokens, roles }: Sentence, at: number): boolean {
     index < tokens.length - 1 &&
     !is(tokens[index + 1], ...GLUE);
   const retraction = tokens.findLastIndex((token, index) => is(token, 'retract') && !goesOn(index));
+  if (retraction <= at) return false;
   const isReplaced =
     roles.slice(retraction).some(Boolean) || has(tokens.slice(retraction + 1), 'company');
-  return retraction > at && !isReplaced;
+  return !isReplaced;
 }
 
 function isConditional({ tokens, roles, language }: Sentence, at: number): boolean {
+  if (!has(tokens, 'if')) return false;
   if (!is(tokens[at], 'send', 'pay', 'give', 'put', 'load', 'sell', 'invest', 'make', 'buy'))
     return false;
   // In "send it and tell me when it lands" the condition belongs to the second verb.

@@ -46,8 +46,11 @@ function readLookalike(tokens: readonly Token[], at: number): Tag | null {
   return tokens.slice(at + 1, at + 6).some(({ word }) => word === 'know') ? null : 'unreal';
 }
 
+const SHIFTING = /^(?:2|4|to|for|si|let|que .+)$/;
+
 /** Settles the words whose sense only their place shows. */
 export function readInPlace(token: Token, at: number, tokens: readonly Token[]): Token {
+  if (!SHIFTING.test(token.word)) return token;
   const tag =
     readShorthand(tokens, at) ??
     readRelative(tokens, at) ??

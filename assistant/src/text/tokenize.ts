@@ -48,7 +48,8 @@ function joinPhrases(
   contacts: Set<string>,
 ): Token[] {
   const { openings } = getLexicon();
-  const nameOpenings = new Set([...contacts].flatMap(openingsOf));
+  const nameOpenings = new Set<string>();
+  for (const name of contacts) for (const opening of openingsOf(name)) nameOpenings.add(opening);
   const opens = (key: string): boolean => openings.has(key) || nameOpenings.has(key);
   const tokens: Token[] = [];
   for (let at = 0; at < words.length; at++) {
@@ -124,8 +125,10 @@ function withoutTitleCase(text: string): string {
 
 export function tokenize(typed: string, writer: Writer): Tokenized {
   const text = withoutTitleCase(typed);
-  const contacts = new Set(writer.contacts.map(keyOf));
-  const nameWords = new Set([...contacts].flatMap((name) => name.split(' ')));
+  const names = writer.contacts.map(keyOf);
+  const contacts = new Set(names);
+  const nameWords = new Set(names.join(' ').split(' '));
+  nameWords.delete('');
   const words = splitAroundWholes(text);
   const spoken = words.map(({ word }) => word).filter((word) => !nameWords.has(word));
   const language = detectLanguage(spoken, writer.language);
