@@ -153,3 +153,14 @@ test('somebody else’s relative is not the payee', () => {
   expect(read('BR', 'manda 50 pra mãe da Ana').recipient).toBeNull();
   expect(read('MX', 'la hermana de Ana está enferma, mándale 50').recipient).toBeNull();
 });
+
+test.each([
+  ['voy a pagar con código qr en el D1', null],
+  ['mándale a Ana lo de la PS5', null],
+  ['mándale a Ana lo del iphone15', null],
+  ['mándale a Ana 300 de la ps5', '300.00'],
+  ['manda20 a Ana', '20.00'],
+  ['manda USD20 a Ana', '20.00'],
+])('digits stuck to a name are no amount: %s', (text, amount) => {
+  expect(read('CO', text).amount).toBe(amount);
+});

@@ -2,6 +2,7 @@ import { spotPayees, type Language } from '@ama/contract';
 import type { Writer } from '../reading';
 import { WORD_LIKE_SYMBOLS } from '../vocabulary/companies';
 import type { Tag } from '../vocabulary/tags';
+import { blankCodes } from './codes';
 import { readInPlace } from './in-place';
 import { detectLanguage, getLexicon, lookUp, openingsOf } from './lexicon';
 import { mend } from './mend';
@@ -139,6 +140,7 @@ export function tokenize(typed: string, writer: Writer): Tokenized {
   return {
     tokens: joined
       .map((token, index) => markNames(token, index, joined, nameWords))
+      .map(blankCodes)
       .map(readInPlace),
     language,
   };
