@@ -27,11 +27,14 @@ const languageFor = (receipt: PublicReceipt | null, acceptLanguage = ''): Langua
   COUNTRIES[receipt?.country ?? 'MX'].language;
 
 const dateAndTime = (at: Date, { language, country }: Reader): string =>
-  at.toLocaleString(`${language}-${country}`, {
-    dateStyle: 'medium',
-    timeStyle: 'long',
-    timeZone: COUNTRIES[country].timeZone,
-  });
+  at
+    .toLocaleString(`${language}-${country}`, {
+      dateStyle: 'medium',
+      timeStyle: 'long',
+      timeZone: COUNTRIES[country].timeZone,
+    })
+    // A line may break after a hyphen, but not after a minus sign.
+    .replace('GMT-', 'GMT−');
 
 function details(receipt: PublicReceipt, language: Language): string {
   const { standing, paid, returnedAmount, country } = receipt;
