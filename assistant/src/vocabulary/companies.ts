@@ -23,6 +23,7 @@ const NICKNAMES: Record<string, string> = {
   PG: 'procter, procter {and|y|e} gamble',
   JNJ: 'johnson {and|y|e} johnson, j&j',
   XOM: 'exxon mobil',
+  GLD: 'gold {fund|etf}, fondo de oro, fundo de ouro',
   SPY: '{s and p|s y p|s e p|snp|syp} 500, spdr',
   VOO: 'vanguard {s&p|sp} 500',
 };
