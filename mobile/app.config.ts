@@ -34,7 +34,7 @@ export default {
   name: 'Ai Money Assistant',
   slug: 'ai-money-assistant',
   scheme: 'aimoney',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
