@@ -128,7 +128,7 @@ export function findPeople(
       is(tokens[from], 'kin') &&
       ((is(tokens[to], 'of') && isNamed(tokens[to + 1])) || is(tokens[from - 1], 'owns'));
     const name = text.slice(tokens[from]?.start, tokens[to - 1]?.end);
-    const mention = { ...run, name, isAddressed: isAddressed(tokens, from), isGuess: !isSure };
+    const mention = { from, to, name, isAddressed: isAddressed(tokens, from), isGuess: !isSure };
     const ownsPerson = is(tokens[from - 2], 'kin', 'title') || is(tokens[to + 1], 'kin');
     if (!isSomeoneElses && !isBystander(tokens, run)) people.push(mention);
     else if (!isSomeoneElses && !ownsPerson && is(tokens[from], 'contact'))

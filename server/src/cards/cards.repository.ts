@@ -9,7 +9,11 @@ import { memo } from '../platform/memo';
 import { cards, type CardRow } from './cards.tables';
 
 const { placeholder } = sql;
-const COLUMNS = Object.entries(getTableColumns(cards));
+const COLUMNS = Object.entries(getTableColumns(cards)).map(([name, column]) => ({
+  name: name as keyof CardRow,
+  column,
+  slot: `card.${name}`,
+}));
 
 export const isOpenCard = inArray(cards.status, OPEN_STATUSES);
 export const isRunningCard = sql`${cards.status} = 'executing'`;
@@ -20,17 +24,18 @@ export const cardInsert = (db: Db): PgInsertBase<typeof cards, NodePgQueryResult
     .insert(cards)
     .values(
       Object.fromEntries(
-        COLUMNS.map(([name]) => [name, sql`${placeholder(`card.${name}`)}`]),
+        COLUMNS.map(({ name, slot }) => [name, sql`${placeholder(slot)}`]),
       ) as never,
     );
 
 export function cardValues(card: CardRow): Record<string, unknown> {
-  // Drizzle's own encoding of a placeholder would store null as the JSON value.
-  const values = COLUMNS.map(([name, column]) => {
-    const value = card[name as keyof CardRow] ?? null;
-    return [`card.${name}`, value === null ? null : column.mapToDriverValue(value)] as const;
-  });
-  return Object.fromEntries(values);
+  const values: Record<string, unknown> = {};
+  for (const { name, column, slot } of COLUMNS) {
+    // Drizzle's own encoding of a placeholder would store null as the JSON value.
+    const value = card[name] ?? null;
+    values[slot] = value === null ? null : column.mapToDriverValue(value);
+  }
+  return values;
 }
 
 const insertStatement = memo((db: Db) =>

@@ -86,7 +86,11 @@ async function price(deps: Deps, member: Member, draft: Draft): Promise<Priced> 
     (terms ? standingRefusal(module, member, terms, standing) : new Refusal('amount_required'));
 
   return {
-    ...{ counterparty, terms, notes, payee, payeeKey },
+    counterparty,
+    terms,
+    notes,
+    payee,
+    payeeKey,
     // Terms that the kind itself blocks can never be approved, whatever the balance becomes.
     status: terms && !offer.blockedBy ? 'awaitingApproval' : 'draft',
     payload: request,
@@ -110,11 +114,25 @@ export async function composeCard(
   const priced = await price(deps, member, { cardId: id, version: 1, request, warnings, offer });
   const expiresAt = addMs(priced.changedAt, CARD_TTL_MS);
   return {
+    id,
+    userId: member.id,
+    requestId,
+    fingerprint,
+    kind: request.kind,
+    revision: 1,
+    attempts: 0,
+    createdAt: priced.changedAt,
+    expiresAt,
+    dueAt: expiresAt,
+    decisionId: null,
+    proof: null,
+    stage: null,
+    failureCode: null,
+    railRef: null,
+    approvedAt: null,
+    sentAt: null,
+    endedAt: null,
     ...priced,
-    ...{ id, userId: member.id, requestId, fingerprint, kind: request.kind },
-    ...{ revision: 1, attempts: 0, createdAt: priced.changedAt, expiresAt, dueAt: expiresAt },
-    ...{ decisionId: null, proof: null, stage: null, failureCode: null, railRef: null },
-    ...{ approvedAt: null, sentAt: null, endedAt: null },
   };
 }
 

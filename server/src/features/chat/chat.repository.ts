@@ -139,21 +139,24 @@ export async function appendMessages(
 ): Promise<ChatMessage[]> {
   const card = turn?.newCard;
   const rows = await (card ? appendWithCard : appendAlone)(db).execute({
-    ...(card && cardValues(card)),
-    ...{ userId, now: now.toISOString(), size: messages.length, sentCount: turn ? 1 : 0 },
+    userId,
+    now: now.toISOString(),
+    size: messages.length,
+    sentCount: turn ? 1 : 0,
     state: JSON.stringify(turn?.state ?? {}),
     stateAt: (turn?.beganAt ?? new Date(0)).toISOString(),
     minuteEndsAt: addMs(now, turn ? MINUTE_MS : 0).toISOString(),
-    messages: JSON.stringify(messages.map((message, index) => ({ ...message, place: index + 1 }))),
+    messages: JSON.stringify(messages.map((message, index) => ({ place: index + 1, ...message }))),
+    ...(card && cardValues(card)),
   });
   const { seq, isErased } = only(rows);
   // A slow answer can end after the account was deleted, and must leave nothing behind.
   if (isErased) return deleteThread(db, userId).then(() => []);
   return messages.map((message, index) => ({
-    ...message,
     userId,
     seq: seq + index,
     createdAt: now.toISOString(),
+    ...message,
   }));
 }
 

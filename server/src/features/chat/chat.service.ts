@@ -35,7 +35,7 @@ async function repeatReply(
 
 async function reply(deps: Deps, userId: string, frame: MessageFrame): Promise<void> {
   const { db, clock, realtime } = deps;
-  const { requestId, text } = frame;
+  const { requestId, text, language } = frame;
   const beganAt = clock.now();
   const thread = await findThread(db, userId, requestId);
   if (!thread || thread.member.deletedAt) throw new Refusal('unauthenticated');
@@ -51,7 +51,9 @@ async function reply(deps: Deps, userId: string, frame: MessageFrame): Promise<v
 
   const earlier = conversation?.state ?? {};
   const { answer, newCard, state, steps, reader } = await takeTurn(deps, {
-    ...frame,
+    requestId,
+    text,
+    language,
     member,
     contacts,
     state: earlier,
@@ -63,7 +65,11 @@ async function reply(deps: Deps, userId: string, frame: MessageFrame): Promise<v
     [
       newMessage({ role: 'user', requestId, text }),
       newMessage({
-        ...{ role: 'assistant', requestId, steps, attachment, isMarkdown },
+        role: 'assistant',
+        requestId,
+        steps,
+        attachment,
+        isMarkdown,
         text: storable(speak(answer.phrase, reader)),
         cardId: card?.id ?? null,
         chips: chips.map((choice) => toChip(choice, reader)),

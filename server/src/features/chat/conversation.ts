@@ -118,9 +118,19 @@ export async function takeTurn(deps: Deps, incoming: Incoming): Promise<Outcome>
   const reader = { language: alone.language ?? writer.language, country: member.country };
   const steps: string[] = [];
   let composed: CardRow | undefined;
-  const turnOf = (skill: Skill, reading: Reading, openCard: Card | null = null): Turn => ({
-    ...{ member, contacts, text, reading, openCard, language: reader.language },
-    isFollowUp: false,
+  const turnOf = (
+    skill: Skill,
+    reading: Reading,
+    openCard: Card | null = null,
+    isFollowUp = false,
+  ): Turn => ({
+    member,
+    contacts,
+    text,
+    reading,
+    openCard,
+    language: reader.language,
+    isFollowUp,
     memory: state.memories?.[skill.name],
     spokeLast: state.lastSkill === skill.name,
     async prepare(request, options) {
@@ -154,10 +164,7 @@ export async function takeTurn(deps: Deps, incoming: Incoming): Promise<Outcome>
     continued ??
     (claimant ? alone : fromRecords(await readWithModel(deps.model, text, writer, alone)));
   const skill = claimant ?? skillFor(reading.doubt?.about ?? reading.intent);
-  const turn = {
-    ...turnOf(skill, claimant ? { ...reading, doubt: null } : reading, card),
-    isFollowUp: !!continued,
-  };
+  const turn = turnOf(skill, claimant ? { ...reading, doubt: null } : reading, card, !!continued);
   const answer = await answerWith(deps, skill, turn);
 
   const isReplaced =

@@ -21,7 +21,12 @@ const OVERLAP_MS = 10 * SECOND_MS;
 export const newMessage = (
   fields: Pick<NewMessage, 'role' | 'text' | 'requestId'> & Partial<NewMessage>,
 ): NewMessage => ({
-  ...{ id: uuid(), isMarkdown: false, cardId: null, chips: [], steps: [], attachment: null },
+  id: uuid(),
+  isMarkdown: false,
+  cardId: null,
+  chips: [],
+  steps: [],
+  attachment: null,
   ...fields,
 });
 

@@ -25,7 +25,15 @@ export function toPayee({ row, member }: Joined): Payee {
   const { id, userId, name, type, isSaved, memberId, rail, institution } = row;
   const country = member?.country ?? RAILS[rail ?? 'ach'].country;
   return {
-    ...{ id, userId, name, type, isSaved, memberId, rail, institution, country },
+    id,
+    userId,
+    name,
+    type,
+    isSaved,
+    memberId,
+    rail,
+    institution,
+    country,
     holderName: member?.name ?? row.holderName ?? name,
     accountRef: row.account ?? `@${member?.handle ?? memberId}`,
     currency: member ? 'USD' : COUNTRIES[country].currency,

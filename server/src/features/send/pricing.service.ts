@@ -65,7 +65,10 @@ const counterpartyOf = ({
   institution,
   country,
 }: Payee): Counterparty => ({
-  ...{ type, name: holderName, account: accountRef, country },
+  type,
+  name: holderName,
+  account: accountRef,
+  country,
   ...(institution && { institution }),
 });
 
