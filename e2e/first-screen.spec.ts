@@ -28,7 +28,9 @@ for (const [colorScheme, ground] of [
   });
 }
 
-test('a screen whose code does not arrive replaces the splash with a way to retry', async ({ page }) => {
+test('a screen whose code does not arrive replaces the splash with a way to retry', async ({
+  page,
+}) => {
   await page.route('**/welcome-*.js', (route) => route.abort(), { times: 1 });
   await page.goto('/');
   await page.getByRole('button', { name: 'Try again' }).click();
