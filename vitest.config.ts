@@ -13,6 +13,8 @@ export default defineConfig({
     ],
     // Loading the server costs more than most files take to run, so a worker loads it once.
     isolate: false,
+    // The default leaves a core free, which on two cores is half of them.
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },
