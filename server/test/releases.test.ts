@@ -7,6 +7,8 @@ import { join } from 'node:path';
 import { expect, it, onTestFinished } from 'vitest';
 import { AUDIT_CHECKS } from '../src/app';
 import { runAudit } from '../src/features/audit/audit.service';
+import { demoSignIns } from '../src/features/operators/demo-operators';
+import { signInOperator } from '../src/features/operators/sign-in.service';
 import { migrateEmbedded } from '../src/platform/database.embedded';
 import { TestMember } from './client';
 import { outcomeOf, prepareSend } from './payments';
@@ -44,11 +46,13 @@ it.each(readdirSync(RELEASES))('opens the data of %s whole, and carries on', asy
   expect(outcomeOf(await member.approve(await prepareSend(member, 'Carlos', '1')))).toBe(
     'completed',
   );
+  const [demo] = demoSignIns(product.deps);
+  expect((await signInOperator(product.deps, demo, '127.0.0.1')).operator.email).toBe(demo.email);
   const { checks } = await runAudit(product.deps, AUDIT_CHECKS);
   expect(checks.flatMap(({ faults }) => faults)).toEqual([]);
 });
 
-it('totals what 0.1.0’s stores delivered, and restricts its SMS sessions on keyless accounts', async () => {
+it('migrates 0.1.0’s store totals, SMS sessions on keyless accounts and passcodes', async () => {
   const client = await PGlite.create({ loadDataDir: await dumpIn(join(RELEASES, '0.1.0')) });
   onTestFinished(() => client.close());
   await client.exec(`
@@ -63,7 +67,9 @@ it('totals what 0.1.0’s stores delivered, and restricts its SMS sessions on ke
     from (values ('old verified', 'verified'), ('old newcomer', 'pending')) people (phone, status);
     insert into sessions (id, token_hash, user_id, is_restricted, can_enrol, expires_at)
     select gen_random_uuid(), phone || ' ' || can_enrol, id, false, can_enrol, now()
-    from users, unnest(array[true, false]) can_enrol where phone like 'old %'`);
+    from users, unnest(array[true, false]) can_enrol where phone like 'old %';
+
+    update device_keys set passcode_hash = 'old' where id = (select id from device_keys limit 1)`);
   await migrateEmbedded(client);
 
   const rowsOf = async (query) => (await client.query(query, [], { rowMode: 'array' })).rows;
@@ -73,4 +79,7 @@ it('totals what 0.1.0’s stores delivered, and restricts its SMS sessions on ke
   expect(await rowsOf(`select token_hash from sessions where is_restricted`)).toEqual([
     ['old verified false'],
   ]);
+  expect(
+    await rowsOf(`select passcode_hash from device_keys where passcode_hash is not null`),
+  ).toEqual([['16384,8,5:old']]);
 });

@@ -3,10 +3,9 @@ import { lockWallet } from '../../ledger/balances';
 import { transact, type Db } from '../../platform/db';
 import type { DeviceKey } from '../../platform/members.tables';
 import type { Platform } from '../../platform/platform';
-import { isSameSecret } from '../../platform/secrets';
 import { clearPasscodeTries, countPasscodeTry, findKey, revokeKeys } from './keys.repository';
 import { notify, PASSCODE_REVOKED } from './notices';
-import { hashPasscode } from './passcodes';
+import { passcodeMatches } from './passcodes';
 import { signatureMatches } from './signatures';
 
 export { signatureMatches };
@@ -22,8 +21,8 @@ async function checkPasscode(platform: Platform, key: DeviceKey, passcode: strin
   // Counted before it is judged, so that simultaneous guesses get no extra tries.
   const triesLeft = PASSCODE_TRIES - (await countPasscodeTry(db, key.id));
   if (triesLeft < 0) throw new Refusal('too_many_attempts');
-  const hash = await hashPasscode(secrets, key.id, passcode);
-  if (isSameSecret(hash, key.passcodeHash ?? '')) return clearPasscodeTries(db, key.id);
+  const isRight = await passcodeMatches(secrets, key.id, passcode, key.passcodeHash);
+  if (isRight) return clearPasscodeTries(db, key.id);
   if (triesLeft > 0) throw new Refusal('wrong_passcode', { triesLeft: String(triesLeft) });
 
   await transact(db, async (tx) => {

@@ -2,9 +2,9 @@ import { HOUR_MS, MINUTE_MS, Refusal, type Operator, type OperatorSignIn } from 
 import { addMs } from '../../platform/clock';
 import { transact } from '../../platform/db';
 import type { Platform } from '../../platform/platform';
-import { isSameSecret, randomToken, sha256 } from '../../platform/secrets';
+import { randomToken, sha256 } from '../../platform/secrets';
 import { takeTry } from '../../platform/throttle';
-import { hashPasscode } from '../devices/passcodes';
+import { passcodeMatches } from '../devices/passcodes';
 import { authenticatorFor, stepOfCode } from './authenticator';
 import { DEMO_CODE } from './demo-operators';
 import { logAction } from './log.service';
@@ -63,9 +63,10 @@ export async function signInOperator(
   await countTry(platform, 'address', address);
   await countTry(platform, 'addressAndEmail', `${address} ${email}`);
   const row = await findOperator(platform.db, email);
-  // Hashed for an unknown email too, which would otherwise be refused tellingly fast.
-  const hash = await hashPasscode(platform.secrets, row?.id ?? email, password.trim());
-  const isKnown = row && isSameSecret(hash, row.passwordHash) && isAdmitted(platform, row);
+  // Checked for an unknown email too, which would otherwise be refused tellingly fast.
+  const { id = email, passwordHash } = row ?? {};
+  const isRight = await passcodeMatches(platform.secrets, id, password.trim(), passwordHash);
+  const isKnown = row && isRight && isAdmitted(platform, row);
   if (!isKnown || !(await spendCode(platform, row, code))) {
     throw new Refusal('operator_sign_in_failed');
   }
